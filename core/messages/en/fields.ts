@@ -1,0 +1,14 @@
+export default {
+  required: 'Fill this in.',
+  invalid: 'This value is not valid.',
+  number: 'Enter a number.',
+  wholeNumber: 'Enter a whole number.',
+  atLeast: 'Enter {{min}} or more.',
+  atMost: 'Enter {{max}} or less.',
+  tooShort: 'Use at least {{min}} characters.',
+  tooLong: 'Use at most {{max}} characters.',
+  tooMany: 'Add at most {{max}}.',
+  tooFew: 'Add at least {{min}}.',
+  oneOf: 'Choose one of: {{values}}.',
+  badCharacter: 'This holds a character that cannot be stored.',
+};

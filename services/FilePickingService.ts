@@ -1,0 +1,6 @@
+import type {LocalFile} from './LocalFile';
+
+export interface FilePickingService {
+  /** A CSV, TSV or XLSX file; null when cancelled. */
+  pickSpreadsheet(): Promise<LocalFile | null>;
+}

@@ -1,0 +1,4 @@
+export interface LanguageService {
+  /** The device's BCP 47 tags, most preferred first. */
+  preferredTags(): string[];
+}
