@@ -1,0 +1,101 @@
+import type {Dispatch} from '@reduxjs/toolkit';
+import type {ErrorBody} from '../../core/api/Envelope';
+import type {RootState, ThunkExtra} from '../../redux/store';
+import type {
+  BackendRequest,
+  BackendResponse,
+  BackendService,
+} from '../../services/BackendService';
+import {reachChanged} from '../device/DeviceSlice';
+import {sessionLapsed} from '../session/SessionSlice';
+import type {ApiError} from './ApiError';
+
+const TIME_LIMIT_MS = 15_000;
+
+export type CallResult =
+  {data: unknown; error?: undefined} | {data?: undefined; error: ApiError};
+
+export interface CallContext {
+  dispatch: Dispatch;
+  getState: () => RootState;
+  extra: ThunkExtra;
+}
+
+/** A Wi-Fi sign-in page or a gateway's error page is not our server. */
+const readResponse = (
+  {status, data}: BackendResponse,
+  {image}: BackendRequest,
+): CallResult => {
+  if (status >= 300) {
+    const body = data as ErrorBody | null;
+    return {
+      error:
+        body?.code && body.message
+          ? {...body, kind: 'refused', status}
+          : {kind: 'offline'},
+    };
+  }
+  if (status === 204) {
+    return {data: null};
+  }
+  const ours = image
+    ? String(data).startsWith('data:image/')
+    : typeof data === 'object' && data !== null;
+  return ours ? {data} : {error: {kind: 'offline'}};
+};
+
+// The limit is ours because axios's means something else on each platform.
+// An upload that is still moving starts it again.
+const sendInTime = async (
+  backend: BackendService,
+  request: BackendRequest,
+): Promise<CallResult> => {
+  const controller = new AbortController();
+  const startTimer = () => setTimeout(() => controller.abort(), TIME_LIMIT_MS);
+  let timer = startTimer();
+  const handleProgress = (fraction: number): void => {
+    clearTimeout(timer);
+    timer = startTimer();
+    request.onUploadProgress?.(fraction);
+  };
+  try {
+    const response = await backend.send({
+      ...request,
+      signal: controller.signal,
+      onUploadProgress: request.form && handleProgress,
+    });
+    return readResponse(response, request);
+  } catch {
+    return {error: {kind: controller.signal.aborted ? 'timeout' : 'offline'}};
+  } finally {
+    clearTimeout(timer);
+  }
+};
+
+/** The one way to the server, for RTK Query's endpoints and the feeds alike. */
+export const callBackend = async (
+  request: BackendRequest,
+  {dispatch, getState, extra}: CallContext,
+): Promise<CallResult> => {
+  const {session, device} = getState();
+  const result = await sendInTime(extra.services.backend, {
+    ...request,
+    headers: {
+      'Accept-Language': device.language,
+      ...(session.token && {Authorization: `Bearer ${session.token}`}),
+      ...request.headers,
+    },
+  });
+  const {error} = result;
+  dispatch(
+    reachChanged(!error || error.kind === 'refused' ? 'online' : error.kind),
+  );
+  if (
+    error?.kind === 'refused' &&
+    error.status === 401 &&
+    getState().session.token === session.token
+  ) {
+    dispatch(sessionLapsed());
+  }
+  return result;
+};

@@ -1,0 +1,24 @@
+import {FEED_KINDS, type FeedKind} from '../../core/catalogue/Feed';
+import type {AppThunk} from '../../redux/store';
+
+export const syncFeed =
+  (kind: FeedKind): AppThunk<Promise<void>> =>
+  (dispatch, getState, extra) =>
+    extra.feeds[kind]({dispatch, getState, extra});
+
+/** Reads the saved feed and syncs it, unless that has begun. */
+export const openFeed =
+  (kind: FeedKind): AppThunk =>
+  (dispatch, getState) => {
+    if (getState().catalogue[kind].phase === 'unopened') {
+      dispatch(syncFeed(kind));
+    }
+  };
+
+export const syncOpenFeeds =
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    const open = FEED_KINDS.filter(
+      kind => getState().catalogue[kind].phase !== 'unopened',
+    );
+    await Promise.all(open.map(kind => dispatch(syncFeed(kind))));
+  };

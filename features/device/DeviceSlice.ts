@@ -1,0 +1,27 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Language} from '../../core/messages/Language';
+
+/** How the latest try to reach the server went. */
+type Reach = 'online' | 'offline' | 'timeout';
+
+interface DeviceState {
+  language: Language;
+  reach: Reach;
+}
+
+const initialState: DeviceState = {language: 'en', reach: 'online'};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    languageChanged: (state, {payload}: PayloadAction<Language>) => {
+      state.language = payload;
+    },
+    reachChanged: (state, {payload}: PayloadAction<Reach>) => {
+      state.reach = payload;
+    },
+  },
+});
+
+export const {languageChanged, reachChanged} = deviceSlice.actions;

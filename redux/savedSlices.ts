@@ -1,0 +1,15 @@
+import type {AnySchema} from 'yup';
+import {appearanceSchema} from '../features/appearance/AppearanceSlice';
+import type {RootState} from './store';
+
+export interface SavedSlice {
+  name: keyof RootState;
+  /** Stored with the state. A change of shape raises it and migrates the old. */
+  format: number;
+  schema: AnySchema;
+}
+
+/** The slices that outlive a restart, each under its own key. */
+export const SAVED_SLICES: SavedSlice[] = [
+  {name: 'appearance', format: 1, schema: appearanceSchema},
+];

@@ -1,0 +1,15 @@
+import {openFeed} from '../features/catalogue/CatalogueThunks';
+import {readLanguage} from '../features/device/DeviceThunks';
+import type {Services} from '../services/Services';
+import {keepStateSaved, readSavedState} from './persistence';
+import {createStore, type AppStore} from './store';
+
+/** The store, holding all that the first frame needs. */
+export const startStore = async (services: Services): Promise<AppStore> => {
+  const store = createStore(services, await readSavedState(services.storage));
+  keepStateSaved(store, services.storage);
+  store.dispatch(readLanguage());
+  store.dispatch(openFeed('games'));
+  store.dispatch(openFeed('venues'));
+  return store;
+};

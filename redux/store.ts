@@ -1,0 +1,66 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type {FeedKind} from '../core/catalogue/Feed';
+import {baseApi} from '../features/api/BaseApi';
+import {appearanceSlice} from '../features/appearance/AppearanceSlice';
+import {catalogueSlice} from '../features/catalogue/CatalogueSlice';
+import {createFeedSync, type FeedSync} from '../features/catalogue/FeedSync';
+import {deviceSlice} from '../features/device/DeviceSlice';
+import {sessionSlice} from '../features/session/SessionSlice';
+import {toastSlice} from '../features/toast/ToastSlice';
+import type {Services} from '../services/Services';
+
+const reducer = combineSlices(
+  baseApi,
+  appearanceSlice,
+  catalogueSlice,
+  deviceSlice,
+  sessionSlice,
+  toastSlice,
+);
+
+export type RootState = ReturnType<typeof reducer>;
+
+export interface ThunkExtra {
+  services: Services;
+  feeds: Record<FeedKind, FeedSync>;
+}
+
+export const createStore = (
+  services: Services,
+  preloadedState?: Partial<RootState>,
+) => {
+  const extraArgument: ThunkExtra = {
+    services,
+    feeds: {
+      games: createFeedSync(services.cache, 'games'),
+      venues: createFeedSync(services.cache, 'venues'),
+      songs: createFeedSync(services.cache, 'songs'),
+    },
+  };
+  return configureStore({
+    reducer,
+    preloadedState,
+    // The development checks would walk the whole catalogue at every action.
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
+    devTools: false,
+  });
+};
+
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
