@@ -1,0 +1,24 @@
+import {useMemo} from 'react';
+import {describeError} from '../../features/api/ApiError';
+import {showToast, type Toast} from '../../features/toast/ToastSlice';
+import {useAppDispatch} from '../../redux/hooks';
+
+interface Toaster {
+  show(tone: Toast['tone'], text: Toast['text']): void;
+  /** Tells why a call to the server failed. */
+  showError(error: unknown): void;
+}
+
+const useToast = (): Toaster => {
+  const dispatch = useAppDispatch();
+  return useMemo(
+    () => ({
+      show: (tone, text) => dispatch(showToast({tone, text})),
+      showError: error =>
+        dispatch(showToast({tone: 'danger', text: describeError(error)})),
+    }),
+    [dispatch],
+  );
+};
+
+export default useToast;

@@ -1,0 +1,19 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import MeScreen from '../FeatureScreens/Me/MeScreen';
+import type {TabRoutes} from './Routes';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+const MainTabs = () => (
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tabs.Screen name="Me" component={MeScreen} />
+  </Tabs.Navigator>
+);
+
+export default MainTabs;

@@ -1,0 +1,40 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ReportCategory} from '../../core/reports/Report';
+
+export type TabRoutes = {
+  Map: undefined;
+  Songs: undefined;
+  Scores: undefined;
+  Tools: undefined;
+  Me: undefined;
+  Maintain: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  VenueDetail: {venueId: string};
+  SongDetail: {songId: string};
+  RatingCalculator: {songId: string; chartId: string} | undefined;
+  QueueTimer: undefined;
+  CreditCounter: undefined;
+  SongPicker: undefined;
+  SignIn: undefined;
+  Favourites: undefined;
+  ReportForm: {category: ReportCategory; targetId?: string} | undefined;
+  MyReports: undefined;
+  ReportThread: {reportId: string};
+  GameEditor: {gameId?: string};
+  VenueEditor: {venueId?: string};
+  MachineEditor: {venueId: string; machineId?: string};
+  SongEditor: {songId?: string};
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

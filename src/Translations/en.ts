@@ -1,0 +1,11 @@
+import messages from '../../core/messages/en';
+import common from './en/common';
+import me from './en/me';
+import tabs from './en/tabs';
+
+export default {
+  common,
+  me,
+  messages,
+  tabs,
+};

@@ -1,0 +1,8 @@
+export default {
+  Map: 'Map',
+  Songs: 'Songs',
+  Scores: 'Scores',
+  Tools: 'Tools',
+  Me: 'Me',
+  Maintain: 'Maintain',
+};

@@ -1,0 +1,97 @@
+import {useId, type ReactNode} from 'react';
+import {StyleSheet, View, type ScrollViewProps} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import useTheme from '../Hooks/useTheme';
+import {blend, readableOn} from '../styles/Colour';
+import Icon, {type IconName} from './Icon';
+import Label from './Label';
+import Page from './Page';
+import PageScroll from './PageScroll';
+import PushedHeader from './PushedHeader';
+
+const WASH_HEIGHT = 300;
+
+interface DetailPageProps {
+  /** Of the wash; the accent if left out. */
+  color?: string;
+  icon: IconName;
+  category: string;
+  title: string;
+  byline?: string;
+  /** Round buttons at the top right. */
+  actions?: ReactNode;
+  /** Pinned at the foot. */
+  footer?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  children: ReactNode;
+}
+
+/** The frame of every Detail screen: wash, heading and scrolling sections. */
+const DetailPage = ({
+  color,
+  icon,
+  category,
+  title,
+  byline,
+  actions,
+  footer,
+  refreshControl,
+  children,
+}: DetailPageProps) => {
+  const theme = useTheme();
+  const gradientId = useId();
+  const hue = color ?? theme.accent.solid;
+  const wash = blend(hue, theme.page, theme.dark ? 0.32 : 0.24);
+  const ink = readableOn(hue, wash);
+
+  return (
+    <Page>
+      <View aria-hidden style={styles.wash}>
+        <Svg width="100%" height={WASH_HEIGHT}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={wash} />
+              <Stop offset="1" stopColor={theme.page} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      <PushedHeader>{actions}</PushedHeader>
+      <PageScroll refreshControl={refreshControl}>
+        <View style={styles.heading}>
+          <View style={styles.category}>
+            <Icon name={icon} size={16} color={ink} />
+            <Label variant="eyebrow" color={ink}>
+              {category}
+            </Label>
+          </View>
+          <Label variant="pageTitle" role="heading" selectable>
+            {title}
+          </Label>
+          {!!byline && (
+            <Label color={readableOn(theme.text2, wash)} selectable>
+              {byline}
+            </Label>
+          )}
+        </View>
+        {children}
+      </PageScroll>
+      {footer}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  wash: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
+  heading: {gap: 8, paddingTop: 8},
+  category: {flexDirection: 'row', alignItems: 'center', gap: 6},
+});
+
+export default DetailPage;

@@ -1,0 +1,50 @@
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import useTheme from '../Hooks/useTheme';
+import {FONT, TYPE} from '../styles/Theme';
+
+interface LabelProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  /** The secondary text colour. */
+  muted?: boolean;
+  color?: string;
+  centered?: boolean;
+}
+
+// Text doubles under the system's setting; what is already large grows less.
+const LARGEST_SCALED_SIZE = 44;
+
+/** All text in the app. */
+const Label = ({
+  variant = 'body',
+  muted,
+  color,
+  centered,
+  style,
+  ...rest
+}: LabelProps) => {
+  const theme = useTheme();
+  const type = TYPE[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.max(
+        1,
+        Math.min(2, LARGEST_SCALED_SIZE / type.fontSize),
+      )}
+      {...rest}
+      style={[
+        styles.text,
+        type,
+        {color: color ?? (muted ? theme.text2 : theme.text)},
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  text: {fontFamily: FONT, flexShrink: 1},
+  centered: {textAlign: 'center'},
+});
+
+export default Label;

@@ -1,0 +1,35 @@
+import type {Ref} from 'react';
+import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACE} from '../styles/Theme';
+
+interface PageScrollProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+/** A screen's scrolling body: sections between the gutters. */
+const PageScroll = ({contentContainerStyle, ...rest}: PageScrollProps) => {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...rest}
+      contentContainerStyle={[
+        styles.content,
+        {paddingBottom: SPACE.section + bottom},
+        contentContainerStyle,
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: SPACE.section,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: 8,
+  },
+});
+
+export default PageScroll;

@@ -1,0 +1,38 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Label from './Label';
+
+interface SectionProps {
+  title: string;
+  /** A count or other short fact at the right. */
+  aside?: string;
+  children: ReactNode;
+}
+
+const Section = ({title, aside, children}: SectionProps) => (
+  <View style={styles.section}>
+    <View style={styles.heading}>
+      <Label variant="eyebrow" role="heading" muted>
+        {title}
+      </Label>
+      {!!aside && (
+        <Label variant="meta" muted>
+          {aside}
+        </Label>
+      )}
+    </View>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  section: {gap: 10},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+});
+
+export default Section;

@@ -1,0 +1,96 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import useTheme from '../Hooks/useTheme';
+import {FONT, RADIUS, SPACE} from '../styles/Theme';
+import {themedStyles} from '../styles/ThemedStyles';
+import Icon, {type IconName} from './Icon';
+
+export interface TextBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  invalid?: boolean;
+  /** A button inside the right edge. */
+  trailing?: ReactNode;
+}
+
+/** The inset input inside Field and SearchBox. */
+const TextBox = ({
+  icon,
+  invalid,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextBoxProps) => {
+  const theme = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        focused && styles.focused,
+        invalid && styles.invalid,
+      ]}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} />
+        </View>
+      )}
+      <TextInput
+        placeholderTextColor={theme.text3}
+        selectionColor={theme.accent.solid}
+        keyboardAppearance={theme.dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        {...rest}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          icon && styles.afterIcon,
+          rest.multiline && styles.multiline,
+          style,
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(theme => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: theme.inset,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: theme.border,
+  },
+  focused: {borderColor: theme.accent.solid},
+  invalid: {borderColor: theme.danger.solid},
+  icon: {paddingLeft: 14},
+  // The box's border shows focus in place of the outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: SPACE.card,
+    paddingVertical: SPACE.between,
+    fontFamily: FONT,
+    fontSize: 16,
+    color: theme.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  afterIcon: {paddingLeft: 8},
+  multiline: {minHeight: 120, textAlignVertical: 'top'},
+}));
+
+export default TextBox;
