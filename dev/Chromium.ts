@@ -1,0 +1,21 @@
+import which from 'which';
+
+const NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+export const findChromium = (): string => {
+  const found =
+    process.env.CHROMIUM_PATH ||
+    NAMES.map(name => which.sync(name, {nothrow: true})).find(Boolean);
+  if (!found) {
+    throw new Error(
+      'Chromium was not found. Put it on PATH or set CHROMIUM_PATH.',
+    );
+  }
+  return found;
+};

@@ -1,0 +1,42 @@
+import {screen} from '@testing-library/react-native';
+import {createMemoryStorage} from '../support/MemoryServices';
+import {press, renderApp} from '../support/RenderApp';
+
+test('the chosen theme is there after a restart', async () => {
+  const services = await renderApp();
+  await press('Me', 'tab');
+  await press('Dark', 'radio');
+  screen.unmount();
+
+  await renderApp(services);
+  await press('Me', 'tab');
+  expect(screen.getByRole('radio', {name: 'Dark'})).toBeChecked();
+});
+
+test('a setting that could not be saved is told, and saved with the next', async () => {
+  const {storage} = await renderApp();
+  await press('Me', 'tab');
+  storage.full = true;
+  await press('Dark', 'radio');
+  expect(screen.getByText(/Free some storage space/)).toBeOnTheScreen();
+
+  storage.full = false;
+  await press('Light', 'radio');
+  expect(JSON.parse(storage.entries.get('appearance'))).toEqual({
+    format: 1,
+    state: {theme: 'light'},
+  });
+});
+
+test('storage that cannot be read offers a restart and overwrites nothing', async () => {
+  const storage = createMemoryStorage();
+  jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('locked'));
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const {splash} = await renderApp({storage});
+  logged.mockRestore();
+  expect(splash.hide).toHaveBeenCalled();
+  expect(storage.setMany).not.toHaveBeenCalled();
+
+  await press('Restart');
+  expect(screen.getByRole('tab', {name: 'Me'})).toBeOnTheScreen();
+});
