@@ -1,12 +1,14 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, {type FastifyInstance, type FastifyRequest} from 'fastify';
+import {enforceAccess} from './features/accounts/AccessHook';
+import {addAccountRoutes} from './features/accounts/AccountRoutes';
 import {addHealthRoutes} from './features/health/HealthRoutes';
 import {handleError} from './http/ErrorHandler';
 import {Refusal} from './http/Refusal';
 import type {ServerContext} from './ServerContext';
 
-const ROUTES = [addHealthRoutes];
+const ROUTES = [addAccountRoutes, addHealthRoutes];
 
 export const buildServer = (context: ServerContext): FastifyInstance => {
   const app = fastify({
@@ -33,6 +35,9 @@ export const buildServer = (context: ServerContext): FastifyInstance => {
     max: context.rateLimitPerMinute,
     timeWindow: 60_000,
   });
-  app.register(async scope => ROUTES.forEach(add => add(scope, context)));
+  app.register(async scope => {
+    enforceAccess(scope, context.db);
+    ROUTES.forEach(add => add(scope, context));
+  });
   return app;
 };

@@ -1,0 +1,44 @@
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+} from 'drizzle-orm/pg-core';
+import type {Role} from '../../../../core/accounts/User';
+
+export const users = pgTable('users', {
+  id: text().primaryKey(),
+  authId: text().notNull().unique('users_auth_id'),
+  displayName: text().notNull(),
+  role: text().$type<Role>().notNull().default('player'),
+  createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+});
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    usedAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+  },
+  table => [index('tokens_user').on(table.userId)],
+);
+
+/** An address's latest code. Both are stored as keyed hashes. */
+export const signInCodes = pgTable('sign_in_codes', {
+  addressHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: timestamp({withTimezone: true}).notNull(),
+});
+
+/** The columns, and their order, are the ones rate-limiter-flexible writes. */
+export const hourlyLimits = pgTable('hourly_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({mode: 'number'}),
+});
