@@ -11,13 +11,23 @@ type AppendFile = (
 const appendByUri: AppendFile = (data, field, {uri, name, type}) =>
   data.append(field, {uri, name, type} as unknown as Blob);
 
-const toDataUri = (blob: Blob): Promise<unknown> =>
+const readBlob = (
+  blob: Blob,
+  method: 'readAsDataURL' | 'readAsText',
+): Promise<string> =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
+    reader.onload = () => resolve(reader.result as string);
     reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
+    reader[method](blob);
   });
+
+/** The answer to a call for a picture, which may be a refusal. */
+const readPicture = async (blob: Blob, type: string): Promise<unknown> =>
+  type.startsWith('application/json')
+    ? JSON.parse(await readBlob(blob, 'readAsText'))
+    : // Android's blobs come without their type.
+      readBlob(blob.slice(0, blob.size, type), 'readAsDataURL');
 
 export const createBackendAdapter = (
   baseURL: string,
@@ -48,7 +58,7 @@ export const createBackendAdapter = (
 
   return {
     send: async ({path, body, form, image, onUploadProgress, ...rest}) => {
-      const {status, data} = await client.request<unknown>({
+      const {status, headers, data} = await client.request<unknown>({
         ...rest,
         url: path,
         data: form ? await toFormData(form) : body,
@@ -58,7 +68,9 @@ export const createBackendAdapter = (
       });
       return {
         status,
-        data: image && status === 200 ? await toDataUri(data as Blob) : data,
+        data: image
+          ? await readPicture(data as Blob, String(headers['content-type']))
+          : data,
       };
     },
   };

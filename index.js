@@ -1,0 +1,33 @@
+import {API_URL} from '@env';
+import {AppRegistry} from 'react-native';
+import App from './App';
+import {name} from './app.json';
+import {createBackendAdapter} from './services/adapters/BackendAdapter';
+import {connectivityAdapter} from './services/adapters/ConnectivityAdapter';
+import {filePickingAdapter} from './services/adapters/FilePickingAdapter';
+import {languageAdapter} from './services/adapters/LanguageAdapter';
+import {linkAdapter} from './services/adapters/LinkAdapter';
+import {positionAdapter} from './services/adapters/PositionAdapter';
+import {splashAdapter} from './services/adapters/SplashAdapter';
+import {cacheAdapter, storageAdapter} from './services/adapters/StorageAdapter';
+import {createTokenAdapter} from './services/adapters/TokenAdapter';
+import {vibrationAdapter} from './services/adapters/VibrationAdapter';
+
+/** @type {import('./services/Services').Services} */
+const services = {
+  backend: createBackendAdapter(API_URL),
+  storage: storageAdapter,
+  cache: cacheAdapter,
+  token: createTokenAdapter(storageAdapter),
+  position: positionAdapter,
+  connectivity: connectivityAdapter,
+  language: languageAdapter,
+  filePicking: filePickingAdapter,
+  links: linkAdapter,
+  vibration: vibrationAdapter,
+  splash: splashAdapter,
+};
+
+const Beatroam = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => Beatroam);

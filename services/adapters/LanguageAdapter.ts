@@ -1,0 +1,6 @@
+import {getLocales} from 'react-native-localize';
+import type {LanguageService} from '../LanguageService';
+
+export const languageAdapter: LanguageService = {
+  preferredTags: () => getLocales().map(locale => locale.languageTag),
+};
