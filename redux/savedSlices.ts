@@ -1,5 +1,6 @@
 import type {AnySchema} from 'yup';
 import {appearanceSchema} from '../features/appearance/AppearanceSlice';
+import {lastUserSchema} from '../features/session/LastUserSlice';
 import type {RootState} from './store';
 
 export interface SavedSlice {
@@ -12,4 +13,5 @@ export interface SavedSlice {
 /** The slices that outlive a restart, each under its own key. */
 export const SAVED_SLICES: SavedSlice[] = [
   {name: 'appearance', format: 1, schema: appearanceSchema},
+  {name: 'lastUser', format: 1, schema: lastUserSchema},
 ];

@@ -1,5 +1,7 @@
 import {openFeed} from '../features/catalogue/CatalogueThunks';
 import {readLanguage} from '../features/device/DeviceThunks';
+import {restoreSession} from '../features/session/RestoreSession';
+import {refreshUser} from '../features/session/SessionThunks';
 import type {Services} from '../services/Services';
 import {keepStateSaved, readSavedState} from './persistence';
 import {createStore, type AppStore} from './store';
@@ -11,5 +13,7 @@ export const startStore = async (services: Services): Promise<AppStore> => {
   store.dispatch(readLanguage());
   store.dispatch(openFeed('games'));
   store.dispatch(openFeed('venues'));
+  await restoreSession(store, services.token);
+  store.dispatch(refreshUser());
   return store;
 };

@@ -10,6 +10,7 @@ import {appearanceSlice} from '../features/appearance/AppearanceSlice';
 import {catalogueSlice} from '../features/catalogue/CatalogueSlice';
 import {createFeedSync, type FeedSync} from '../features/catalogue/FeedSync';
 import {deviceSlice} from '../features/device/DeviceSlice';
+import {lastUserSlice} from '../features/session/LastUserSlice';
 import {sessionSlice} from '../features/session/SessionSlice';
 import {toastSlice} from '../features/toast/ToastSlice';
 import type {Services} from '../services/Services';
@@ -19,6 +20,7 @@ const reducer = combineSlices(
   appearanceSlice,
   catalogueSlice,
   deviceSlice,
+  lastUserSlice,
   sessionSlice,
   toastSlice,
 );

@@ -1,4 +1,5 @@
-export type Role = 'player' | 'maintainer';
+export const ROLES = ['player', 'maintainer'] as const;
+export type Role = (typeof ROLES)[number];
 
 export interface User {
   id: string;

@@ -7,7 +7,7 @@ import type {
   BackendService,
 } from '../../services/BackendService';
 import {reachChanged} from '../device/DeviceSlice';
-import {sessionLapsed} from '../session/SessionSlice';
+import {sessionLapsed, signInNeeded} from '../session/SessionSlice';
 import type {ApiError} from './ApiError';
 
 const TIME_LIMIT_MS = 15_000;
@@ -96,6 +96,10 @@ export const callBackend = async (
     getState().session.token === session.token
   ) {
     dispatch(sessionLapsed());
+    // Reads also happen unasked, and must not put sign-in in the player's way.
+    if ((request.method ?? 'GET') !== 'GET') {
+      dispatch(signInNeeded());
+    }
   }
   return result;
 };

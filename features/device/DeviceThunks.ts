@@ -2,6 +2,7 @@ import {chooseLanguage} from '../../core/messages/Language';
 import type {AppThunk} from '../../redux/store';
 import {baseApi} from '../api/BaseApi';
 import {syncOpenFeeds} from '../catalogue/CatalogueThunks';
+import {refreshUser} from '../session/SessionThunks';
 import {languageChanged, reachChanged} from './DeviceSlice';
 
 export const readLanguage =
@@ -15,6 +16,7 @@ export const readLanguage =
 /** Asks the server again for the feeds and for whatever screens are showing. */
 export const refreshAll = (): AppThunk<Promise<void>> => dispatch => {
   dispatch(baseApi.internalActions.onFocus());
+  dispatch(refreshUser());
   return dispatch(syncOpenFeeds());
 };
 

@@ -1,25 +1,39 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Session, User} from '../../core/accounts/User';
+import type {User} from '../../core/accounts/User';
 
 interface SessionState {
   token: string | null;
+  /** Can be unknown for a token until the server has answered once. */
   user: User | null;
+  /** Rises each time that something the player did needed a new sign-in. */
+  prompts: number;
 }
 
-const initialState: SessionState = {token: null, user: null};
+const initialState: SessionState = {token: null, user: null, prompts: 0};
 
+/** Never saved as it is: the token goes to the token service alone. */
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, {payload}: PayloadAction<Session>) => payload,
-    sessionLapsed: () => initialState,
+    signedIn: (
+      _state,
+      {payload}: PayloadAction<{token: string; user: User | null}>,
+    ) => ({...initialState, ...payload}),
+    signedOut: () => initialState,
+    sessionLapsed: ({prompts}) => ({...initialState, prompts}),
+    signInNeeded: state => {
+      state.prompts++;
+    },
   },
   selectors: {
+    selectSignedIn: state => state.token !== null,
     selectUser: state => state.user,
     selectIsMaintainer: state => state.user?.role === 'maintainer',
   },
 });
 
-export const {signedIn, sessionLapsed} = sessionSlice.actions;
-export const {selectUser, selectIsMaintainer} = sessionSlice.selectors;
+export const {signedIn, signedOut, sessionLapsed, signInNeeded} =
+  sessionSlice.actions;
+export const {selectSignedIn, selectUser, selectIsMaintainer} =
+  sessionSlice.selectors;
