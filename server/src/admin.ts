@@ -1,0 +1,11 @@
+import {Command} from 'commander';
+import {describeFailure} from './commands/AdminCommand';
+
+const program = new Command('npm run admin --').description(
+  'Looks after the data in the database that DATABASE_URL names.',
+);
+
+program.parseAsync().catch((error: Error) => {
+  console.error(describeFailure(error));
+  process.exitCode = 1;
+});
