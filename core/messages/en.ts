@@ -1,10 +1,12 @@
 import accounts from './en/accounts';
+import catalogue from './en/catalogue';
 import device from './en/device';
 import errors from './en/errors';
 import fields from './en/fields';
 
 export default {
   accounts,
+  catalogue,
   device,
   errors,
   fields,

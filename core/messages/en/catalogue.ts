@@ -1,0 +1,15 @@
+export default {
+  colour: 'Enter a colour such as #E4007F.',
+  https: 'Enter an address that starts with https://.',
+  time: 'Enter a time such as 10:00.',
+  timeZone: 'Enter a time zone such as Asia/Tokyo.',
+  weekdays: 'Give hours for weekdays 0 (Sunday) to 6 only.',
+  noPoint: '0, 0 is in the ocean. Give the venue’s real position.',
+  bpmRange: 'Enter less than the highest BPM.',
+  unknownGame: 'This game no longer exists.',
+  gameNameTaken: 'There is already a game named {{name}}.',
+  gameInUse:
+    'This game is in use and cannot be deleted. Machines: {{machines, number}}. Songs: {{songs, number}}.',
+  nothingToRestore:
+    'Nothing to restore: this is already undone, or was changed since.',
+};
