@@ -8,6 +8,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 const MIGRATIONS = path.join(__dirname, '../../migrations');
+const OPTIONS = {casing: 'snake_case'} as const;
 
 export const openDatabase = (url: string): Database => {
   const pool = new Pool({
@@ -18,7 +19,18 @@ export const openDatabase = (url: string): Database => {
   // it. Without these listeners it would also end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  return drizzle(pool, {casing: 'snake_case'});
+  const db = drizzle(pool, OPTIONS);
+  // Drizzle's own version never returns a connection on which `begin` failed,
+  // so a few cut connections would leave the pool empty for good.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, OPTIONS).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 };
 
 /** Safe to call from several copies at once: they take turns. */

@@ -1,0 +1,153 @@
+import {sql} from 'drizzle-orm';
+import chunk from 'lodash/chunk';
+import type {FeedKind, FeedRecords} from '../../../../core/catalogue/Feed';
+import type {HistoryAction} from '../../../../core/history/History';
+import {insertAll} from '../../database/Bulk';
+import type {Database, Transaction} from '../../database/Database';
+import {randomId} from '../../database/Ids';
+import {gameRules} from '../games/GameRules';
+import {historyEntries, historyRecords} from '../history/HistoryTables';
+import {songRules} from '../songs/SongRules';
+import {venueRules} from '../venues/VenueRules';
+import {readRecordsById} from './CatalogueReader';
+import {revisionCounter} from './CatalogueTables';
+import {sameContent, type Drafts, type WriteRules} from './Drafts';
+import {deleteRows, putRows} from './RecordRows';
+
+const BATCH_SIZE = 500;
+
+const RULES: {[Kind in FeedKind]: WriteRules<Kind>} = {
+  games: gameRules,
+  venues: venueRules,
+  songs: songRules,
+};
+
+/** One revision of one feed, and one entry in the history. */
+export interface Change<Kind extends FeedKind> {
+  kind: Kind;
+  action: HistoryAction;
+  /** The name of the record, the region or the file. */
+  label: string;
+  /** Null for a command. */
+  authorId: string | null;
+  save?: readonly Drafts[Kind][];
+  remove?: readonly string[];
+  /** Told how many of `save` are done. */
+  onProgress?: (done: number) => void;
+}
+
+export interface Written<Kind extends FeedKind> {
+  /** The history entry; null when all was already so, and nothing was written. */
+  entryId: string | null;
+  /** Each of `save` as it is now stored. */
+  records: FeedRecords[Kind][];
+  added: number;
+  updated: number;
+  deleted: number;
+}
+
+export interface CatalogueEdit {
+  /** No other writer runs meanwhile, so what is read here stays true. */
+  tx: Transaction;
+  write<Kind extends FeedKind>(change: Change<Kind>): Promise<Written<Kind>>;
+}
+
+const applyChange = async <Kind extends FeedKind>(
+  tx: Transaction,
+  revision: number,
+  change: Change<Kind>,
+): Promise<Written<Kind>> => {
+  const {kind, action, label, authorId, save = [], remove = []} = change;
+  const stamp = {revision, action, createdAt: new Date().toISOString()};
+  const finish = await RULES[kind](tx, {...stamp, save, remove});
+  const records: FeedRecords[Kind][] = [];
+  const counts = {added: 0, updated: 0, deleted: 0};
+
+  const remember = (
+    ids: string[],
+    stored: Map<string, FeedRecords[Kind]>,
+  ): Promise<unknown> =>
+    tx.execute(
+      insertAll(
+        historyRecords,
+        ids.map(id => ({revision, recordId: id, before: stored.get(id)})),
+      ),
+    );
+
+  for (const batch of chunk(remove, BATCH_SIZE)) {
+    const stored = await readRecordsById(tx, kind, batch);
+    const ids = [...stored.keys()];
+    await deleteRows(tx, kind, ids, revision);
+    await remember(ids, stored);
+    counts.deleted += ids.length;
+  }
+
+  for (const batch of chunk(save, BATCH_SIZE)) {
+    const givenIds = batch.flatMap(draft => draft.id ?? []);
+    const stored = await readRecordsById(tx, kind, givenIds);
+    const changed: FeedRecords[Kind][] = [];
+    for (const draft of batch) {
+      const id = draft.id ?? randomId();
+      const old = stored.get(id);
+      const record = finish(draft, id, old);
+      if (old && sameContent(old, record)) {
+        records.push(old);
+      } else {
+        records.push(record);
+        changed.push(record);
+      }
+    }
+    if (changed.length) {
+      const ids = changed.map(record => record.id);
+      const replacedIds = ids.filter(id => stored.has(id));
+      await putRows(tx, kind, changed, replacedIds);
+      await remember(ids, stored);
+      counts.updated += replacedIds.length;
+      counts.added += ids.length - replacedIds.length;
+    }
+    change.onProgress?.(records.length);
+  }
+
+  if (!counts.added && !counts.updated && !counts.deleted) {
+    return {entryId: null, records, ...counts};
+  }
+  const entryId = randomId();
+  await tx.update(revisionCounter).set({revision});
+  await tx.insert(historyEntries).values({
+    id: entryId,
+    kind,
+    label,
+    authorId,
+    byCommand: authorId === null,
+    ...stamp,
+    ...counts,
+  });
+  return {entryId, records, ...counts};
+};
+
+/** Waits for the writer before this one, and gives the revision that it left. */
+const holdCounter = async (tx: Transaction): Promise<number> => {
+  const [{revision}] = await tx
+    .insert(revisionCounter)
+    .values({id: 1, revision: 0})
+    .onConflictDoUpdate({target: revisionCounter.id, set: {id: 1}})
+    .returning();
+  return revision;
+};
+
+/** The only way to change the catalogue. All of `work` commits, or none. */
+export const editCatalogue = <Result>(
+  db: Database,
+  work: (edit: CatalogueEdit) => Promise<Result>,
+): Promise<Result> =>
+  db.transaction(async tx => {
+    // An edit stuck behind a long import fails before the app stops waiting,
+    // so that it cannot land after its author was told to try again.
+    await tx.execute(sql`set local lock_timeout = '12s'`);
+    await holdCounter(tx);
+    return work({
+      tx,
+      write: async change =>
+        applyChange(tx, (await holdCounter(tx)) + 1, change),
+    });
+  });
