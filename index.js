@@ -1,4 +1,4 @@
-import {API_URL} from '@env';
+import {API_URL, MAPBOX_TOKEN} from '@env';
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name} from './app.json';
@@ -7,6 +7,7 @@ import {connectivityAdapter} from './services/adapters/ConnectivityAdapter';
 import {filePickingAdapter} from './services/adapters/FilePickingAdapter';
 import {languageAdapter} from './services/adapters/LanguageAdapter';
 import {linkAdapter} from './services/adapters/LinkAdapter';
+import {createMapAdapter} from './services/adapters/MapAdapter';
 import {positionAdapter} from './services/adapters/PositionAdapter';
 import {splashAdapter} from './services/adapters/SplashAdapter';
 import {cacheAdapter, storageAdapter} from './services/adapters/StorageAdapter';
@@ -20,6 +21,7 @@ const services = {
   cache: cacheAdapter,
   token: createTokenAdapter(storageAdapter),
   position: positionAdapter,
+  map: createMapAdapter(MAPBOX_TOKEN),
   connectivity: connectivityAdapter,
   language: languageAdapter,
   filePicking: filePickingAdapter,

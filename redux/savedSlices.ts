@@ -1,6 +1,8 @@
 import type {AnySchema} from 'yup';
 import {appearanceSchema} from '../features/appearance/AppearanceSlice';
 import {lastUserSchema} from '../features/session/LastUserSlice';
+import {originSchema} from '../features/venues/OriginSlice';
+import {venueFilterSchema} from '../features/venues/VenueFilterSlice';
 import type {RootState} from './store';
 
 export interface SavedSlice {
@@ -14,4 +16,6 @@ export interface SavedSlice {
 export const SAVED_SLICES: SavedSlice[] = [
   {name: 'appearance', format: 1, schema: appearanceSchema},
   {name: 'lastUser', format: 1, schema: lastUserSchema},
+  {name: 'origin', format: 1, schema: originSchema},
+  {name: 'venueFilter', format: 1, schema: venueFilterSchema},
 ];

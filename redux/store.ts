@@ -13,6 +13,8 @@ import {deviceSlice} from '../features/device/DeviceSlice';
 import {lastUserSlice} from '../features/session/LastUserSlice';
 import {sessionSlice} from '../features/session/SessionSlice';
 import {toastSlice} from '../features/toast/ToastSlice';
+import {originSlice} from '../features/venues/OriginSlice';
+import {venueFilterSlice} from '../features/venues/VenueFilterSlice';
 import type {Services} from '../services/Services';
 
 const reducer = combineSlices(
@@ -20,9 +22,11 @@ const reducer = combineSlices(
   appearanceSlice,
   catalogueSlice,
   deviceSlice,
+  originSlice,
   lastUserSlice,
   sessionSlice,
   toastSlice,
+  venueFilterSlice,
 );
 
 export type RootState = ReturnType<typeof reducer>;

@@ -5,6 +5,7 @@ import type {FilePickingService} from './FilePickingService';
 import type {ImagePickingService} from './ImagePickingService';
 import type {LanguageService} from './LanguageService';
 import type {LinkService} from './LinkService';
+import type {MapService} from './MapService';
 import type {PhotoLibraryService} from './PhotoLibraryService';
 import type {PositionService} from './PositionService';
 import type {SplashService} from './SplashService';
@@ -21,6 +22,7 @@ export interface Services {
   cache: StorageService;
   token: TokenService;
   position: PositionService;
+  map: MapService;
   connectivity: ConnectivityService;
   language: LanguageService;
   photoLibrary: PhotoLibraryService;

@@ -5,6 +5,7 @@ export interface DeviceSettings {
   /** `latitude, longitude` */
   position: string;
   location: 'granted' | 'denied' | 'no fix';
+  map: 'normal' | 'tiles fail' | 'no token';
   photos: 'granted' | 'denied';
   language: string;
   network: 'normal' | 'slow' | 'no answer' | 'offline';
@@ -22,6 +23,7 @@ type DeviceState = DeviceSettings & DeviceTraces;
 const DEFAULTS: DeviceSettings = {
   position: '35.6984, 139.7731',
   location: 'granted',
+  map: 'normal',
   photos: 'granted',
   language: navigator.language,
   network: 'normal',

@@ -5,6 +5,7 @@ import {
 } from '../../services/adapters/StorageAdapter';
 import type {Services} from '../../services/Services';
 import {device} from './Device';
+import {map} from './standIns/map/MapStandIn';
 import {backend, connectivity} from './standIns/Network';
 import {filePicking, imagePicking} from './standIns/Pickers';
 
@@ -18,6 +19,7 @@ export const previewServices: Services = {
   connectivity,
   filePicking,
   imagePicking,
+  map,
   storage: storageAdapter,
   cache: cacheAdapter,
   token: {

@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from 'react-native-reanimated';
+import VenueDetailScreen from '../FeatureScreens/Venues/VenueDetailScreen';
 import useStayCurrent from '../Hooks/useStayCurrent';
 import useTheme from '../Hooks/useTheme';
 import {useServices} from '../Providers/ServicesProvider';
@@ -27,6 +28,7 @@ const RootStack = () => {
           animation: still ? 'none' : 'fade',
         }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import {createMemoryBackend} from './MemoryBackend';
+import {memoryMap} from './MemoryMap';
 
 export const createMemoryStorage = () => {
   const storage = {
@@ -44,6 +45,7 @@ export const createMemoryServices = (overrides = {}) => {
         point: {lat: 35.6984, lon: 139.7731},
       }),
     },
+    map: memoryMap,
     connectivity: {subscribe: jest.fn(() => () => {})},
     language: {preferredTags: () => ['en-US']},
     photoLibrary: {

@@ -4,6 +4,7 @@ import MailList from './MailList';
 
 const CHOICES: [keyof DeviceSettings, string, string[]][] = [
   ['location', 'Location', ['granted', 'denied', 'no fix']],
+  ['map', 'Map', ['normal', 'tiles fail', 'no token']],
   ['photos', 'Photos', ['granted', 'denied']],
   ['network', 'Network', ['normal', 'slow', 'no answer', 'offline']],
   [

@@ -1,0 +1,100 @@
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, View} from 'react-native';
+import {directionsLink} from '../../../core/venues/Directions';
+import {selectVenuesById} from '../../../features/catalogue/CatalogueSelectors';
+import {syncFeed} from '../../../features/catalogue/CatalogueThunks';
+import {selectIsMaintainer} from '../../../features/session/SessionSlice';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import useNow from '../../Hooks/useNow';
+import usePullToRefresh from '../../Hooks/usePullToRefresh';
+import useToast from '../../Hooks/useToast';
+import type {ScreenProps} from '../../Navigators/Routes';
+import {useServices} from '../../Providers/ServicesProvider';
+import ActionBar from '../../UIElements/ActionBar';
+import Button from '../../UIElements/Button';
+import DetailPage from '../../UIElements/DetailPage';
+import Label from '../../UIElements/Label';
+import OfflineBanner from '../../UIElements/OfflineBanner';
+import RoundButton from '../../UIElements/RoundButton';
+import MachineList from './components/MachineList';
+import MissingVenueView from './components/MissingVenueView';
+import OpenCard from './components/OpenCard';
+import WeekHours from './components/WeekHours';
+import useVenueWords from './useVenueWords';
+
+const VenueDetailScreen = ({route, navigation}: ScreenProps<'VenueDetail'>) => {
+  const {venueId} = route.params;
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {links} = useServices();
+  const toast = useToast();
+  const words = useVenueWords();
+  const now = useNow();
+  const venue = useAppSelector(selectVenuesById).get(venueId);
+  const maintainer = useAppSelector(selectIsMaintainer);
+  const refreshControl = usePullToRefresh(() => dispatch(syncFeed('venues')));
+
+  if (!venue) {
+    return <MissingVenueView />;
+  }
+
+  const handleDirections = (): Promise<void> =>
+    links
+      .open(directionsLink(venue, Platform.OS))
+      .catch(() => toast.show('danger', t('venues.detail.noMapsApp')));
+
+  return (
+    <DetailPage
+      icon="map-marker"
+      category={venue.region || t('venues.detail.category')}
+      title={venue.name}
+      byline={venue.address}
+      refreshControl={refreshControl}
+      actions={
+        <>
+          {maintainer && (
+            <RoundButton
+              icon="pencil-outline"
+              label={t('venues.detail.edit')}
+              onPress={() => navigation.navigate('VenueEditor', {venueId})}
+            />
+          )}
+        </>
+      }
+      footer={
+        <ActionBar>
+          <Button
+            icon="directions"
+            label={t('venues.detail.directions')}
+            onPress={handleDirections}
+          />
+        </ActionBar>
+      }>
+      <OfflineBanner />
+      <OpenCard venue={venue} now={now} />
+      <MachineList venue={venue} editable={maintainer} />
+      <WeekHours venue={venue} now={now} />
+      <View style={styles.upkeep}>
+        <Button
+          small
+          look="plain"
+          icon="flag-outline"
+          label={t('venues.detail.report')}
+          onPress={() =>
+            navigation.navigate('ReportForm', {
+              category: 'venue',
+              targetId: venueId,
+            })
+          }
+        />
+        <Label variant="meta" muted centered>
+          {t('venues.detail.updated', {date: words.date(venue.updatedAt)})}
+        </Label>
+      </View>
+    </DetailPage>
+  );
+};
+
+const styles = StyleSheet.create({upkeep: {gap: 10}});
+
+export default VenueDetailScreen;

@@ -1,0 +1,134 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Game} from '../../../../core/games/Game';
+import type {Machine, QueueMode} from '../../../../core/venues/Venue';
+import useTheme from '../../../Hooks/useTheme';
+import {RADIUS, SPACE} from '../../../styles/Theme';
+import type {IconName} from '../../../UIElements/Icon';
+import Label from '../../../UIElements/Label';
+import RoundButton from '../../../UIElements/RoundButton';
+import Tag from '../../../UIElements/Tag';
+import TagRow from '../../../UIElements/TagRow';
+
+const QUEUE_ICONS: Record<QueueMode, IconName> = {
+  card: 'card-outline',
+  coin_line: 'circle-multiple-outline',
+  app_ticket: 'cellphone',
+  free_line: 'human-queue',
+  unknown: 'help-circle-outline',
+};
+
+const CONDITION_TONES = {
+  good: 'success',
+  faulty: 'warning',
+  out_of_order: 'danger',
+} as const;
+
+interface MachineRowProps {
+  machine: Machine;
+  /** Missing while the games lag behind the venues in a sync. */
+  game: Game | undefined;
+  editable: boolean;
+}
+
+const MachineRow = ({machine, game, editable}: MachineRowProps) => {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const {id, venueId, version, count, queueMode, price, condition, note} =
+    machine;
+  const trio = game ? theme.trioOf(game.color) : theme.neutral;
+  const title = game?.name ?? t('venues.detail.unknownGame');
+  const named = {machine: `${title} ${version}`.trim()};
+
+  return (
+    <View testID="machine-row" style={styles.row}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('venues.machineCount', {count})}
+        style={[
+          styles.count,
+          {backgroundColor: trio.fill, borderColor: trio.border},
+        ]}>
+        <Label variant="cardTitle" color={trio.text}>
+          {t('venues.detail.times', {number: count})}
+        </Label>
+      </View>
+      <View style={styles.texts}>
+        <View>
+          <Label variant="cardTitle">{title}</Label>
+          {!!version && (
+            <Label variant="meta" muted>
+              {version}
+            </Label>
+          )}
+        </View>
+        <TagRow>
+          <Tag
+            icon={QUEUE_ICONS[queueMode]}
+            label={t(`venues.queueModes.${queueMode}`)}
+          />
+          {!!price && <Tag label={price} />}
+          {condition !== 'unknown' && (
+            <Tag
+              tone={CONDITION_TONES[condition]}
+              label={t(`venues.conditions.${condition}`)}
+            />
+          )}
+        </TagRow>
+        {!!note && (
+          <Label variant="meta" muted selectable>
+            {note}
+          </Label>
+        )}
+      </View>
+      <View style={styles.buttons}>
+        <RoundButton
+          look="bare"
+          icon="flag-outline"
+          label={t('venues.detail.reportMachine', named)}
+          onPress={() =>
+            navigation.navigate('ReportForm', {
+              category: 'machine',
+              targetId: id,
+            })
+          }
+        />
+        {editable && (
+          <RoundButton
+            look="bare"
+            icon="pencil-outline"
+            label={t('venues.detail.editMachine', named)}
+            onPress={() =>
+              navigation.navigate('MachineEditor', {venueId, machineId: id})
+            }
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: 14,
+    paddingVertical: 14,
+  },
+  count: {
+    minWidth: SPACE.touch,
+    minHeight: SPACE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+  },
+  texts: {flex: 1, gap: 6, marginLeft: SPACE.between},
+  buttons: {marginRight: 4},
+});
+
+export default MachineRow;

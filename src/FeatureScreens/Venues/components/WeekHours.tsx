@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {deviceClock, hasHours} from '../../../../core/venues/OpeningHours';
+import type {Period, Venue, Weekday} from '../../../../core/venues/Venue';
+import useTheme from '../../../Hooks/useTheme';
+import {SPACE} from '../../../styles/Theme';
+import {themedStyles} from '../../../styles/ThemedStyles';
+import Card from '../../../UIElements/Card';
+import Label from '../../../UIElements/Label';
+import Section from '../../../UIElements/Section';
+import useVenueWords from '../useVenueWords';
+
+const MIDNIGHT = '00:00';
+const FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
+
+interface WeekHoursProps {
+  venue: Venue;
+  now: Date;
+}
+
+const WeekHours = ({venue: {hours, hoursNote}, now}: WeekHoursProps) => {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const styles = useStyles();
+  const words = useVenueWords();
+  const known = hasHours(hours);
+
+  const wordPeriod = ({open, close}: Period): string => {
+    if (close !== MIDNIGHT) {
+      const kind = close > open ? 'period' : 'overnight';
+      return t(`venues.hours.${kind}`, {open, close});
+    }
+    return open === MIDNIGHT
+      ? t('venues.hours.allDay')
+      : t('venues.hours.period', {open, close: '24:00'});
+  };
+
+  const renderDay = (day: Weekday) => {
+    const today = day === deviceClock(now).weekday;
+    const periods = (hours[day] ?? []).map(wordPeriod).join('\n');
+    return (
+      <View key={day} accessible style={[styles.day, today && styles.today]}>
+        <Label
+          variant="chip"
+          color={today ? theme.accent.text : theme.text2}
+          style={styles.name}>
+          {words.weekday(day)}
+          {today && ` · ${t('venues.hours.today')}`}
+        </Label>
+        <Label variant="chip" muted={!periods} style={styles.periods}>
+          {periods || t('venues.hours.closed')}
+        </Label>
+      </View>
+    );
+  };
+
+  return known || hoursNote ? (
+    <Section title={t('venues.hours.title')}>
+      <Card flush>
+        {known && FROM_MONDAY.map(renderDay)}
+        {!!hoursNote && (
+          <Label muted={known} selectable style={styles.note}>
+            {hoursNote}
+          </Label>
+        )}
+      </Card>
+    </Section>
+  ) : null;
+};
+
+const useStyles = themedStyles(theme => ({
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.between,
+    paddingHorizontal: SPACE.card,
+    paddingVertical: 11,
+  },
+  today: {backgroundColor: theme.accent.fill},
+  name: {flexGrow: 1},
+  periods: {textAlign: 'right', fontVariant: ['tabular-nums']},
+  note: {paddingHorizontal: SPACE.card, paddingVertical: SPACE.between},
+}));
+
+export default WeekHours;
