@@ -1,0 +1,7 @@
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="ja" />
+    <locale android:name="zh-Hant" />
+    <locale android:name="zh-Hans" />
+    <locale android:name="ko" />
+</locale-config>
