@@ -3,6 +3,7 @@ import catalogue from './en/catalogue';
 import device from './en/device';
 import errors from './en/errors';
 import fields from './en/fields';
+import reports from './en/reports';
 
 export default {
   accounts,
@@ -10,4 +11,5 @@ export default {
   device,
   errors,
   fields,
+  reports,
 };

@@ -3,12 +3,19 @@ import rateLimit from '@fastify/rate-limit';
 import fastify, {type FastifyInstance, type FastifyRequest} from 'fastify';
 import {enforceAccess} from './features/accounts/AccessHook';
 import {addAccountRoutes} from './features/accounts/AccountRoutes';
+import {addFavouriteRoutes} from './features/favourites/FavouriteRoutes';
 import {addHealthRoutes} from './features/health/HealthRoutes';
+import {addReportRoutes} from './features/reports/ReportRoutes';
 import {handleError} from './http/ErrorHandler';
 import {Refusal} from './http/Refusal';
 import type {ServerContext} from './ServerContext';
 
-const ROUTES = [addAccountRoutes, addHealthRoutes];
+const ROUTES = [
+  addAccountRoutes,
+  addFavouriteRoutes,
+  addHealthRoutes,
+  addReportRoutes,
+];
 
 export const buildServer = (context: ServerContext): FastifyInstance => {
   const app = fastify({

@@ -1,9 +1,11 @@
 import {Command} from 'commander';
 import {describeFailure} from './commands/AdminCommand';
+import {addRoleCommands} from './commands/RoleCommands';
 
 const program = new Command('npm run admin --').description(
   'Looks after the data in the database that DATABASE_URL names.',
 );
+addRoleCommands(program);
 
 program.parseAsync().catch((error: Error) => {
   console.error(describeFailure(error));

@@ -1,8 +1,9 @@
 import {randomInt} from 'node:crypto';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {Role, User} from '../../../../core/accounts/User';
-import type {Queryable} from '../../database/Database';
+import type {Queryable, Transaction} from '../../database/Database';
 import {randomId} from '../../database/Ids';
+import {Refusal} from '../../http/Refusal';
 import {users} from './AccountTables';
 
 export const toUser = (row: typeof users.$inferSelect): User => ({
@@ -26,7 +27,7 @@ export const ensureUser = async (
   return toUser(row);
 };
 
-/** False when the address was no maintainer's. */
+/** False when the address has no account. */
 export const revokeMaintainer = async (
   db: Queryable,
   authId: string,
@@ -34,6 +35,18 @@ export const revokeMaintainer = async (
   const {rowCount} = await db
     .update(users)
     .set({role: 'player'})
-    .where(and(eq(users.authId, authId), eq(users.role, 'maintainer')));
+    .where(eq(users.authId, authId));
   return rowCount === 1;
+};
+
+/** Until the transaction ends, the user's other writes and their deletion wait. */
+export const holdUser = async (tx: Transaction, {id}: User): Promise<void> => {
+  const [held] = await tx
+    .select({id: users.id})
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update');
+  if (!held) {
+    throw new Refusal(401);
+  }
 };

@@ -1,0 +1,56 @@
+import {and, desc, eq} from 'drizzle-orm';
+import type {FastifyInstance} from 'fastify';
+import type {Favourite} from '../../../../core/accounts/User';
+import type {List} from '../../../../core/api/Envelope';
+import {callerOf, FOR_MEMBERS} from '../../http/Access';
+import {pathParam} from '../../http/PathParam';
+import {Refusal} from '../../http/Refusal';
+import type {ServerContext} from '../../ServerContext';
+import {favourites} from './FavouriteTables';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export const addFavouriteRoutes = (
+  app: FastifyInstance,
+  {db}: ServerContext,
+): void => {
+  app.get(
+    '/favourites',
+    FOR_MEMBERS,
+    async (request): Promise<List<Favourite>> => ({
+      items: await db
+        .select()
+        .from(favourites)
+        .where(eq(favourites.userId, callerOf(request).id))
+        .orderBy(desc(favourites.createdAt)),
+    }),
+  );
+
+  app.put('/favourites/:venueId', FOR_MEMBERS, async (request, reply) => {
+    await db
+      .insert(favourites)
+      .values({
+        userId: callerOf(request).id,
+        venueId: pathParam(request, 'venueId'),
+      })
+      .onConflictDoNothing()
+      .catch(error => {
+        throw error.cause?.code === FOREIGN_KEY_VIOLATION
+          ? new Refusal(404)
+          : error;
+      });
+    return reply.code(204).send();
+  });
+
+  app.delete('/favourites/:venueId', FOR_MEMBERS, async (request, reply) => {
+    await db
+      .delete(favourites)
+      .where(
+        and(
+          eq(favourites.userId, callerOf(request).id),
+          eq(favourites.venueId, pathParam(request, 'venueId')),
+        ),
+      );
+    return reply.code(204).send();
+  });
+};

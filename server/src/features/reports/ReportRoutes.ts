@@ -1,0 +1,97 @@
+import multipart from '@fastify/multipart';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import pickBy from 'lodash/pickBy';
+import {number, object, string} from 'yup';
+import {REPORT_STATUSES} from '../../../../core/reports/Report';
+import {replySchema} from '../../../../core/reports/ReportSchema';
+import {storableText} from '../../../../core/validation/Text';
+import {callerOf, FOR_MAINTAINERS, FOR_MEMBERS} from '../../http/Access';
+import {pathParam} from '../../http/PathParam';
+import {parse} from '../../http/Refusal';
+import type {ServerContext} from '../../ServerContext';
+import {addReply, deleteReport, moveReport} from './ReportChanges';
+import {fileReport} from './ReportFiling';
+import {readImage, readOwnReports, readQueue, readThread} from './ReportReader';
+import {readUpload} from './ReportUpload';
+
+const statusSchema = string().oneOf(REPORT_STATUSES);
+const moveSchema = object({status: statusSchema.required()});
+const querySchema = object({
+  status: statusSchema,
+  cursor: number().integer().min(1).max(Number.MAX_SAFE_INTEGER),
+  size: string()
+    .oneOf(['large', 'thumb'] as const)
+    .default('large'),
+});
+const headerSchema = object({'idempotency-key': storableText(200)});
+
+/** An empty parameter counts as left out. */
+const queryOf = (request: FastifyRequest) =>
+  parse(querySchema, pickBy(request.query as object));
+
+const idempotencyKeyOf = (request: FastifyRequest): string | undefined =>
+  parse(headerSchema, request.headers)['idempotency-key'] || undefined;
+
+export const addReportRoutes = (
+  app: FastifyInstance,
+  context: ServerContext,
+): void => {
+  const {db} = context;
+
+  app.register(async uploads => {
+    await uploads.register(multipart);
+    uploads.post('/reports', FOR_MEMBERS, async (request, reply) => {
+      const user = callerOf(request);
+      const id = await fileReport(context, {
+        user,
+        idempotencyKey: idempotencyKeyOf(request),
+        ...(await readUpload(request)),
+      });
+      return reply.code(201).send(await readThread(db, user, id));
+    });
+  });
+
+  app.get('/reports', FOR_MEMBERS, async request =>
+    readOwnReports(db, callerOf(request), queryOf(request).cursor),
+  );
+
+  app.get('/reports/:id', FOR_MEMBERS, async request =>
+    readThread(db, callerOf(request), pathParam(request, 'id')),
+  );
+
+  app.delete('/reports/:id', FOR_MEMBERS, async (request, reply) => {
+    await deleteReport(db, callerOf(request), pathParam(request, 'id'));
+    return reply.code(204).send();
+  });
+
+  app.post('/reports/:id/replies', FOR_MEMBERS, async (request, reply) => {
+    const added = await addReply(db, callerOf(request), {
+      reportId: pathParam(request, 'id'),
+      body: parse(replySchema, request.body).body,
+      idempotencyKey: idempotencyKeyOf(request),
+    });
+    return reply.code(201).send(added);
+  });
+
+  app.get('/images/:key', FOR_MEMBERS, async (request, reply) => {
+    const jpeg = await readImage(
+      db,
+      callerOf(request),
+      pathParam(request, 'key'),
+      queryOf(request).size,
+    );
+    return reply.type('image/jpeg').send(jpeg);
+  });
+
+  app.get('/report-queue', FOR_MAINTAINERS, async request => {
+    const {status, cursor} = queryOf(request);
+    return readQueue(db, status, cursor);
+  });
+
+  app.patch('/reports/:id', FOR_MAINTAINERS, async request => {
+    const user = callerOf(request);
+    const id = pathParam(request, 'id');
+    await moveReport(db, user, id, parse(moveSchema, request.body).status);
+    return readThread(db, user, id);
+  });
+};
