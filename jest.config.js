@@ -24,6 +24,7 @@ module.exports = {
   projects: [
     {...onNode, displayName: 'core', roots: ['test/core']},
     {...onNode, displayName: 'server', roots: ['test/server']},
+    {...onNode, displayName: 'native', roots: ['test/native']},
     {
       displayName: 'app',
       testMatch: ['<rootDir>/test/{features,screens,adapters}/**/*.test.*'],
