@@ -43,3 +43,12 @@ export interface RestoreResult {
   restored: number;
   skipped: number;
 }
+
+export const isRestorable = (
+  action: HistoryAction,
+  change: RecordChange,
+): boolean => action === 'edit' || !change.editedSince;
+
+/** False where the list alone shows that a restore would be refused. */
+export const canRestore = ({action, change}: HistoryEntry): boolean =>
+  !change || isRestorable(action, change);

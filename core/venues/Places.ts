@@ -3,6 +3,19 @@ import {createTextIndex, type TextIndex} from '../text/TextIndex';
 import {middleOf} from './Geography';
 import type {Place, Venue} from './Venue';
 
+/** All that the search reads of a venue. */
+export const PLACE_FIELDS = [
+  'id',
+  'name',
+  'aliases',
+  'address',
+  'region',
+  'regionAliases',
+  'lat',
+  'lon',
+] as const;
+type PlacedVenue = Pick<Venue, (typeof PLACE_FIELDS)[number]>;
+
 export type PlaceSearch = (query: string) => Place[];
 
 const SUGGESTED = 10;
@@ -16,9 +29,9 @@ const compareText = (one: string, other: string): number =>
   one < other ? -1 : one > other ? 1 : 0;
 
 const groupRegions = (
-  venues: readonly Venue[],
+  venues: readonly PlacedVenue[],
 ): {place: Place; names: string}[] => {
-  const members = new Map<string, Venue[]>();
+  const members = new Map<string, PlacedVenue[]>();
   for (const venue of venues) {
     if (members.has(venue.region)) {
       members.get(venue.region)?.push(venue);
@@ -40,7 +53,7 @@ const groupRegions = (
     }));
 };
 
-const toPlace = ({id, name, address, lat, lon}: Venue): Place => ({
+const toPlace = ({id, name, address, lat, lon}: PlacedVenue): Place => ({
   kind: 'venue',
   label: name,
   lat,
@@ -55,7 +68,9 @@ const toPlace = ({id, name, address, lat, lon}: Venue): Place => ({
  * venue each time. Last come venues with every word of the query somewhere in
  * their names, address or region.
  */
-export const createPlaceSearch = (venues: readonly Venue[]): PlaceSearch => {
+export const createPlaceSearch = (
+  venues: readonly PlacedVenue[],
+): PlaceSearch => {
   const regions = groupRegions(venues);
   const regionNames = new Map(
     regions.map(({place, names}) => [place.label, names]),

@@ -14,6 +14,7 @@ export const openDatabase = (url: string): Database => {
   const pool = new Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
   });
   // A cut connection fails the query that is using it, and the pool replaces
   // it. Without these listeners it would also end the process.
@@ -32,6 +33,16 @@ export const openDatabase = (url: string): Database => {
   };
   return db;
 };
+
+/** Every query of `read` sees the database as it was at one moment. */
+export const inSnapshot = <Result>(
+  db: Database,
+  read: (tx: Transaction) => Promise<Result>,
+): Promise<Result> =>
+  db.transaction(read, {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
 
 /** Safe to call from several copies at once: they take turns. */
 export const migrateDatabase = async (db: Database): Promise<void> => {

@@ -9,8 +9,9 @@ import {languageOf, sayIn} from './Wording';
 
 type Thrown = Error & {code?: string; statusCode?: number};
 
-// Socket errors, and PostgreSQL's connection, resource and shutdown classes.
-const OUTAGE_CODE = /^(E[A-Z_]+$|08|53|57P|55000|3D000)/;
+// Socket errors, and PostgreSQL's connection, deadlock, resource, lock and
+// shutdown classes.
+const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+$|08|40|53|55|57|3D000)/;
 // The pg client gives its own connection errors no code.
 const OUTAGE_TEXT = /Connection terminated|trying to connect|not queryable/;
 

@@ -1,10 +1,6 @@
 import lookUpZone from '@photostructure/tz-lookup';
-import {and, desc, sql} from 'drizzle-orm';
 import isEqual from 'lodash/isEqual';
 import type {Machine, Point, Venue} from '../../../../core/venues/Venue';
-import {isAnyOf} from '../../database/Bulk';
-import type {Transaction} from '../../database/Database';
-import {venues} from '../catalogue/CatalogueTables';
 import {
   partId,
   sameContent,
@@ -12,6 +8,7 @@ import {
   type WriteRules,
 } from '../catalogue/Drafts';
 import {requireGames} from '../games/GameRules';
+import {readRegionAliases} from './Regions';
 
 const zoneAt = ({lat, lon}: Point): string => lookUpZone(lat, lon);
 
@@ -21,27 +18,6 @@ const zoneOf = (draft: VenueDraft, stored?: Venue): string =>
   (draft.timeZone === stored?.timeZone && stored.timeZone === zoneAt(stored))
     ? zoneAt(draft)
     : draft.timeZone;
-
-const readRegionAliases = async (
-  tx: Transaction,
-  drafts: readonly VenueDraft[],
-): Promise<Map<string, string[]>> => {
-  const regions = new Set(drafts.map(draft => draft.region).filter(Boolean));
-  const rows = await tx
-    .selectDistinctOn([venues.region], {
-      region: venues.region,
-      aliases: venues.regionAliases,
-    })
-    .from(venues)
-    .where(
-      and(
-        isAnyOf(venues.region, [...regions]),
-        sql`cardinality(${venues.regionAliases}) > 0`,
-      ),
-    )
-    .orderBy(venues.region, desc(venues.revision));
-  return new Map(rows.map(row => [row.region, row.aliases]));
-};
 
 /** It enters a region, and brings no names for it but those of its old one. */
 const needsRegionAliases = (draft: VenueDraft, stored?: Venue): boolean =>
@@ -80,7 +56,10 @@ export const venueRules: WriteRules<'venues'> = async (
     tx,
     save.flatMap(venue => venue.machines),
   );
-  const regionAliases = await readRegionAliases(tx, save);
+  const regionAliases = await readRegionAliases(
+    tx,
+    save.map(venue => venue.region),
+  );
   const verbatim = action === 'restore' || action === 'region';
 
   return (draft, id, stored) => ({

@@ -1,0 +1,57 @@
+import type {FastifyInstance, FastifyReply} from 'fastify';
+import {object} from 'yup';
+import type {Page} from '../../../../core/api/Envelope';
+import {textOrEmpty} from '../../../../core/validation/Fields';
+import {inSnapshot, type Transaction} from '../../database/Database';
+import {callerOf, FOR_MAINTAINERS} from '../../http/Access';
+import {packJson, sendPacked} from '../../http/PackedJson';
+import {parse} from '../../http/Refusal';
+import type {ServerContext} from '../../ServerContext';
+import {editCatalogue} from '../catalogue/CatalogueWriter';
+import type {ById} from '../catalogue/Editing';
+import {readChanges, readEntries, requireEntry} from './HistoryReader';
+import {restoreEntry} from './Restore';
+
+const PAGE_SIZE = 30;
+
+const querySchema = object({cursor: textOrEmpty(100)});
+
+export const addHistoryRoutes = (
+  app: FastifyInstance,
+  {db}: ServerContext,
+): void => {
+  const sendPage = async <Item>(
+    reply: FastifyReply,
+    read: (tx: Transaction, cursor: string, limit: number) => Promise<Item[]>,
+    cursorAfter: (item: Item) => string,
+  ): Promise<FastifyReply> => {
+    const {cursor} = parse(querySchema, reply.request.query);
+    const items = await inSnapshot(db, tx => read(tx, cursor, PAGE_SIZE + 1));
+    const more = items.length > PAGE_SIZE;
+    const page: Page<Item> = {
+      items: items.slice(0, PAGE_SIZE),
+      cursor: more ? cursorAfter(items[PAGE_SIZE - 1]) : null,
+      more,
+    };
+    return sendPacked(reply, await packJson(page));
+  };
+
+  app.get('/history', FOR_MAINTAINERS, (_request, reply) =>
+    sendPage(reply, readEntries, entry => entry.id),
+  );
+
+  app.get<ById>('/history/:id/changes', FOR_MAINTAINERS, ({params}, reply) =>
+    sendPage(
+      reply,
+      async (tx, cursor, limit) =>
+        readChanges(tx, await requireEntry(tx, params.id), cursor, limit),
+      change => change.recordId,
+    ),
+  );
+
+  app.post<ById>('/history/:id/restore', FOR_MAINTAINERS, request =>
+    editCatalogue(db, edit =>
+      restoreEntry(edit, request.params.id, callerOf(request).id),
+    ),
+  );
+};
