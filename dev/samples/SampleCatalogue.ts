@@ -1,0 +1,9 @@
+import type {Catalogue} from '../server/Seed';
+import {SAMPLE_GAMES} from './SampleGames';
+import {sampleVenues} from './SampleVenues';
+
+export const sampleCatalogue = (): Required<Catalogue> => ({
+  games: SAMPLE_GAMES,
+  venues: sampleVenues(),
+  songs: [],
+});
