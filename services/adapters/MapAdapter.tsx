@@ -32,9 +32,12 @@ const toStop = ({camera, inset}: MapViewProps): CameraStop => ({
 });
 
 const renderLayer = ({id, type, filter, layout, paint}: MapLayer) => {
-  const Layer = type === 'circle' ? CircleLayer : SymbolLayer;
   const style = mapKeys({...layout, ...paint}, (_, name) => camelCase(name));
-  return <Layer key={id} id={id} filter={filter} style={style} />;
+  return type === 'circle' ? (
+    <CircleLayer key={id} id={id} filter={filter} style={style} />
+  ) : (
+    <SymbolLayer key={id} id={id} filter={filter} style={style} />
+  );
 };
 
 const MapboxView = (props: MapViewProps) => {
