@@ -1,6 +1,7 @@
 import type {AnySchema} from 'yup';
 import {appearanceSchema} from '../features/appearance/AppearanceSlice';
 import {lastUserSchema} from '../features/session/LastUserSlice';
+import {songFilterSchema} from '../features/songs/SongFilterSlice';
 import {originSchema} from '../features/venues/OriginSlice';
 import {venueFilterSchema} from '../features/venues/VenueFilterSlice';
 import type {RootState} from './store';
@@ -17,5 +18,6 @@ export const SAVED_SLICES: SavedSlice[] = [
   {name: 'appearance', format: 1, schema: appearanceSchema},
   {name: 'lastUser', format: 1, schema: lastUserSchema},
   {name: 'origin', format: 1, schema: originSchema},
+  {name: 'songFilter', format: 1, schema: songFilterSchema},
   {name: 'venueFilter', format: 1, schema: venueFilterSchema},
 ];

@@ -2,6 +2,7 @@ import {openFeed} from '../features/catalogue/CatalogueThunks';
 import {readLanguage} from '../features/device/DeviceThunks';
 import {restoreSession} from '../features/session/RestoreSession';
 import {refreshUser} from '../features/session/SessionThunks';
+import {keepSongLibrary} from '../features/songs/KeepSongLibrary';
 import type {Services} from '../services/Services';
 import {keepStateSaved, readSavedState} from './persistence';
 import {createStore, type AppStore} from './store';
@@ -10,6 +11,7 @@ import {createStore, type AppStore} from './store';
 export const startStore = async (services: Services): Promise<AppStore> => {
   const store = createStore(services, await readSavedState(services.storage));
   keepStateSaved(store, services.storage);
+  keepSongLibrary(store);
   store.dispatch(readLanguage());
   store.dispatch(openFeed('games'));
   store.dispatch(openFeed('venues'));

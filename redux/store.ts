@@ -12,6 +12,8 @@ import {createFeedSync, type FeedSync} from '../features/catalogue/FeedSync';
 import {deviceSlice} from '../features/device/DeviceSlice';
 import {lastUserSlice} from '../features/session/LastUserSlice';
 import {sessionSlice} from '../features/session/SessionSlice';
+import {songFilterSlice} from '../features/songs/SongFilterSlice';
+import {songLibrarySlice} from '../features/songs/SongLibrarySlice';
 import {toastSlice} from '../features/toast/ToastSlice';
 import {originSlice} from '../features/venues/OriginSlice';
 import {venueFilterSlice} from '../features/venues/VenueFilterSlice';
@@ -25,6 +27,8 @@ const reducer = combineSlices(
   originSlice,
   lastUserSlice,
   sessionSlice,
+  songFilterSlice,
+  songLibrarySlice,
   toastSlice,
   venueFilterSlice,
 );

@@ -5,6 +5,7 @@ import {soundOf, soundsBegunBy} from '../text/Sound';
 import type {Matches, Term, TermIndex} from '../text/TermIndex';
 import {findAlike, findWithTypo} from '../text/Typos';
 import type {Song} from './Song';
+import type {SongTest} from './SongFilter';
 import {SongIndex, type Entry} from './SongIndex';
 import {titleKey} from './TitleKey';
 
@@ -12,8 +13,6 @@ import {titleKey} from './TitleKey';
 const SHORTEST_INNER_SOUND = 4;
 const SHORTEST_WITH_TYPO = 4;
 const MOST_WORDS = 8;
-
-type Accepts = (song: Song) => boolean;
 
 /** Lists of terms, best first. */
 interface Ranking {
@@ -87,7 +86,7 @@ const alike = (index: SongIndex, needle: string): Ranking => ({
 });
 
 // One letter lists most of a catalogue, so these loops are kept plain.
-const songsOf = (ranking: Ranking, accepts?: Accepts): Song[] => {
+const songsOf = (ranking: Ranking, accepts?: SongTest): Song[] => {
   const songs: Song[] = [];
   const search = {};
   const list = (terms: Term<Entry>[], withNamesakes: boolean): void => {
@@ -121,7 +120,7 @@ const songsOf = (ranking: Ranking, accepts?: Accepts): Song[] => {
 const byWords = (
   index: SongIndex,
   query: string,
-  accepts?: Accepts,
+  accepts?: SongTest,
 ): Song[] => {
   const words = query.split(/\s+/).map(fold).filter(Boolean);
   if (words.length < 2 || words.length > MOST_WORDS) {
@@ -158,7 +157,7 @@ const literalFirst = (songs: Song[], query: string, needle: string): Song[] => {
 export const searchSongs = (
   index: SongIndex,
   query: string,
-  accepts?: Accepts,
+  accepts?: SongTest,
 ): Song[] => {
   const needle = fold(query);
   if (!needle) {

@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from 'react-native-reanimated';
+import SongDetailScreen from '../FeatureScreens/Songs/SongDetailScreen';
 import VenueDetailScreen from '../FeatureScreens/Venues/VenueDetailScreen';
 import useStayCurrent from '../Hooks/useStayCurrent';
 import useTheme from '../Hooks/useTheme';
@@ -29,6 +30,7 @@ const RootStack = () => {
         }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
+        <Stack.Screen name="SongDetail" component={SongDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

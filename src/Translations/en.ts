@@ -1,6 +1,7 @@
 import messages from '../../core/messages/en';
 import common from './en/common';
 import me from './en/me';
+import songs from './en/songs';
 import tabs from './en/tabs';
 import venues from './en/venues';
 
@@ -8,6 +9,7 @@ export default {
   common,
   me,
   messages,
+  songs,
   tabs,
   venues,
 };

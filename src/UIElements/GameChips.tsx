@@ -9,16 +9,22 @@ import OptionSheet from './OptionSheet';
 interface GameChipsProps {
   games: readonly Game[];
   chosen: readonly string[];
+  /** Only the chip that opens the list, for a strip with other filters. */
+  compact?: boolean;
   onChange: (gameIds: string[]) => void;
 }
 
 /** The game filter, for a ChipStrip: a chip that opens the list, then one for each game. */
-const GameChips = ({games, chosen, onChange}: GameChipsProps) => {
+const GameChips = ({games, chosen, compact, onChange}: GameChipsProps) => {
   const {t} = useTranslation();
   const [listing, setListing] = useState(false);
   // Chosen games lead, but a tapped chip never moves from under the thumb.
   const [tapped, setTapped] = useState({result: chosen, leading: chosen});
   const leading = xor(tapped.result, chosen).length ? chosen : tapped.leading;
+  const sole =
+    compact && chosen.length === 1
+      ? games.find(game => game.id === chosen[0])
+      : undefined;
 
   const handleTap = (gameId: string): void => {
     const result = xor(chosen, [gameId]);
@@ -31,15 +37,17 @@ const GameChips = ({games, chosen, onChange}: GameChipsProps) => {
       <FilterChip
         role="button"
         label={
-          chosen.length
+          sole?.name ??
+          (chosen.length
             ? t('venues.gameCount', {count: chosen.length})
-            : t('venues.allGames')
+            : t('venues.allGames'))
         }
+        dot={sole?.color}
         trailingIcon="chevron-down"
         active={chosen.length > 0}
         onPress={() => setListing(true)}
       />
-      {partition(games, game => leading.includes(game.id))
+      {partition(compact ? [] : games, game => leading.includes(game.id))
         .flat()
         .map(game => (
           <FilterChip

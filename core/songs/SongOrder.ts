@@ -1,0 +1,82 @@
+import type {SlicedLoop} from '../time/Slices';
+import {levelValue} from './Level';
+import type {Chart, Song} from './Song';
+import {titleKey} from './TitleKey';
+
+export const SONG_SORTS = ['newest', 'title', 'level'] as const;
+export type SongSort = (typeof SONG_SORTS)[number];
+
+export interface SongOrders {
+  /** By date and then by title, undated songs last. */
+  newest: readonly Song[];
+  byTitle: readonly Song[];
+}
+
+const addTo = <Key>(piles: Map<Key, Song[]>, key: Key, song: Song): void => {
+  const pile = piles.get(key);
+  if (pile) {
+    pile.push(song);
+  } else {
+    piles.set(key, [song]);
+  }
+};
+
+const compare = (one: string, other: string): number =>
+  one < other ? -1 : one > other ? 1 : 0;
+
+const compareTitles = (one: Song, other: Song): number =>
+  compare(titleKey(one), titleKey(other)) || compare(one.id, other.id);
+
+/** Sorts by dealing into piles, which can stop for a frame where `sort` cannot. */
+export const orderSongs = async (
+  songs: readonly Song[],
+  forEach: SlicedLoop,
+): Promise<SongOrders> => {
+  const deal = async (
+    from: readonly Song[],
+    keyOf: (song: Song) => string,
+  ): Promise<Song[][]> => {
+    const piles = new Map<string, Song[]>();
+    await forEach(from, song => addTo(piles, keyOf(song), song));
+    return Array.from(piles.keys())
+      .sort()
+      .map(key => piles.get(key) ?? []);
+  };
+
+  const byTitle: Song[] = [];
+  const byStart = await deal(songs, song => titleKey(song).slice(0, 3));
+  await forEach(byStart, pile =>
+    pile.sort(compareTitles).forEach(song => byTitle.push(song)),
+  );
+
+  const newest: Song[] = [];
+  const byDay = await deal(byTitle, song => song.addedAt ?? '');
+  await forEach(byDay.reverse(), pile =>
+    pile.forEach(song => newest.push(song)),
+  );
+  // Frozen, so that the store does not walk them.
+  return {newest: Object.freeze(newest), byTitle: Object.freeze(byTitle)};
+};
+
+/** Hardest first, by the charts that count. Songs of one level keep their order. */
+export const byLevel = (
+  songs: readonly Song[],
+  counts?: (chart: Chart) => boolean,
+): Song[] => {
+  const piles = new Map<number, Song[]>();
+  songs.forEach(song => {
+    let hardest = -1;
+    for (let at = song.charts.length - 1; at >= 0; at--) {
+      const value = levelValue(song.charts[at].level) ?? -1;
+      if (value > hardest && (!counts || counts(song.charts[at]))) {
+        hardest = value;
+      }
+    }
+    addTo(piles, hardest, song);
+  });
+  return ([] as Song[]).concat(
+    ...Array.from(piles)
+      .sort(([one], [other]) => other - one)
+      .map(([, pile]) => pile),
+  );
+};

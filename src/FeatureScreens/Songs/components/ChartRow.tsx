@@ -1,0 +1,99 @@
+import {StyleSheet, View} from 'react-native';
+import type {Game} from '../../../../core/games/Game';
+import type {Chart, Song} from '../../../../core/songs/Song';
+import useTheme from '../../../Hooks/useTheme';
+import {difficultyColour} from '../../../styles/DifficultyColour';
+import {RADIUS, SPACE} from '../../../styles/Theme';
+import Icon from '../../../UIElements/Icon';
+import Label from '../../../UIElements/Label';
+import Tappable from '../../../UIElements/Tappable';
+import useSongWords from '../useSongWords';
+
+interface ChartRowProps {
+  chart: Chart;
+  song: Song;
+  game: Game | undefined;
+  onPress?: (chart: Chart) => void;
+}
+
+/** A row of a flush Card. */
+const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
+  const {t, date, constant} = useSongWords();
+  const theme = useTheme();
+  const trio = theme.trioOf(difficultyColour(chart.difficulty, game));
+  const addedAt = chart.addedAt ?? song.addedAt;
+
+  const content = (
+    <>
+      <View
+        style={[
+          styles.level,
+          {backgroundColor: trio.fill, borderColor: trio.border},
+        ]}>
+        <Label variant="rowFigure" color={trio.text}>
+          {chart.level}
+        </Label>
+      </View>
+      <View style={styles.texts}>
+        <Label variant="chip">{chart.difficulty}</Label>
+        <View style={styles.facts}>
+          {chart.notes !== null && (
+            <Label variant="meta" muted>
+              {t('songs.notes', {count: chart.notes})}
+            </Label>
+          )}
+          {!!addedAt && (
+            <Label variant="meta" color={theme.text3}>
+              {date(addedAt)}
+            </Label>
+          )}
+        </View>
+      </View>
+      {chart.constant !== null && (
+        <View style={styles.constant}>
+          <Label variant="tag" color={theme.text3} style={styles.caption}>
+            {t('songs.constant')}
+          </Label>
+          <Label variant="rowFigure">{constant(chart.constant)}</Label>
+        </View>
+      )}
+      {onPress && <Icon name="chevron-right" size={18} />}
+    </>
+  );
+
+  return onPress ? (
+    <Tappable onPress={() => onPress(chart)} style={styles.row}>
+      {content}
+    </Tappable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: SPACE.between,
+    paddingVertical: 10,
+  },
+  level: {
+    minWidth: 52,
+    maxWidth: '40%',
+    minHeight: SPACE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+  },
+  texts: {flex: 1, paddingLeft: 8},
+  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  constant: {alignItems: 'flex-end'},
+  caption: {fontSize: 11, fontWeight: '600'},
+});
+
+export default ChartRow;
