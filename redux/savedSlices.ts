@@ -1,5 +1,6 @@
 import type {AnySchema} from 'yup';
 import {appearanceSchema} from '../features/appearance/AppearanceSlice';
+import {portalsSchema} from '../features/portals/PortalsSlice';
 import {lastUserSchema} from '../features/session/LastUserSlice';
 import {songFilterSchema} from '../features/songs/SongFilterSlice';
 import {originSchema} from '../features/venues/OriginSlice';
@@ -20,4 +21,5 @@ export const SAVED_SLICES: SavedSlice[] = [
   {name: 'origin', format: 1, schema: originSchema},
   {name: 'songFilter', format: 1, schema: songFilterSchema},
   {name: 'venueFilter', format: 1, schema: venueFilterSchema},
+  {name: 'portals', format: 1, schema: portalsSchema},
 ];

@@ -10,6 +10,7 @@ import {appearanceSlice} from '../features/appearance/AppearanceSlice';
 import {catalogueSlice} from '../features/catalogue/CatalogueSlice';
 import {createFeedSync, type FeedSync} from '../features/catalogue/FeedSync';
 import {deviceSlice} from '../features/device/DeviceSlice';
+import {portalsSlice} from '../features/portals/PortalsSlice';
 import {lastUserSlice} from '../features/session/LastUserSlice';
 import {sessionSlice} from '../features/session/SessionSlice';
 import {songFilterSlice} from '../features/songs/SongFilterSlice';
@@ -26,6 +27,7 @@ const reducer = combineSlices(
   deviceSlice,
   originSlice,
   lastUserSlice,
+  portalsSlice,
   sessionSlice,
   songFilterSlice,
   songLibrarySlice,

@@ -12,6 +12,7 @@ import type {SplashService} from './SplashService';
 import type {StorageService} from './StorageService';
 import type {TokenService} from './TokenService';
 import type {VibrationService} from './VibrationService';
+import type {WebViewService} from './WebViewService';
 
 /** Everything outside the app. An entry point builds it and hands it to App. */
 export interface Services {
@@ -32,4 +33,5 @@ export interface Services {
   links: LinkService;
   vibration: VibrationService;
   splash: SplashService;
+  webView: WebViewService;
 }

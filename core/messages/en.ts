@@ -1,4 +1,5 @@
 import accounts from './en/accounts';
+import cabinet from './en/cabinet';
 import catalogue from './en/catalogue';
 import device from './en/device';
 import errors from './en/errors';
@@ -7,6 +8,7 @@ import reports from './en/reports';
 
 export default {
   accounts,
+  cabinet,
   catalogue,
   device,
   errors,

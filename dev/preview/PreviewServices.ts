@@ -8,6 +8,7 @@ import {device} from './Device';
 import {map} from './standIns/map/MapStandIn';
 import {backend, connectivity} from './standIns/Network';
 import {filePicking, imagePicking} from './standIns/Pickers';
+import {webView} from './standIns/portal/WebView';
 
 const NO_FIX_MS = 4000;
 
@@ -19,6 +20,7 @@ export const previewServices: Services = {
   connectivity,
   filePicking,
   imagePicking,
+  webView,
   map,
   storage: storageAdapter,
   cache: cacheAdapter,

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import MeScreen from '../FeatureScreens/Me/MeScreen';
+import ScoresScreen from '../FeatureScreens/Scores/ScoresScreen';
 import SongsScreen from '../FeatureScreens/Songs/SongsScreen';
 import type {TabRoutes} from './Routes';
 import TabBar from './TabBar';
@@ -14,6 +15,7 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const MainTabs = () => (
   <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
     <Tabs.Screen name="Songs" component={SongsScreen} />
+    <Tabs.Screen name="Scores" component={ScoresScreen} />
     <Tabs.Screen name="Me" component={MeScreen} />
   </Tabs.Navigator>
 );

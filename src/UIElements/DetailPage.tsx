@@ -8,6 +8,7 @@ import Label from './Label';
 import Page from './Page';
 import PageScroll from './PageScroll';
 import PushedHeader from './PushedHeader';
+import ScreenshotFrame, {SCREENSHOT_CLEARANCE} from './ScreenshotFrame';
 
 const WASH_HEIGHT = 300;
 
@@ -26,7 +27,7 @@ interface DetailPageProps {
   children: ReactNode;
 }
 
-/** The frame of every Detail screen: wash, heading and scrolling sections. */
+/** The frame of every Detail screen: wash, heading, sections and screenshot button. */
 const DetailPage = ({
   color,
   icon,
@@ -46,38 +47,41 @@ const DetailPage = ({
 
   return (
     <Page>
-      <View aria-hidden style={styles.wash}>
-        <Svg width="100%" height={WASH_HEIGHT}>
-          <Defs>
-            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={wash} />
-              <Stop offset="1" stopColor={theme.page} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
-      <PushedHeader>{actions}</PushedHeader>
-      <PageScroll refreshControl={refreshControl}>
-        <View style={styles.heading}>
-          <View style={styles.category}>
-            <Icon name={icon} size={16} color={ink} />
-            <Label variant="eyebrow" color={ink}>
-              {category}
-            </Label>
-          </View>
-          <Label variant="pageTitle" role="heading" selectable>
-            {title}
-          </Label>
-          {!!byline && (
-            <Label color={readableOn(theme.text2, wash)} selectable>
-              {byline}
-            </Label>
-          )}
+      <ScreenshotFrame footer={footer}>
+        <View aria-hidden style={styles.wash}>
+          <Svg width="100%" height={WASH_HEIGHT}>
+            <Defs>
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+                <Stop offset="0" stopColor={wash} />
+                <Stop offset="1" stopColor={theme.page} />
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          </Svg>
         </View>
-        {children}
-      </PageScroll>
-      {footer}
+        <PushedHeader>{actions}</PushedHeader>
+        <PageScroll
+          clearance={SCREENSHOT_CLEARANCE}
+          refreshControl={refreshControl}>
+          <View style={styles.heading}>
+            <View style={styles.category}>
+              <Icon name={icon} size={16} color={ink} />
+              <Label variant="eyebrow" color={ink}>
+                {category}
+              </Label>
+            </View>
+            <Label variant="pageTitle" role="heading" selectable>
+              {title}
+            </Label>
+            {!!byline && (
+              <Label color={readableOn(theme.text2, wash)} selectable>
+                {byline}
+              </Label>
+            )}
+          </View>
+          {children}
+        </PageScroll>
+      </ScreenshotFrame>
     </Page>
   );
 };

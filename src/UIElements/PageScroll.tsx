@@ -5,10 +5,16 @@ import {SPACE} from '../styles/Theme';
 
 interface PageScrollProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
+  /** Room after the last section, such as for a floating button. */
+  clearance?: number;
 }
 
 /** A screen's scrolling body: sections between the gutters. */
-const PageScroll = ({contentContainerStyle, ...rest}: PageScrollProps) => {
+const PageScroll = ({
+  clearance = SPACE.section,
+  contentContainerStyle,
+  ...rest
+}: PageScrollProps) => {
   const {bottom} = useSafeAreaInsets();
   return (
     <ScrollView
@@ -16,7 +22,7 @@ const PageScroll = ({contentContainerStyle, ...rest}: PageScrollProps) => {
       {...rest}
       contentContainerStyle={[
         styles.content,
-        {paddingBottom: SPACE.section + bottom},
+        {paddingBottom: clearance + bottom},
         contentContainerStyle,
       ]}
     />

@@ -1,5 +1,6 @@
 import {createMemoryBackend} from './MemoryBackend';
 import {memoryMap} from './MemoryMap';
+import {createMemoryWebView} from './MemoryWebView';
 
 export const createMemoryStorage = () => {
   const storage = {
@@ -70,6 +71,7 @@ export const createMemoryServices = (overrides = {}) => {
     },
     vibration: {alarm: jest.fn()},
     splash: {hide: jest.fn()},
+    webView: createMemoryWebView(),
     ...overrides,
   };
 };

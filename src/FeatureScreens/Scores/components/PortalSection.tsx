@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {hostOf} from '../../../../core/portals/Address';
+import type {ScorePortal} from '../../../../core/portals/ScorePortal';
+import useTheme from '../../../Hooks/useTheme';
+import Entering from '../../../UIElements/Entering';
+import ListCard from '../../../UIElements/ListCard';
+import Section from '../../../UIElements/Section';
+import Tag from '../../../UIElements/Tag';
+
+interface PortalSectionProps {
+  title: string;
+  portals: ScorePortal[];
+  onChoose: (portal: ScorePortal) => void;
+}
+
+const PortalSection = ({title, portals, onChoose}: PortalSectionProps) => {
+  const {t} = useTranslation();
+  const {trioOf} = useTheme();
+
+  const renderPortal = (portal: ScorePortal, index: number) => {
+    const {key, game, label, url} = portal;
+    const tone = trioOf(game.color);
+    return (
+      <Entering key={key} index={index}>
+        <ListCard
+          badge={
+            game.extraPortals.length > 0 && (
+              <Tag
+                tone={tone}
+                icon="web"
+                label={label ?? t('scores.mainSite')}
+              />
+            )
+          }
+          icon="trophy-outline"
+          tone={tone}
+          title={game.name}
+          meta={hostOf(url) ?? undefined}
+          onPress={() => onChoose(portal)}
+        />
+      </Entering>
+    );
+  };
+
+  return portals.length ? (
+    <Section title={title}>{portals.map(renderPortal)}</Section>
+  ) : null;
+};
+
+export default PortalSection;

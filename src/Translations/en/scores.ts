@@ -1,0 +1,26 @@
+export default {
+  eyebrow: 'Official sites',
+  recent: 'Recent',
+  all: 'Score portals',
+  others: 'More portals',
+  mainSite: 'Main site',
+  named: '{{game}} · {{label}}',
+  privacy:
+    'You sign in on the game’s own site. Beatroam never reads your password, and closing the browser signs you out.',
+  emptyTitle: 'No score portals yet',
+  emptyLine: 'Tell us which game’s site you need.',
+  suggest: 'Suggest a portal',
+  close: 'Close and sign out',
+  switch: 'Switch portal',
+  switchFrom: 'Switch portal. Now {{name}}, at {{host}}',
+  back: 'Previous page',
+  reload: 'Reload',
+  home: 'Portal home',
+  openOutside: 'Open in your browser',
+  noBrowser: 'No browser could open this page.',
+  refused: 'Only secure (https) pages open here.',
+  pageFailed: 'Could not open this page',
+  unavailable:
+    'Earlier sign-ins could not be erased, so the browser stays shut.',
+  screenshot: 'Save a screenshot',
+};
