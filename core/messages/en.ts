@@ -4,6 +4,7 @@ import catalogue from './en/catalogue';
 import device from './en/device';
 import errors from './en/errors';
 import fields from './en/fields';
+import imports from './en/imports';
 import reports from './en/reports';
 
 export default {
@@ -13,5 +14,6 @@ export default {
   device,
   errors,
   fields,
+  imports,
   reports,
 };
