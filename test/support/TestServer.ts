@@ -23,5 +23,5 @@ export const startTestServer = async (overrides = {}) => {
     await scratch.drop();
   };
 
-  return {...server, url: scratch.url, logs, call, stop};
+  return {...server, scratch, url: scratch.url, logs, call, stop};
 };
