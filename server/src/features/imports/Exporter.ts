@@ -1,0 +1,39 @@
+import sortBy from 'lodash/sortBy';
+import type {FeedKind} from '../../../../core/catalogue/Feed';
+import {inSnapshot, type Database} from '../../database/Database';
+import {readRecords} from '../catalogue/CatalogueReader';
+import {LAYOUTS} from './files/Columns';
+import type {ExportGrid} from './files/Grid';
+import {writeTextFile} from './files/TextFile';
+import {writeWorkbook} from './files/Workbook';
+import {KINDS} from './kinds/Kinds';
+
+export const EXPORT_FORMATS = ['csv', 'tsv', 'xlsx'] as const;
+type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+/** Every record of a kind, as a file whose import changes nothing. */
+export const exportFile = async <Kind extends FeedKind>(
+  db: Database,
+  kind: Kind,
+  format: ExportFormat,
+): Promise<{bytes: Buffer; count: number}> => {
+  const {games, records} = await inSnapshot(db, async tx => ({
+    games: await readRecords(tx, 'games'),
+    records: await readRecords(tx, kind),
+  }));
+  const gameNames = new Map(games.map(({id, name}) => [id, name]));
+  const rows = sortBy(
+    records.map(record => KINDS[kind].rowsOf(record, gameNames)),
+    kind === 'songs' ? ['0.game', '0.title'] : ['0.region', '0.name'],
+  ).flat();
+  const {columns} = LAYOUTS[kind];
+  const grid: ExportGrid = [
+    [...columns],
+    ...rows.map(row => columns.map(column => row[column] ?? null)),
+  ];
+  const bytes =
+    format === 'xlsx'
+      ? await writeWorkbook(grid)
+      : writeTextFile(grid, format === 'tsv' ? '\t' : ',');
+  return {bytes, count: records.length};
+};

@@ -1,0 +1,13 @@
+export type Cell = string | number | boolean | Date | null;
+
+/** One way to see a file as rows: a sheet, or text cut at one delimiter. */
+export interface Grid {
+  sheet?: string;
+  /** The first rows, among which the header must be. */
+  top: Cell[][];
+  forEachRow(visit: (cells: Cell[], line: number) => void): void;
+}
+
+export const TOP_ROWS = 100;
+
+export type ExportGrid = (string | number | null)[][];

@@ -1,0 +1,77 @@
+import maxBy from 'lodash/maxBy';
+import type {FeedKind} from '../../../../../core/catalogue/Feed';
+import {message} from '../../../../../core/messages/Message';
+import {Refusal} from '../../../http/Refusal';
+import {LAYOUTS, OTHER_NAMES, type Column} from './Columns';
+import type {Cell, Grid} from './Grid';
+
+export interface Header {
+  grid: Grid;
+  /** How many of the grid's rows come before it. */
+  index: number;
+  cells: Cell[];
+  positions: Map<Column, number>;
+}
+
+const plainName = (name: Cell): string =>
+  String(name ?? '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+const positionsIn = (cells: Cell[], kind: FeedKind): Map<Column, number> => {
+  const names = cells.map(plainName);
+  return new Map(
+    LAYOUTS[kind].columns.flatMap(column =>
+      [column, ...(OTHER_NAMES[column] ?? [])]
+        .map(name => [column, names.indexOf(plainName(name))] as const)
+        .filter(([, position]) => position >= 0)
+        .slice(0, 1),
+    ),
+  );
+};
+
+const missingFrom = (cells: Cell[], kind: FeedKind): Column[] => {
+  const positions = positionsIn(cells, kind);
+  return LAYOUTS[kind].required.filter(column => !positions.has(column));
+};
+
+/** Games come last: all they need is a name, which a list of venues has too. */
+const kindOf = (cells: Cell[]): FeedKind | undefined =>
+  (['venues', 'songs', 'games'] as const).find(
+    kind => !missingFrom(cells, kind).length,
+  );
+
+const widest = (headers: Header[]): Header | undefined =>
+  maxBy(headers, ({positions}) => positions.size);
+
+/** The row that names the most columns, on any sheet or under any delimiter. */
+export const findHeader = (grids: Grid[], kind: FeedKind): Header => {
+  const candidates = grids
+    .flatMap(grid =>
+      grid.top.map((cells, index) => ({
+        grid,
+        index,
+        cells,
+        positions: positionsIn(cells, kind),
+      })),
+    )
+    .filter(({positions}) => positions.size);
+  const header = widest(candidates.filter(({cells}) => kindOf(cells) === kind));
+  if (!header) {
+    const missing = missingFrom(widest(candidates)?.cells ?? [], kind);
+    throw new Refusal(
+      422,
+      missing.length
+        ? message('imports.file.missingColumns', {names: missing.join(', ')})
+        : message('imports.file.otherKind'),
+    );
+  }
+  const names = header.cells.map(plainName);
+  for (const [column, position] of header.positions) {
+    if (names.lastIndexOf(names[position]) !== position) {
+      throw new Refusal(422, message('imports.file.doubleColumn', {column}));
+    }
+  }
+  return header;
+};

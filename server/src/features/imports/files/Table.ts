@@ -1,0 +1,101 @@
+import type {FeedKind} from '../../../../../core/catalogue/Feed';
+import {MEGABYTE} from '../../../../../core/imports/Import';
+import {message} from '../../../../../core/messages/Message';
+import {Refusal} from '../../../http/Refusal';
+import type {Findings} from '../Findings';
+import {LAYOUTS, type Column, type Row, type Table} from './Columns';
+import type {Cell, Grid} from './Grid';
+import {findHeader} from './Header';
+import {readTextFile} from './TextFile';
+import {readWorkbook} from './Workbook';
+
+export interface ImportFile {
+  name: string;
+  bytes: Uint8Array;
+  /** The size limit under which it was accepted. */
+  maxBytes: number;
+}
+
+const MAX_ROWS = 2_000_000;
+const UNPACKED_FACTOR = 20;
+const ZIP_START = Buffer.from('PK\x03\x04');
+// Elsewhere a date cell is text that a spreadsheet rewrote, such as 5-10 or
+// 24/7. A bpm like that is merely unreadable, which stops no row.
+const MAY_HOLD_DATE: Column[] = ['added_at', 'song_added_at', 'bpm'];
+
+export const tooLarge = (maxBytes: number): Refusal =>
+  new Refusal(
+    413,
+    message('imports.file.tooLarge', {max: maxBytes / MEGABYTE}),
+  );
+
+const rawText = (cell: Cell | undefined): string => {
+  if (typeof cell === 'string') {
+    return cell;
+  }
+  return cell instanceof Date
+    ? String(cell.toJSON()).slice(0, 10)
+    : String(cell ?? '').toUpperCase();
+};
+
+const textOf = (cell: Cell | undefined): string => rawText(cell).trim();
+
+export const readGrids = async (
+  {name, bytes, maxBytes}: ImportFile,
+  encoding?: string,
+): Promise<Grid[]> =>
+  /\.xlsx?$/i.test(name) || ZIP_START.equals(bytes.subarray(0, 4))
+    ? readWorkbook(bytes, maxBytes * UNPACKED_FACTOR)
+    : readTextFile(bytes, encoding);
+
+/** The rows under the header, without empty ones and repeats of the header. */
+export const readTable = (
+  grids: Grid[],
+  kind: FeedKind,
+  findings: Findings,
+): Table => {
+  const {grid, index, cells: names, positions} = findHeader(grids, kind);
+  const used = [...positions];
+  const blank = Object.fromEntries(
+    ['line', ...LAYOUTS[kind].columns].map(column => [column, '']),
+  );
+  findings.leaveOut(
+    'unknownColumns',
+    names.filter((_, at) => !used.some(([, own]) => own === at)).map(textOf),
+  );
+  findings.leaveOut(
+    'otherSheets',
+    grids.map(
+      other => (other !== grid && other.top.length && other.sheet) || '',
+    ),
+  );
+
+  const rows: Row[] = [];
+  let passed = 0;
+  grid.forEachRow((cells, line) => {
+    if (
+      passed++ <= index ||
+      !cells.some(textOf) ||
+      used.every(([, at]) => textOf(cells[at]) === textOf(names[at]))
+    ) {
+      return;
+    }
+    const row = {...blank, line} as Row;
+    for (const [column, at] of used) {
+      row[column] =
+        textOf(cells[at]) || (column === 'title' ? rawText(cells[at]) : '');
+    }
+    for (const [column, at] of used) {
+      if (cells[at] instanceof Date && !MAY_HOLD_DATE.includes(column)) {
+        findings.fault(row, column, message('imports.faults.dateCell'));
+      }
+    }
+    if (cells.slice(names.length).some(textOf)) {
+      findings.fault(row, null, message('imports.faults.extraCells'));
+    }
+    if (rows.push(row) > MAX_ROWS) {
+      throw new Refusal(413, message('imports.file.tooLong', {max: MAX_ROWS}));
+    }
+  });
+  return {columns: [...positions.keys()], rows};
+};

@@ -1,0 +1,81 @@
+import Papa from 'papaparse';
+import {message} from '../../../../../core/messages/Message';
+import {Refusal} from '../../../http/Refusal';
+import {TOP_ROWS, type ExportGrid, type Grid} from './Grid';
+
+const DELIMITERS = [',', ';', '\t'];
+const TOP_LENGTH = 100_000;
+
+const FORMULA = /^[=+\-@＝＋－＠]/;
+const NUMBER_OR_DATE = /^([\d.]+%?|\d+([-/:]\d+){1,2}|\d+e\d+)$/i;
+
+/** A spreadsheet would run this, or rewrite it as it does `010` and `5-10`. */
+const needsApostrophe = (text: string): boolean => {
+  const bare = text.replace(/^'+/, '');
+  return (
+    FORMULA.test(bare) ||
+    (NUMBER_OR_DATE.test(bare) && String(Number(bare)) !== bare)
+  );
+};
+
+const withoutApostrophe = (cell: string): string =>
+  cell[0] === "'" && needsApostrophe(cell) ? cell.slice(1) : cell;
+
+const decode = (bytes: Uint8Array, encoding: string): string => {
+  try {
+    return new TextDecoder(encoding, {fatal: true}).decode(bytes);
+  } catch (error) {
+    const unknown =
+      (error as NodeJS.ErrnoException).code === 'ERR_ENCODING_NOT_SUPPORTED';
+    throw new Refusal(
+      422,
+      message(`imports.file.${unknown ? 'unknownEncoding' : 'encoding'}`, {
+        encoding,
+      }),
+    );
+  }
+};
+
+export const readTextFile = (bytes: Uint8Array, encoding = 'UTF-8'): Grid[] => {
+  const text = decode(bytes, encoding).replace(/\r\r?\n|\r/g, '\n');
+  return DELIMITERS.map(delimiter => {
+    const format = {delimiter, newline: '\n', fastMode: false} as const;
+    return {
+      top: Papa.parse<string[]>(text.slice(0, TOP_LENGTH), {
+        ...format,
+        preview: TOP_ROWS,
+      }).data,
+      forEachRow: visit => {
+        let line = 1;
+        let lineEnd = text.indexOf('\n');
+        Papa.parse<string[]>(text, {
+          ...format,
+          step: ({data, errors, meta}) => {
+            if (errors.length) {
+              throw new Refusal(422, message('imports.file.quotes', {line}));
+            }
+            visit(data.map(withoutApostrophe), line);
+            for (; lineEnd !== -1 && lineEnd < meta.cursor; line++) {
+              lineEnd = text.indexOf('\n', lineEnd + 1);
+            }
+          },
+        });
+      },
+    };
+  });
+};
+
+/** With a byte-order mark, without which Excel does not read it as UTF-8. */
+export const writeTextFile = (grid: ExportGrid, delimiter: string): Buffer => {
+  const guarded = grid.map(cells =>
+    cells.map(cell =>
+      typeof cell === 'string' && needsApostrophe(cell) ? `'${cell}` : cell,
+    ),
+  );
+  const text = Papa.unparse(guarded, {
+    delimiter,
+    // A spreadsheet may cut at any of these, and find a formula behind it.
+    quotes: cell => /[,;\t]/.test(cell),
+  });
+  return Buffer.from(`${Papa.BYTE_ORDER_MARK}${text}\r\n`);
+};
