@@ -8,6 +8,7 @@ import {addFavouriteRoutes} from './features/favourites/FavouriteRoutes';
 import {addFeedRoutes} from './features/feeds/FeedRoutes';
 import {addHealthRoutes} from './features/health/HealthRoutes';
 import {addHistoryRoutes} from './features/history/HistoryRoutes';
+import {addImportRoutes} from './features/imports/ImportRoutes';
 import {addPlaceRoutes} from './features/places/PlaceRoutes';
 import {addReportRoutes} from './features/reports/ReportRoutes';
 import {addMachineRoutes} from './features/venues/MachineRoutes';
@@ -25,6 +26,7 @@ const ROUTES = [
   addFeedRoutes,
   addHealthRoutes,
   addHistoryRoutes,
+  addImportRoutes,
   addMachineRoutes,
   addPlaceRoutes,
   addRecordRoutes,

@@ -1,12 +1,12 @@
-import {existsSync} from 'node:fs';
-import {DrizzleQueryError} from 'drizzle-orm';
 import {
   migrateDatabase,
   openDatabase,
   type Database,
 } from '../database/Database';
+import {explainFailure} from '../Failure';
 import {Refusal} from '../http/Refusal';
 import {sayIn} from '../http/Wording';
+import {readEnvironment} from '../Settings';
 
 export const say = sayIn('en');
 
@@ -14,13 +14,11 @@ export const say = sayIn('en');
 export const withDatabase = async <Result>(
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> => {
-  if (existsSync('.env')) {
-    process.loadEnvFile();
-  }
-  if (!process.env.DATABASE_URL) {
+  const {DATABASE_URL} = readEnvironment();
+  if (!DATABASE_URL) {
     throw new Error('Set DATABASE_URL, in the environment or in .env.');
   }
-  const db = openDatabase(process.env.DATABASE_URL);
+  const db = openDatabase(DATABASE_URL);
   try {
     await migrateDatabase(db);
     return await work(db);
@@ -29,18 +27,12 @@ export const withDatabase = async <Result>(
   }
 };
 
-export const describeFailure = (error: NodeJS.ErrnoException): string => {
+export const describeFailure = (error: Error): string => {
   if (error instanceof Refusal) {
     const faults = Object.entries(error.faults ?? {});
     return faults.length
       ? faults.map(([field, fault]) => `${field}: ${say(fault)}`).join('\n')
       : say(error.reason);
   }
-  // Drizzle's own message holds every parameter of the query.
-  if (error instanceof DrizzleQueryError && error.cause) {
-    return describeFailure(error.cause);
-  }
-  return error.code === 'ECONNREFUSED'
-    ? 'PostgreSQL does not answer at the address in DATABASE_URL.'
-    : error.message;
+  return explainFailure(error);
 };

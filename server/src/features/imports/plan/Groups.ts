@@ -2,7 +2,7 @@ import {message} from '../../../../../core/messages/Message';
 import type {Row} from '../files/Columns';
 import type {Given, Group, PlanInput, RecordRules, Stored} from './Rules';
 
-const ID = /^[A-Za-z][\w-]{0,63}$/;
+const ID = /^[\w-]{1,64}$/;
 
 /** Sorts rows into records: by their id, or else by the kind's key. */
 export const groupEntries = <Draft, Fields, Part>(

@@ -1,0 +1,59 @@
+// The entry point of the process that runs one import for a server.
+import {constants, getPriority, setPriority} from 'node:os';
+import {message} from '../../../../../core/messages/Message';
+import {openDatabase} from '../../../database/Database';
+import {Refusal} from '../../../http/Refusal';
+import {importFile, type ImportRequest} from '../Importer';
+import {advanceJob, failJob, finishJob} from './Jobs';
+
+export interface JobOrder {
+  id: string;
+  databaseUrl: string;
+  request: ImportRequest;
+}
+
+type Failure = Error & {cause?: {code?: string}};
+
+const LOCK_TIMEOUT = '55P03';
+
+const run = async ({id, databaseUrl, request}: JobOrder): Promise<void> => {
+  const db = openDatabase(databaseUrl);
+  try {
+    const result = await importFile(db, request, {
+      // Progress is only shown, so a step that is lost does not stop the import.
+      onProgress: progress => advanceJob(db, id, progress).catch(() => {}),
+      // The job ends in the import's own transaction: "done" always means
+      // written, and a job once seen as failed never writes.
+      beforeCommit: async (tx, written) => {
+        if (!(await finishJob(tx, id, written))) {
+          tx.rollback();
+        }
+      },
+    });
+    await finishJob(db, id, result);
+  } catch (error) {
+    if (error instanceof Refusal) {
+      await failJob(db, id, error.reason);
+    } else if ((error as Failure).cause?.code === LOCK_TIMEOUT) {
+      await failJob(db, id, message('imports.busy'));
+    } else {
+      throw error;
+    }
+  }
+};
+
+// Players' calls come first.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+
+process.on('disconnect', () => process.exit(1));
+process.on('message', (order: JobOrder) =>
+  run(order).then(
+    () => process.exit(0),
+    ({name, cause, stack, message: text}: Failure) =>
+      // For the server's log, without the text, which can hold the file's rows.
+      process.send?.(
+        {kind: name, code: cause?.code, at: stack?.replace(text, '')},
+        () => process.exit(1),
+      ),
+  ),
+);
