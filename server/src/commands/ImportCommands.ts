@@ -11,7 +11,7 @@ import {
 } from '../../../core/imports/Import';
 import {DATUMS} from '../../../core/venues/Datum';
 import {EXPORT_FORMATS, exportFile} from '../features/imports/Exporter';
-import {tooLarge, type ImportFile} from '../features/imports/files/Table';
+import {tooLarge, type ImportFile} from '../features/imports/files/ImportFile';
 import {importFile} from '../features/imports/Importer';
 import {withDatabase} from './AdminCommand';
 import {createProgressLine, printResult} from './ImportReport';

@@ -10,7 +10,7 @@ import {trimmedText} from '../../../../core/validation/Text';
 import {DATUMS} from '../../../../core/venues/Datum';
 import {parse, Refusal} from '../../http/Refusal';
 import {readForm} from '../../http/Form';
-import {tooLarge} from './files/Table';
+import {tooLarge} from './files/ImportFile';
 import {excerpt} from './Findings';
 import type {ImportRequest} from './Importer';
 

@@ -13,7 +13,8 @@ import {
 import {readRecords} from '../catalogue/CatalogueReader';
 import {deletions} from '../catalogue/CatalogueTables';
 import {editCatalogue, type CatalogueEdit} from '../catalogue/CatalogueWriter';
-import {readGrids, readTable, type ImportFile} from './files/Table';
+import type {ImportFile} from './files/ImportFile';
+import {readGrids, readTable} from './files/Table';
 import {Findings} from './Findings';
 import {KINDS} from './kinds/Kinds';
 

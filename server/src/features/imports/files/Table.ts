@@ -1,20 +1,13 @@
 import type {FeedKind} from '../../../../../core/catalogue/Feed';
-import {MEGABYTE} from '../../../../../core/imports/Import';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
 import type {Findings} from '../Findings';
 import {LAYOUTS, type Column, type Row, type Table} from './Columns';
 import type {Cell, Grid} from './Grid';
 import {findHeader} from './Header';
+import type {ImportFile} from './ImportFile';
 import {readTextFile} from './TextFile';
 import {readWorkbook} from './Workbook';
-
-export interface ImportFile {
-  name: string;
-  bytes: Uint8Array;
-  /** The size limit under which it was accepted. */
-  maxBytes: number;
-}
 
 const MAX_ROWS = 2_000_000;
 const UNPACKED_FACTOR = 20;
@@ -22,12 +15,6 @@ const ZIP_START = Buffer.from('PK\x03\x04');
 // Elsewhere a date cell is text that a spreadsheet rewrote, such as 5-10 or
 // 24/7. A bpm like that is merely unreadable, which stops no row.
 const MAY_HOLD_DATE: Column[] = ['added_at', 'song_added_at', 'bpm'];
-
-export const tooLarge = (maxBytes: number): Refusal =>
-  new Refusal(
-    413,
-    message('imports.file.tooLarge', {max: maxBytes / MEGABYTE}),
-  );
 
 const rawText = (cell: Cell | undefined): string => {
   if (typeof cell === 'string') {

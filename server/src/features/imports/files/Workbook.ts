@@ -1,7 +1,7 @@
 import {unzipSync} from 'fflate';
 // Unlike the Node entry, this one unpacks no more than the sizes checked below.
 import readExcelFile from 'read-excel-file/universal';
-import writeExcelFile from 'write-excel-file/node';
+import writeExcelFile from 'write-excel-file/universal';
 import {MEGABYTE} from '../../../../../core/imports/Import';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
@@ -46,13 +46,13 @@ export const readWorkbook = async (
   }
 };
 
-export const writeWorkbook = (grid: ExportGrid): Promise<Buffer> =>
-  writeExcelFile(
-    grid.map(cells =>
-      // The Text format keeps a cell as typed when it is edited, too.
-      cells.map(value =>
-        typeof value === 'string' ? {value, type: String, format: '@'} : value,
-      ),
+export const writeWorkbook = async (grid: ExportGrid): Promise<Buffer> => {
+  const rows = grid.map(cells =>
+    // The Text format keeps a cell as typed when it is edited, too.
+    cells.map(value =>
+      typeof value === 'string' ? {value, type: String, format: '@'} : value,
     ),
-    {stickyRowsCount: 1},
-  ).toBuffer();
+  );
+  const blob = await writeExcelFile(rows, {stickyRowsCount: 1}).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
+};
