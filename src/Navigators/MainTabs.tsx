@@ -7,17 +7,22 @@ import ScoresScreen from '../FeatureScreens/Scores/ScoresScreen';
 import SongsScreen from '../FeatureScreens/Songs/SongsScreen';
 import type {TabRoutes} from './Routes';
 import TabBar from './TabBar';
+import useIncomingLinks from './useIncomingLinks';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-const MainTabs = () => (
-  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-    <Tabs.Screen name="Songs" component={SongsScreen} />
-    <Tabs.Screen name="Scores" component={ScoresScreen} />
-    <Tabs.Screen name="Me" component={MeScreen} />
-  </Tabs.Navigator>
-);
+const MainTabs = () => {
+  useIncomingLinks();
+
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tabs.Screen name="Songs" component={SongsScreen} />
+      <Tabs.Screen name="Scores" component={ScoresScreen} />
+      <Tabs.Screen name="Me" component={MeScreen} />
+    </Tabs.Navigator>
+  );
+};
 
 export default MainTabs;
