@@ -3,10 +3,11 @@ import type {FastifyInstance} from 'fastify';
 import type {Favourite} from '../../../../core/accounts/User';
 import type {List} from '../../../../core/api/Envelope';
 import {callerOf, FOR_MEMBERS} from '../../http/Access';
-import {pathParam} from '../../http/PathParam';
 import {Refusal} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {favourites} from './FavouriteTables';
+
+type OneVenue = {Params: {venueId: string}};
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -26,31 +27,39 @@ export const addFavouriteRoutes = (
     }),
   );
 
-  app.put('/favourites/:venueId', FOR_MEMBERS, async (request, reply) => {
-    await db
-      .insert(favourites)
-      .values({
-        userId: callerOf(request).id,
-        venueId: pathParam(request, 'venueId'),
-      })
-      .onConflictDoNothing()
-      .catch(error => {
-        throw error.cause?.code === FOREIGN_KEY_VIOLATION
-          ? new Refusal(404)
-          : error;
-      });
-    return reply.code(204).send();
-  });
+  app.put<OneVenue>(
+    '/favourites/:venueId',
+    FOR_MEMBERS,
+    async (request, reply) => {
+      await db
+        .insert(favourites)
+        .values({
+          userId: callerOf(request).id,
+          venueId: request.params.venueId,
+        })
+        .onConflictDoNothing()
+        .catch(error => {
+          throw error.cause?.code === FOREIGN_KEY_VIOLATION
+            ? new Refusal(404)
+            : error;
+        });
+      return reply.code(204).send();
+    },
+  );
 
-  app.delete('/favourites/:venueId', FOR_MEMBERS, async (request, reply) => {
-    await db
-      .delete(favourites)
-      .where(
-        and(
-          eq(favourites.userId, callerOf(request).id),
-          eq(favourites.venueId, pathParam(request, 'venueId')),
-        ),
-      );
-    return reply.code(204).send();
-  });
+  app.delete<OneVenue>(
+    '/favourites/:venueId',
+    FOR_MEMBERS,
+    async (request, reply) => {
+      await db
+        .delete(favourites)
+        .where(
+          and(
+            eq(favourites.userId, callerOf(request).id),
+            eq(favourites.venueId, request.params.venueId),
+          ),
+        );
+      return reply.code(204).send();
+    },
+  );
 };

@@ -6,13 +6,14 @@ import {REPORT_STATUSES} from '../../../../core/reports/Report';
 import {replySchema} from '../../../../core/reports/ReportSchema';
 import {storableText} from '../../../../core/validation/Text';
 import {callerOf, FOR_MAINTAINERS, FOR_MEMBERS} from '../../http/Access';
-import {pathParam} from '../../http/PathParam';
 import {parse} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {addReply, deleteReport, moveReport} from './ReportChanges';
 import {fileReport} from './ReportFiling';
 import {readImage, readOwnReports, readQueue, readThread} from './ReportReader';
 import {readUpload} from './ReportUpload';
+
+type OneReport = {Params: {id: string}};
 
 const statusSchema = string().oneOf(REPORT_STATUSES);
 const moveSchema = object({status: statusSchema.required()});
@@ -55,42 +56,50 @@ export const addReportRoutes = (
     readOwnReports(db, callerOf(request), queryOf(request).cursor),
   );
 
-  app.get('/reports/:id', FOR_MEMBERS, async request =>
-    readThread(db, callerOf(request), pathParam(request, 'id')),
+  app.get<OneReport>('/reports/:id', FOR_MEMBERS, async request =>
+    readThread(db, callerOf(request), request.params.id),
   );
 
-  app.delete('/reports/:id', FOR_MEMBERS, async (request, reply) => {
-    await deleteReport(db, callerOf(request), pathParam(request, 'id'));
+  app.delete<OneReport>('/reports/:id', FOR_MEMBERS, async (request, reply) => {
+    await deleteReport(db, callerOf(request), request.params.id);
     return reply.code(204).send();
   });
 
-  app.post('/reports/:id/replies', FOR_MEMBERS, async (request, reply) => {
-    const added = await addReply(db, callerOf(request), {
-      reportId: pathParam(request, 'id'),
-      body: parse(replySchema, request.body).body,
-      idempotencyKey: idempotencyKeyOf(request),
-    });
-    return reply.code(201).send(added);
-  });
+  app.post<OneReport>(
+    '/reports/:id/replies',
+    FOR_MEMBERS,
+    async (request, reply) => {
+      const added = await addReply(db, callerOf(request), {
+        reportId: request.params.id,
+        body: parse(replySchema, request.body).body,
+        idempotencyKey: idempotencyKeyOf(request),
+      });
+      return reply.code(201).send(added);
+    },
+  );
 
-  app.get('/images/:key', FOR_MEMBERS, async (request, reply) => {
-    const jpeg = await readImage(
-      db,
-      callerOf(request),
-      pathParam(request, 'key'),
-      queryOf(request).size,
-    );
-    return reply.type('image/jpeg').send(jpeg);
-  });
+  app.get<{Params: {key: string}}>(
+    '/images/:key',
+    FOR_MEMBERS,
+    async (request, reply) => {
+      const jpeg = await readImage(
+        db,
+        callerOf(request),
+        request.params.key,
+        queryOf(request).size,
+      );
+      return reply.type('image/jpeg').send(jpeg);
+    },
+  );
 
   app.get('/report-queue', FOR_MAINTAINERS, async request => {
     const {status, cursor} = queryOf(request);
     return readQueue(db, status, cursor);
   });
 
-  app.patch('/reports/:id', FOR_MAINTAINERS, async request => {
+  app.patch<OneReport>('/reports/:id', FOR_MAINTAINERS, async request => {
     const user = callerOf(request);
-    const id = pathParam(request, 'id');
+    const id = request.params.id;
     await moveReport(db, user, id, parse(moveSchema, request.body).status);
     return readThread(db, user, id);
   });
