@@ -1,6 +1,9 @@
 import type {AnySchema} from 'yup';
 import {appearanceSchema} from '../features/appearance/AppearanceSlice';
+import {favouritesSchema} from '../features/favourites/FavouritesSlice';
 import {portalsSchema} from '../features/portals/PortalsSlice';
+import {draftsSchema} from '../features/reports/DraftsSlice';
+import {seenReportsSchema} from '../features/reports/SeenReportsSlice';
 import {lastUserSchema} from '../features/session/LastUserSlice';
 import {songFilterSchema} from '../features/songs/SongFilterSlice';
 import {originSchema} from '../features/venues/OriginSlice';
@@ -22,4 +25,7 @@ export const SAVED_SLICES: SavedSlice[] = [
   {name: 'songFilter', format: 1, schema: songFilterSchema},
   {name: 'venueFilter', format: 1, schema: venueFilterSchema},
   {name: 'portals', format: 1, schema: portalsSchema},
+  {name: 'drafts', format: 1, schema: draftsSchema},
+  {name: 'seenReports', format: 1, schema: seenReportsSchema},
+  {name: 'favourites', format: 1, schema: favouritesSchema},
 ];

@@ -2,7 +2,7 @@ import {openFeed} from '../features/catalogue/CatalogueThunks';
 import {readLanguage} from '../features/device/DeviceThunks';
 import {erasePortalSessions} from '../features/portals/PortalThunks';
 import {restoreSession} from '../features/session/RestoreSession';
-import {refreshUser} from '../features/session/SessionThunks';
+import {refreshAccount} from '../features/session/SessionThunks';
 import {keepSongLibrary} from '../features/songs/KeepSongLibrary';
 import type {Services} from '../services/Services';
 import {keepStateSaved, readSavedState} from './persistence';
@@ -17,7 +17,7 @@ export const startStore = async (services: Services): Promise<AppStore> => {
   store.dispatch(openFeed('games'));
   store.dispatch(openFeed('venues'));
   await restoreSession(store, services.token);
-  store.dispatch(refreshUser());
+  store.dispatch(refreshAccount());
   store.dispatch(erasePortalSessions());
   return store;
 };

@@ -10,7 +10,10 @@ import {appearanceSlice} from '../features/appearance/AppearanceSlice';
 import {catalogueSlice} from '../features/catalogue/CatalogueSlice';
 import {createFeedSync, type FeedSync} from '../features/catalogue/FeedSync';
 import {deviceSlice} from '../features/device/DeviceSlice';
+import {favouritesSlice} from '../features/favourites/FavouritesSlice';
 import {portalsSlice} from '../features/portals/PortalsSlice';
+import {draftsSlice} from '../features/reports/DraftsSlice';
+import {seenReportsSlice} from '../features/reports/SeenReportsSlice';
 import {lastUserSlice} from '../features/session/LastUserSlice';
 import {sessionSlice} from '../features/session/SessionSlice';
 import {songFilterSlice} from '../features/songs/SongFilterSlice';
@@ -28,6 +31,9 @@ const reducer = combineSlices(
   originSlice,
   lastUserSlice,
   portalsSlice,
+  draftsSlice,
+  seenReportsSlice,
+  favouritesSlice,
   sessionSlice,
   songFilterSlice,
   songLibrarySlice,

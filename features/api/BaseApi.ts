@@ -11,7 +11,7 @@ const baseQuery: BaseQueryFn<BackendRequest, unknown, ApiError> = (
 /** Each domain's Api file injects its endpoints here. */
 export const baseApi = createApi({
   baseQuery,
-  tagTypes: ['Favourites', 'Reports', 'History'],
+  tagTypes: ['Reports', 'History'],
   refetchOnFocus: true,
   endpoints: () => ({}),
 });

@@ -2,7 +2,7 @@ import {chooseLanguage} from '../../core/messages/Language';
 import type {AppThunk} from '../../redux/store';
 import {baseApi} from '../api/BaseApi';
 import {syncOpenFeeds} from '../catalogue/CatalogueThunks';
-import {refreshUser} from '../session/SessionThunks';
+import {refreshAccount} from '../session/SessionThunks';
 import {languageChanged, reachChanged} from './DeviceSlice';
 
 export const readLanguage =
@@ -16,7 +16,7 @@ export const readLanguage =
 /** Asks the server again for the feeds and for whatever screens are showing. */
 export const refreshAll = (): AppThunk<Promise<void>> => dispatch => {
   dispatch(baseApi.internalActions.onFocus());
-  dispatch(refreshUser());
+  dispatch(refreshAccount());
   return dispatch(syncOpenFeeds());
 };
 

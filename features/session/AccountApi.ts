@@ -1,4 +1,4 @@
-import type {Session, User} from '../../core/accounts/User';
+import type {Session} from '../../core/accounts/User';
 import {baseApi} from '../api/BaseApi';
 
 export const accountApi = baseApi.injectEndpoints({
@@ -8,9 +8,6 @@ export const accountApi = baseApi.injectEndpoints({
     }),
     createSession: build.mutation<Session, {email: string; code: string}>({
       query: body => ({method: 'POST', path: '/auth/session', body}),
-    }),
-    updateMe: build.mutation<User, {displayName: string}>({
-      query: body => ({method: 'PATCH', path: '/me', body}),
     }),
     deleteMe: build.mutation<null, void>({
       query: () => ({method: 'DELETE', path: '/me'}),

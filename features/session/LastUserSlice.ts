@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {object, string, type ObjectSchema} from 'yup';
 import {ROLES, type User} from '../../core/accounts/User';
+import type {RootState} from '../../redux/store';
 import {signedIn, signedOut} from './SessionSlice';
 
 interface LastUserState {
@@ -31,3 +32,7 @@ export const lastUserSlice = createSlice({
       })
       .addCase(signedOut, () => initialState),
 });
+
+/** The session ended without the player signing out. */
+export const selectLapsed = ({session, lastUser}: RootState): boolean =>
+  !session.token && !!lastUser.user;

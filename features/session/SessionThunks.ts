@@ -2,35 +2,28 @@ import isEqual from 'lodash/isEqual';
 import type {User} from '../../core/accounts/User';
 import type {AppThunk} from '../../redux/store';
 import {baseApi} from '../api/BaseApi';
-import {callBackend} from '../api/CallBackend';
+import {refreshFavourites} from '../favourites/FavouritesThunks';
 import {accountApi} from './AccountApi';
+import {callAsMember} from './CallAsMember';
 import {signedIn, signedOut} from './SessionSlice';
 
-const {createSession, updateMe, deleteMe} = accountApi.endpoints;
+const {createSession, deleteMe} = accountApi.endpoints;
 
-/** An answer that outlived its session is dropped. */
 const acceptUser =
-  (token: string | null, user: User): AppThunk =>
+  (user: unknown): AppThunk =>
   (dispatch, getState) => {
     const {session} = getState();
-    if (token && token === session.token && !isEqual(user, session.user)) {
-      dispatch(signedIn({token, user}));
+    if (user && session.token && !isEqual(user, session.user)) {
+      dispatch(signedIn({token: session.token, user: user as User}));
     }
   };
 
-export const refreshUser =
-  (): AppThunk<Promise<void>> => async (dispatch, getState, extra) => {
-    const {token} = getState().session;
-    if (token) {
-      const {data} = await callBackend(
-        {path: '/me'},
-        {dispatch, getState, extra},
-      );
-      if (data) {
-        dispatch(acceptUser(token, data as User));
-      }
-    }
-  };
+/** Picks up a new role or name, and favourites from another device. */
+export const refreshAccount = (): AppThunk<Promise<void>> => async dispatch => {
+  dispatch(refreshFavourites());
+  const result = await dispatch(callAsMember({path: '/me'}));
+  dispatch(acceptUser(result?.data));
+};
 
 export const signIn =
   (proof: {email: string; code: string}): AppThunk<Promise<void>> =>
@@ -38,14 +31,19 @@ export const signIn =
     const session = await dispatch(createSession.initiate(proof)).unwrap();
     dispatch(baseApi.util.resetApiState());
     dispatch(signedIn(session));
+    dispatch(refreshFavourites());
   };
 
 export const renameUser =
   (displayName: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const {token} = getState().session;
-    const user = await dispatch(updateMe.initiate({displayName})).unwrap();
-    dispatch(acceptUser(token, user));
+  async dispatch => {
+    const result = await dispatch(
+      callAsMember({method: 'PATCH', path: '/me', body: {displayName}}),
+    );
+    if (result?.error) {
+      throw result.error;
+    }
+    dispatch(acceptUser(result?.data));
   };
 
 const forgetUser = (): AppThunk => dispatch => {
@@ -54,11 +52,8 @@ const forgetUser = (): AppThunk => dispatch => {
 };
 
 /** Does not wait for the server, so it works offline. */
-export const signOut = (): AppThunk => (dispatch, getState, extra) => {
-  callBackend(
-    {method: 'DELETE', path: '/auth/session'},
-    {dispatch, getState, extra},
-  );
+export const signOut = (): AppThunk => dispatch => {
+  dispatch(callAsMember({method: 'DELETE', path: '/auth/session'}));
   dispatch(forgetUser());
 };
 

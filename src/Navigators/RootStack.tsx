@@ -1,6 +1,11 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from 'react-native-reanimated';
+import FavouritesScreen from '../FeatureScreens/Me/FavouritesScreen';
+import MyReportsScreen from '../FeatureScreens/Reports/MyReportsScreen';
+import ReportFormScreen from '../FeatureScreens/Reports/ReportFormScreen';
+import ReportThreadScreen from '../FeatureScreens/Reports/ReportThreadScreen';
+import SignInFlow from '../FeatureScreens/SignIn/SignInFlow';
 import SongDetailScreen from '../FeatureScreens/Songs/SongDetailScreen';
 import VenueDetailScreen from '../FeatureScreens/Venues/VenueDetailScreen';
 import useStayCurrent from '../Hooks/useStayCurrent';
@@ -9,6 +14,7 @@ import {useServices} from '../Providers/ServicesProvider';
 import {toNavigationTheme} from '../Providers/ThemeProvider';
 import MainTabs from './MainTabs';
 import type {StackRoutes} from './Routes';
+import SignInPrompt from './SignInPrompt';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -29,9 +35,15 @@ const RootStack = () => {
           animation: still ? 'none' : 'fade',
         }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="SignIn" component={SignInFlow} />
+        <Stack.Screen name="Favourites" component={FavouritesScreen} />
+        <Stack.Screen name="ReportForm" component={ReportFormScreen} />
+        <Stack.Screen name="MyReports" component={MyReportsScreen} />
+        <Stack.Screen name="ReportThread" component={ReportThreadScreen} />
         <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
         <Stack.Screen name="SongDetail" component={SongDetailScreen} />
       </Stack.Navigator>
+      <SignInPrompt />
     </NavigationContainer>
   );
 };

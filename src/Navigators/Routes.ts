@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {ReportCategory} from '../../core/reports/Report';
+import type {DraftSubject} from '../../features/reports/OpenDraft';
 
 export type TabRoutes = {
   Map: undefined;
@@ -21,7 +21,7 @@ export type StackRoutes = {
   SongPicker: undefined;
   SignIn: undefined;
   Favourites: undefined;
-  ReportForm: {category: ReportCategory; targetId?: string} | undefined;
+  ReportForm: DraftSubject | undefined;
   MyReports: undefined;
   ReportThread: {reportId: string};
   GameEditor: {gameId?: string};

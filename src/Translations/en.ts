@@ -1,16 +1,22 @@
 import messages from '../../core/messages/en';
 import common from './en/common';
+import favourites from './en/favourites';
 import me from './en/me';
+import reports from './en/reports';
 import scores from './en/scores';
+import signIn from './en/signIn';
 import songs from './en/songs';
 import tabs from './en/tabs';
 import venues from './en/venues';
 
 export default {
   common,
+  favourites,
   me,
   messages,
+  reports,
   scores,
+  signIn,
   songs,
   tabs,
   venues,

@@ -1,26 +1,38 @@
 import {useTranslation} from 'react-i18next';
-import Card from '../../UIElements/Card';
+import {
+  selectSignedIn,
+  selectUser,
+} from '../../../features/session/SessionSlice';
+import {useAppSelector} from '../../../redux/hooks';
 import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
-import SettingRow from '../../UIElements/SettingRow';
+import Skeleton from '../../UIElements/Skeleton';
 import TabHeader from '../../UIElements/TabHeader';
+import DraftList from '../Reports/components/DraftList';
+import AccountSection from './components/AccountSection';
+import ActivityLinks from './components/ActivityLinks';
+import AppSection from './components/AppSection';
+import GuestCard from './components/GuestCard';
+import ProfileCard from './components/ProfileCard';
 import ThemePicker from './components/ThemePicker';
 
 const MeScreen = () => {
   const {t} = useTranslation();
+  const signedIn = useAppSelector(selectSignedIn);
+  const user = useAppSelector(selectUser);
   return (
     <Page>
       <TabHeader title={t('tabs.Me')} />
-      <PageScroll>
+      {/* Signing in or out starts again from the top. */}
+      <PageScroll key={String(signedIn)}>
+        {!signedIn && <GuestCard />}
+        {signedIn &&
+          (user ? <ProfileCard user={user} /> : <Skeleton rows={1} />)}
+        <ActivityLinks />
+        <DraftList />
         <ThemePicker />
-        <Card flush>
-          <SettingRow
-            icon="translate"
-            title={t('me.language')}
-            line={t('me.languageLine')}
-            value={t('me.languageName')}
-          />
-        </Card>
+        <AppSection />
+        {signedIn && <AccountSection />}
       </PageScroll>
     </Page>
   );

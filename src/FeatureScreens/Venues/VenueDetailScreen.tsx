@@ -16,6 +16,7 @@ import DetailPage from '../../UIElements/DetailPage';
 import Label from '../../UIElements/Label';
 import OfflineBanner from '../../UIElements/OfflineBanner';
 import RoundButton from '../../UIElements/RoundButton';
+import FavouriteButton from '../Me/components/FavouriteButton';
 import MachineList from './components/MachineList';
 import MissingVenueView from './components/MissingVenueView';
 import OpenCard from './components/OpenCard';
@@ -59,6 +60,7 @@ const VenueDetailScreen = ({route, navigation}: ScreenProps<'VenueDetail'>) => {
               onPress={() => navigation.navigate('VenueEditor', {venueId})}
             />
           )}
+          <FavouriteButton venueId={venueId} />
         </>
       }
       footer={

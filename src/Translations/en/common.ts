@@ -11,6 +11,7 @@ export default {
   edit: 'Edit',
   delete: 'Delete',
   retry: 'Try again',
+  step: 'Step {{number}} of {{total}}: {{name}}',
   loading: 'Loading',
   loadFailed: 'Could not load this',
   offline: 'Offline – showing saved data',

@@ -1,0 +1,89 @@
+import type {Page} from '../../core/api/Envelope';
+import type {
+  Report,
+  ReportReply,
+  ReportThread,
+} from '../../core/reports/Report';
+import type {ReportInput} from '../../core/reports/ReportSchema';
+import type {LocalFile} from '../../services/LocalFile';
+import {baseApi} from '../api/BaseApi';
+
+interface SentOnce {
+  /** The server stores one thing for a key, however often it is sent. */
+  sendKey: string;
+}
+
+interface NewReport extends ReportInput, SentOnce {
+  images: LocalFile[];
+  onProgress: (fraction: number) => void;
+}
+
+interface NewReply extends SentOnce {
+  reportId: string;
+  body: string;
+}
+
+const reportPath = (id: string): string => `/reports/${encodeURIComponent(id)}`;
+
+const reportsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    myReports: build.infiniteQuery<Page<Report>, void, string>({
+      infiniteQueryOptions: {
+        initialPageParam: '',
+        getNextPageParam: page => (page.more ? page.cursor : null),
+      },
+      query: ({pageParam}) => ({
+        path: '/reports',
+        params: {cursor: pageParam || undefined},
+      }),
+      providesTags: ['Reports'],
+    }),
+    reportThread: build.query<ReportThread, string>({
+      query: id => ({path: reportPath(id)}),
+      providesTags: ['Reports'],
+    }),
+    /** A `data:` address. */
+    reportImage: build.query<string, {key: string; size?: 'thumb'}>({
+      query: ({key, size}) => ({
+        path: `/images/${key}`,
+        params: {size},
+        image: true,
+      }),
+    }),
+    sendReport: build.mutation<ReportThread, NewReport>({
+      query: ({category, targetId, body, images, sendKey, onProgress}) => ({
+        method: 'POST',
+        path: '/reports',
+        headers: {'Idempotency-Key': sendKey},
+        form: {
+          fields: {category, body, ...(targetId && {targetId})},
+          files: {images},
+        },
+        onUploadProgress: onProgress,
+      }),
+      invalidatesTags: ['Reports'],
+    }),
+    sendReply: build.mutation<ReportReply, NewReply>({
+      query: ({reportId, body, sendKey}) => ({
+        method: 'POST',
+        path: `${reportPath(reportId)}/replies`,
+        headers: {'Idempotency-Key': sendKey},
+        body: {body},
+      }),
+      invalidatesTags: ['Reports'],
+    }),
+    deleteReport: build.mutation<null, string>({
+      query: id => ({method: 'DELETE', path: reportPath(id)}),
+      invalidatesTags: ['Reports'],
+    }),
+  }),
+});
+
+export const {
+  useMyReportsInfiniteQuery,
+  useReportThreadQuery,
+  useReportImageQuery,
+  useSendReportMutation,
+  useSendReplyMutation,
+  useDeleteReportMutation,
+} = reportsApi;

@@ -1,0 +1,142 @@
+import {FlashList} from '@shopify/flash-list';
+import sortBy from 'lodash/sortBy';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {distanceKm} from '../../../core/venues/Geography';
+import type {Venue} from '../../../core/venues/Venue';
+import type {ApiError} from '../../../features/api/ApiError';
+import {selectVenuesById} from '../../../features/catalogue/CatalogueSelectors';
+import {syncFeed} from '../../../features/catalogue/CatalogueThunks';
+import {selectFavouriteIds} from '../../../features/favourites/FavouritesSlice';
+import {refreshFavourites} from '../../../features/favourites/FavouritesThunks';
+import {selectSignedIn} from '../../../features/session/SessionSlice';
+import {selectOrigin} from '../../../features/venues/OriginSlice';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import useFeed from '../../Hooks/useFeed';
+import useNow from '../../Hooks/useNow';
+import usePullToRefresh from '../../Hooks/usePullToRefresh';
+import type {ScreenProps} from '../../Navigators/Routes';
+import {SPACE} from '../../styles/Theme';
+import EmptyState from '../../UIElements/EmptyState';
+import Entering from '../../UIElements/Entering';
+import FailureView from '../../UIElements/FailureView';
+import Label from '../../UIElements/Label';
+import OfflineBanner from '../../UIElements/OfflineBanner';
+import Page from '../../UIElements/Page';
+import PageScroll from '../../UIElements/PageScroll';
+import PushedHeader from '../../UIElements/PushedHeader';
+import Skeleton from '../../UIElements/Skeleton';
+import SignInNeededView from '../SignIn/components/SignInNeededView';
+import VenueRow from '../Venues/components/VenueRow';
+
+const FavouritesScreen = ({navigation}: ScreenProps<'Favourites'>) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {bottom} = useSafeAreaInsets();
+  const now = useNow();
+  const feed = useFeed('venues');
+  const signedIn = useAppSelector(selectSignedIn);
+  const read = useAppSelector(state => state.favourites.venueIds !== null);
+  const ids = useAppSelector(selectFavouriteIds);
+  const venues = useAppSelector(selectVenuesById);
+  const origin = useAppSelector(selectOrigin);
+  const [error, setError] = useState<ApiError>();
+
+  const handleRefresh = useCallback(async () => {
+    setError(undefined);
+    dispatch(syncFeed('venues'));
+    setError(await dispatch(refreshFavourites()));
+  }, [dispatch]);
+  const refreshControl = usePullToRefresh(handleRefresh);
+
+  useEffect(() => {
+    if (signedIn) {
+      handleRefresh();
+    }
+  }, [handleRefresh, signedIn]);
+
+  const rows = useMemo(
+    () =>
+      sortBy(
+        ids
+          .flatMap(id => venues.get(id) ?? [])
+          .map(venue => ({venue, km: origin && distanceKm(origin, venue)})),
+        'km',
+      ),
+    [ids, origin, venues],
+  );
+
+  const handleOpen = ({id}: Venue): void =>
+    navigation.navigate('VenueDetail', {venueId: id});
+
+  const renderNoRows = () => {
+    if (!signedIn) {
+      return <SignInNeededView />;
+    }
+    if (read && feed.whole) {
+      return (
+        <EmptyState
+          icon="heart-outline"
+          title={t('favourites.emptyTitle')}
+          line={t('favourites.emptyLine')}
+          action={{
+            label: t('favourites.findVenues'),
+            icon: 'map-marker-outline',
+            onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
+          }}
+        />
+      );
+    }
+    const failure = error ?? feed.error;
+    return failure ? (
+      <FailureView error={failure} onRetry={handleRefresh} />
+    ) : (
+      <Skeleton />
+    );
+  };
+
+  return (
+    <Page>
+      <PushedHeader title={t('favourites.title')} />
+      {rows.length ? (
+        <FlashList
+          data={rows}
+          extraData={now}
+          keyExtractor={({venue}) => venue.id}
+          maintainVisibleContentPosition={{disabled: true}}
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.list, {paddingBottom: bottom}]}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <OfflineBanner />
+              {!!origin?.label && (
+                <Label variant="meta" muted>
+                  {t('favourites.from', {place: origin.label})}
+                </Label>
+              )}
+            </View>
+          }
+          renderItem={({item, index}) => (
+            <Entering index={index} style={styles.row}>
+              <VenueRow {...item} now={now} onPress={handleOpen} />
+            </Entering>
+          )}
+        />
+      ) : (
+        <PageScroll refreshControl={refreshControl}>
+          {renderNoRows()}
+        </PageScroll>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {paddingHorizontal: SPACE.gutter},
+  header: {gap: 10, paddingBottom: 10},
+  row: {paddingBottom: 10},
+});
+
+export default FavouritesScreen;

@@ -1,0 +1,137 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, AppState, Image, View} from 'react-native';
+import {message} from '../../../../core/messages/Message';
+import {
+  IMAGE_BYTES,
+  IMAGE_EDGE,
+  IMAGE_MEGABYTES,
+  MOST_IMAGES,
+} from '../../../../core/reports/ReportSchema';
+import type {LocalFile} from '../../../../services/LocalFile';
+import useBusy from '../../../Hooks/useBusy';
+import useTheme from '../../../Hooks/useTheme';
+import useToast from '../../../Hooks/useToast';
+import {useServices} from '../../../Providers/ServicesProvider';
+import {RADIUS, SPACE} from '../../../styles/Theme';
+import {themedStyles} from '../../../styles/ThemedStyles';
+import Banner from '../../../UIElements/Banner';
+import FieldFrame from '../../../UIElements/FieldFrame';
+import Icon from '../../../UIElements/Icon';
+import RoundButton from '../../../UIElements/RoundButton';
+import Tappable from '../../../UIElements/Tappable';
+import PictureRow from './PictureRow';
+
+interface PictureFieldProps {
+  images: LocalFile[];
+  onChange: (change: (images: LocalFile[]) => LocalFile[]) => void;
+}
+
+const PictureField = ({images, onChange}: PictureFieldProps) => {
+  const {t} = useTranslation();
+  const {accent, white} = useTheme();
+  const styles = useStyles();
+  const toast = useToast();
+  const {imagePicking, photoLibrary, links} = useServices();
+  const [denied, setDenied] = useState(false);
+  const total = images.length;
+
+  useEffect(() => {
+    const check = () => photoLibrary.isDenied().then(setDenied);
+    check();
+    const foreground = AppState.addEventListener('change', check);
+    return () => foreground.remove();
+  }, [photoLibrary]);
+
+  const [picking, handleAdd] = useBusy(async () => {
+    const pick = await imagePicking.pick({
+      limit: MOST_IMAGES - total,
+      longEdge: IMAGE_EDGE,
+    });
+    setDenied(pick.status === 'denied');
+    if (pick.status === 'failed') {
+      toast.show('danger', t('reports.form.pickFailed'));
+    } else if (pick.status === 'picked') {
+      const light = pick.images.filter(({size}) => (size ?? 0) <= IMAGE_BYTES);
+      if (light.length < pick.images.length) {
+        const max = IMAGE_MEGABYTES;
+        toast.show('danger', message('reports.imageTooHeavy', {max}));
+      }
+      onChange(earlier => [...earlier, ...light]);
+    }
+  });
+
+  const pictures = images.map(({uri}, index) => (
+    <View key={uri}>
+      <Image
+        source={{uri}}
+        accessible
+        accessibilityLabel={t('reports.picture', {number: index + 1, total})}
+        style={styles.square}
+      />
+      <Tappable
+        aria-label={t('reports.form.removePicture', {number: index + 1})}
+        onPress={() => onChange(all => all.filter((_, at) => at !== index))}
+        style={styles.remove}>
+        <View style={styles.cross}>
+          <Icon name="close" size={16} color={white} />
+        </View>
+      </Tappable>
+    </View>
+  ));
+
+  const adder = (
+    <Tappable
+      aria-label={t('reports.form.addPictures')}
+      disabled={denied || picking}
+      onPress={handleAdd}
+      style={[styles.square, styles.add]}>
+      {picking ? (
+        <ActivityIndicator aria-hidden color={accent.text} />
+      ) : (
+        <Icon name="image-plus" size={26} color={accent.text} />
+      )}
+    </Tappable>
+  );
+
+  return (
+    <FieldFrame
+      label={t('reports.form.pictures')}
+      aside={t('reports.form.counter', {used: total, max: MOST_IMAGES})}>
+      <PictureRow pictures={[...pictures, adder]} />
+      {denied && (
+        <Banner tone="warning" text={t('reports.form.photosDenied')}>
+          <RoundButton
+            look="bare"
+            icon="cog-outline"
+            label={t('reports.form.openSettings')}
+            onPress={links.openSettings}
+          />
+        </Banner>
+      )}
+    </FieldFrame>
+  );
+};
+
+const useStyles = themedStyles(theme => ({
+  square: {width: '100%', aspectRatio: 1, borderRadius: RADIUS.tile},
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.accent.fill,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: theme.accent.solid,
+  },
+  remove: {
+    position: 'absolute',
+    right: 0,
+    width: SPACE.touch,
+    height: SPACE.touch,
+    alignItems: 'flex-end',
+    padding: 4,
+  },
+  cross: {padding: 4, borderRadius: 12, backgroundColor: theme.scrim},
+}));
+
+export default PictureField;

@@ -1,0 +1,106 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import type {ReportCategory} from '../../../../core/reports/Report';
+import {TARGET_KINDS} from '../../../../core/reports/ReportTarget';
+import {nearestVenues} from '../../../../core/venues/Nearest';
+import {createPlaceSearch} from '../../../../core/venues/Places';
+import type {Venue} from '../../../../core/venues/Venue';
+import {
+  selectGamesById,
+  selectVenues,
+  selectVenuesById,
+} from '../../../../features/catalogue/CatalogueSelectors';
+import type {LinkedRecord} from '../../../../features/reports/LinkedRecord';
+import {selectOrigin} from '../../../../features/venues/OriginSlice';
+import {useAppSelector} from '../../../../redux/hooks';
+import useSongSearch from '../../../Hooks/useSongSearch';
+import Card from '../../../UIElements/Card';
+import Label from '../../../UIElements/Label';
+import SearchBox from '../../../UIElements/SearchBox';
+import SettingRow from '../../../UIElements/SettingRow';
+import Skeleton from '../../../UIElements/Skeleton';
+import useSongWords from '../../Songs/useSongWords';
+import {CATEGORY_ICONS} from '../ReportLooks';
+
+const MOST_SONGS = 15;
+const selectSavedPlaceSearch = createSelector(selectVenues, createPlaceSearch);
+
+/** The venues that the query names; the nearest ones until something is typed. */
+const useFoundVenues = (query: string, wanted: boolean): Venue[] => {
+  const venues = useAppSelector(selectVenues);
+  const venuesById = useAppSelector(selectVenuesById);
+  const origin = useAppSelector(selectOrigin);
+  const search = useAppSelector(state =>
+    wanted && query.trim() ? selectSavedPlaceSearch(state) : null,
+  );
+  return useMemo(() => {
+    if (search) {
+      return search(query).flatMap(
+        ({venueId = ''}) => venuesById.get(venueId) ?? [],
+      );
+    }
+    return wanted && origin
+      ? nearestVenues(venues, origin, []).map(({venue}) => venue)
+      : [];
+  }, [origin, query, search, venues, venuesById, wanted]);
+};
+
+interface RecordSearchViewProps {
+  category: ReportCategory;
+  onChoose: (record: LinkedRecord) => void;
+}
+
+const RecordSearchView = ({category, onChoose}: RecordSearchViewProps) => {
+  const {t} = useTranslation();
+  const songWords = useSongWords();
+  const games = useAppSelector(selectGamesById);
+  const [query, setQuery] = useState('');
+  const kinds = TARGET_KINDS[category];
+  const venues = useFoundVenues(query, kinds.includes('venue'));
+  const songs = useSongSearch(kinds.includes('song') ? query : '');
+
+  return (
+    <>
+      <SearchBox
+        label={t(`reports.form.searchLink.${category}`)}
+        autoFocus={!venues.length}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {venues.length || songs?.length ? (
+          <Card flush>
+            {venues.map(venue => (
+              <SettingRow
+                key={venue.id}
+                icon={CATEGORY_ICONS.venue}
+                title={venue.name}
+                line={venue.address}
+                onPress={() => onChoose({venue})}
+              />
+            ))}
+            {songs?.slice(0, MOST_SONGS).map(song => (
+              <SettingRow
+                key={song.id}
+                icon={CATEGORY_ICONS.song}
+                title={songWords.title(song)}
+                line={games.get(song.gameId)?.name}
+                onPress={() => onChoose({song})}
+              />
+            ))}
+          </Card>
+        ) : songs ? (
+          <Label muted centered>
+            {t(query.trim() ? 'common.noMatch' : 'reports.form.typeName')}
+          </Label>
+        ) : (
+          <Skeleton rows={3} />
+        )}
+      </ScrollView>
+    </>
+  );
+};
+
+export default RecordSearchView;

@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Report} from '../../../../core/reports/Report';
+import {selectHasNews} from '../../../../features/reports/SeenReportsSlice';
+import {useAppSelector} from '../../../../redux/hooks';
+import useMoment from '../../../Hooks/useMoment';
+import ListCard from '../../../UIElements/ListCard';
+import Tag from '../../../UIElements/Tag';
+import {CATEGORY_ICONS} from '../ReportLooks';
+import StatusTag from './StatusTag';
+import Thumbnail from './Thumbnail';
+
+interface ReportCardProps {
+  report: Report;
+  /** For the maintainers' queue: who filed it, in place of the mark for news. */
+  withAuthor?: boolean;
+}
+
+const ReportCard = ({report, withAuthor}: ReportCardProps) => {
+  const {category, imageKeys, replyCount} = report;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const moment = useMoment();
+  const news = useAppSelector(
+    state => !withAuthor && selectHasNews(state, report),
+  );
+  const total = imageKeys.length;
+
+  return (
+    <ListCard
+      testID="report-card"
+      badge={
+        <>
+          <StatusTag status={report.status} />
+          {news && (
+            <Tag
+              tone="accent"
+              icon="bell-badge"
+              label={t('reports.list.updated')}
+            />
+          )}
+        </>
+      }
+      value={moment(report.createdAt)}
+      icon={CATEGORY_ICONS[category]}
+      title={report.targetName?.trim() || t(`reports.about.${category}`)}
+      meta={report.body}
+      onPress={() =>
+        navigation.navigate('ReportThread', {reportId: report.id})
+      }>
+      {(withAuthor || total > 0 || replyCount > 0) && (
+        <>
+          {imageKeys.map((imageKey, index) => (
+            <Thumbnail
+              key={imageKey}
+              imageKey={imageKey}
+              label={t('reports.picture', {number: index + 1, total})}
+              width={52}
+            />
+          ))}
+          {withAuthor && (
+            <Tag icon="account-outline" label={report.authorName} />
+          )}
+          {replyCount > 0 && (
+            <Tag
+              icon="message-text-outline"
+              label={t('reports.list.replies', {count: replyCount})}
+            />
+          )}
+        </>
+      )}
+    </ListCard>
+  );
+};
+
+export default memo(ReportCard);

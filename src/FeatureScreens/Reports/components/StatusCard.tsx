@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import type {ReportStatus} from '../../../../core/reports/Report';
+import useTheme from '../../../Hooks/useTheme';
+import Card from '../../../UIElements/Card';
+import Label from '../../../UIElements/Label';
+import StepTrack from '../../../UIElements/StepTrack';
+import {STATUS_LOOKS} from '../ReportLooks';
+
+interface StatusCardProps {
+  status: ReportStatus;
+}
+
+const StatusCard = ({status}: StatusCardProps) => {
+  const {t} = useTranslation();
+  const look = STATUS_LOOKS[status];
+  const {border} = useTheme()[look.tone];
+  const path: ReportStatus[] = [
+    'open',
+    'in_review',
+    status === 'rejected' ? status : 'fixed',
+  ];
+  return (
+    <Card style={{borderColor: border}}>
+      <StepTrack
+        steps={path.map(step => t(`reports.statuses.${step}`))}
+        current={path.indexOf(status)}
+        {...look}
+      />
+      <Label variant="meta" muted centered>
+        {t(`reports.thread.statusLines.${status}`)}
+      </Label>
+    </Card>
+  );
+};
+
+export default StatusCard;

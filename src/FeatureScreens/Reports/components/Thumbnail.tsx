@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {Image, StyleSheet, View, type DimensionValue} from 'react-native';
+import {useReportImageQuery} from '../../../../features/reports/ReportsApi';
+import {RADIUS} from '../../../styles/Theme';
+import {themedStyles} from '../../../styles/ThemedStyles';
+import Icon from '../../../UIElements/Icon';
+
+interface ThumbnailProps {
+  imageKey: string;
+  label: string;
+  width: DimensionValue;
+}
+
+const Thumbnail = ({imageKey, label, width}: ThumbnailProps) => {
+  const styles = useStyles();
+  const [failed, setFailed] = useState(false);
+  // A picture never changes, so only one that failed is asked for again.
+  const {currentData: uri, isError} = useReportImageQuery(
+    {key: imageKey, size: 'thumb'},
+    {refetchOnFocus: failed},
+  );
+  if (isError !== failed) {
+    setFailed(isError);
+  }
+
+  return (
+    <View style={[styles.frame, {width}]}>
+      {uri ? (
+        <Image
+          source={{uri}}
+          accessible
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={failed ? 'image-off-outline' : 'image-outline'} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(theme => ({
+  frame: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.inset,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: theme.softBorder,
+    overflow: 'hidden',
+  },
+}));
+
+export default Thumbnail;
