@@ -12,12 +12,13 @@ const LISTED = 10;
 const TIE_KM = 1e-9;
 const collator = new Intl.Collator('en');
 
-/** Nearer first, and by name at the same distance. */
-export const byDistance = (one: NearVenue, other: NearVenue): number =>
+export const byName = (one: Venue, other: Venue): number =>
+  collator.compare(one.name, other.name) || collator.compare(one.id, other.id);
+
+const byDistance = (one: NearVenue, other: NearVenue): number =>
   Math.abs(one.km - other.km) > TIE_KM
     ? one.km - other.km
-    : collator.compare(one.venue.name, other.venue.name) ||
-      collator.compare(one.venue.id, other.venue.id);
+    : byName(one.venue, other.venue);
 
 /** How many degrees a circle of that radius reaches from its centre. */
 const reachOf = (km: number, centre: Point): Point => {

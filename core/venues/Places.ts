@@ -111,6 +111,7 @@ export const createPlaceSearch = (
       take(inRegions, regions, [needle]);
       take(inNames, entries, [needle]);
     }
+    take(anywhere, entries, [EDGE + whole]);
     take(anywhere, entries, [whole]);
     const words = query.trim().split(/[\s,、]+/);
     if (words.length > 1) {

@@ -31,9 +31,7 @@ export const originSlice = createSlice({
   initialState,
   reducers: {
     positionFound: (state, {payload: {lat, lon}}: PayloadAction<Point>) => {
-      if (state.position?.lat !== lat || state.position.lon !== lon) {
-        state.position = {lat, lon};
-      }
+      state.position = {lat, lon};
     },
     positionDenied: state => {
       state.position = null;

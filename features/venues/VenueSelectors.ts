@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
+import {createPlaceSearch} from '../../core/venues/Places';
 import type {RootState} from '../../redux/store';
 import {
   selectGames,
@@ -31,4 +32,9 @@ export const selectGamesByReach = createSelector(
     }
     return sortBy(games, game => -(rows.get(game.id) ?? 0));
   },
+);
+
+/** Builds an index, so select it only when the server cannot answer. */
+export const selectSavedPlaceSearch = createSelector(selectVenues, venues =>
+  createPlaceSearch(venues),
 );

@@ -16,9 +16,9 @@ import {SKETCH} from './Sketch';
 export const MAP_FONT = ['Inter Bold', 'Inter'];
 
 const DARK = {
-  land: '#171C27',
-  water: '#0A1426',
-  park: '#172A27',
+  land: '#121722',
+  water: '#152A4A',
+  park: '#142A26',
   line: '#39435A',
 };
 const LIGHT = {

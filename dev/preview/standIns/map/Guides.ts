@@ -7,7 +7,7 @@ import {EARTH_RADIUS_KM, RADIANS} from '../../../../core/venues/Geography';
 import type {Point} from '../../../../core/venues/Venue';
 
 const RING_KM = [0.1, 0.25, 0.5, 1, 2, 5, 10, 25, 50, 100];
-const SMALLEST_RING_POINTS = 50;
+const SMALLEST_RING_POINTS = 30;
 const GRID_POINTS = 32;
 const GRID_LINES = 50;
 

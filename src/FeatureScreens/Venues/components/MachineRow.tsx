@@ -57,12 +57,35 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
         </Label>
       </View>
       <View style={styles.texts}>
-        <View>
-          <Label variant="cardTitle">{title}</Label>
-          {!!version && (
-            <Label variant="meta" muted>
-              {version}
-            </Label>
+        <View style={styles.heading}>
+          <View style={styles.names}>
+            <Label variant="cardTitle">{title}</Label>
+            {!!version && (
+              <Label variant="meta" muted>
+                {version}
+              </Label>
+            )}
+          </View>
+          <RoundButton
+            look="bare"
+            icon="flag-outline"
+            label={t('venues.detail.reportMachine', named)}
+            onPress={() =>
+              navigation.navigate('ReportForm', {
+                category: 'machine',
+                targetId: id,
+              })
+            }
+          />
+          {editable && (
+            <RoundButton
+              look="bare"
+              icon="pencil-outline"
+              label={t('venues.detail.editMachine', named)}
+              onPress={() =>
+                navigation.navigate('MachineEditor', {venueId, machineId: id})
+              }
+            />
           )}
         </View>
         <TagRow>
@@ -84,29 +107,6 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
           </Label>
         )}
       </View>
-      <View style={styles.buttons}>
-        <RoundButton
-          look="bare"
-          icon="flag-outline"
-          label={t('venues.detail.reportMachine', named)}
-          onPress={() =>
-            navigation.navigate('ReportForm', {
-              category: 'machine',
-              targetId: id,
-            })
-          }
-        />
-        {editable && (
-          <RoundButton
-            look="bare"
-            icon="pencil-outline"
-            label={t('venues.detail.editMachine', named)}
-            onPress={() =>
-              navigation.navigate('MachineEditor', {venueId, machineId: id})
-            }
-          />
-        )}
-      </View>
     </View>
   );
 };
@@ -115,8 +115,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingLeft: 14,
-    paddingVertical: 14,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.between,
   },
   count: {
     minWidth: SPACE.touch,
@@ -127,8 +127,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     borderWidth: 1,
   },
-  texts: {flex: 1, gap: 6, marginLeft: SPACE.between},
-  buttons: {marginRight: 4},
+  texts: {flex: 1, gap: 4, marginLeft: SPACE.between},
+  heading: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
+  names: {flex: 1},
 });
 
 export default MachineRow;

@@ -55,9 +55,25 @@ const VenueRow = ({
       )}
       <GameRing totals={totals} />
       <View style={styles.texts}>
-        <Label variant="cardTitle" numberOfLines={2} testID="venue-name">
-          {venue.name}
-        </Label>
+        <View style={styles.heading}>
+          <Label
+            variant="cardTitle"
+            numberOfLines={2}
+            testID="venue-name"
+            style={styles.name}>
+            {venue.name}
+          </Label>
+          {km !== null && (
+            <View style={styles.distance}>
+              <Label variant="rowFigure" testID="venue-km">
+                {words.km(km)}
+              </Label>
+              <Label variant="tag" color={theme.text3}>
+                {t('venues.km')}
+              </Label>
+            </View>
+          )}
+        </View>
         <View style={styles.status}>
           <View
             style={[styles.dot, {backgroundColor: theme[open.tone].solid}]}
@@ -76,16 +92,6 @@ const VenueRow = ({
           ].join(' · ')}
         </Label>
       </View>
-      {km !== null && (
-        <View style={styles.distance}>
-          <Label variant="rowFigure" testID="venue-km">
-            {words.km(km)}
-          </Label>
-          <Label variant="tag" color={theme.text3}>
-            {t('venues.km')}
-          </Label>
-        </View>
-      )}
     </Tappable>
   );
 };
@@ -106,7 +112,9 @@ const useStyles = themedStyles(theme => ({
   texts: {flex: 1, gap: 1},
   status: {flexDirection: 'row', alignItems: 'center', gap: 5},
   dot: {width: 6, height: 6, borderRadius: 3},
-  distance: {alignItems: 'flex-end'},
+  heading: {flexDirection: 'row', alignItems: 'baseline', gap: 8},
+  name: {flex: 1},
+  distance: {flexDirection: 'row', alignItems: 'baseline', gap: 2},
 }));
 
 export default memo(VenueRow);
