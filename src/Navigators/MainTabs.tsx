@@ -5,6 +5,7 @@ import {
 import MeScreen from '../FeatureScreens/Me/MeScreen';
 import ScoresScreen from '../FeatureScreens/Scores/ScoresScreen';
 import SongsScreen from '../FeatureScreens/Songs/SongsScreen';
+import MapScreen from '../FeatureScreens/Venues/MapScreen';
 import type {TabRoutes} from './Routes';
 import TabBar from './TabBar';
 import useIncomingLinks from './useIncomingLinks';
@@ -18,6 +19,7 @@ const MainTabs = () => {
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Songs" component={SongsScreen} />
       <Tabs.Screen name="Scores" component={ScoresScreen} />
       <Tabs.Screen name="Me" component={MeScreen} />

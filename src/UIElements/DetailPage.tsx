@@ -1,8 +1,8 @@
-import {useId, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View, type ScrollViewProps} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import useTheme from '../Hooks/useTheme';
 import {blend, readableOn} from '../styles/Colour';
+import Fade from './Fade';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';
 import Page from './Page';
@@ -40,7 +40,6 @@ const DetailPage = ({
   children,
 }: DetailPageProps) => {
   const theme = useTheme();
-  const gradientId = useId();
   const hue = color ?? theme.accent.solid;
   const wash = blend(hue, theme.page, theme.dark ? 0.32 : 0.24);
   const ink = readableOn(hue, wash);
@@ -48,17 +47,7 @@ const DetailPage = ({
   return (
     <Page>
       <ScreenshotFrame footer={footer}>
-        <View aria-hidden style={styles.wash}>
-          <Svg width="100%" height={WASH_HEIGHT}>
-            <Defs>
-              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                <Stop offset="0" stopColor={wash} />
-                <Stop offset="1" stopColor={theme.page} />
-              </LinearGradient>
-            </Defs>
-            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-          </Svg>
-        </View>
+        <Fade color={wash} height={WASH_HEIGHT} />
         <PushedHeader>{actions}</PushedHeader>
         <PageScroll
           clearance={SCREENSHOT_CLEARANCE}
@@ -87,13 +76,6 @@ const DetailPage = ({
 };
 
 const styles = StyleSheet.create({
-  wash: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    pointerEvents: 'none',
-  },
   heading: {gap: 8, paddingTop: 8},
   category: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

@@ -1,8 +1,9 @@
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {
   Pressable,
   StyleSheet,
   type AccessibilityProps,
+  type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -14,6 +15,8 @@ const TRANSITION = {
   transitionProperty: 'transform',
   transitionDuration: 110,
 } as const;
+
+const DRAG_POINTS = 32;
 
 interface TappableProps extends AccessibilityProps {
   onPress: () => void;
@@ -27,13 +30,29 @@ interface TappableProps extends AccessibilityProps {
 const Tappable = ({onPress, style, disabled, ...rest}: TappableProps) => {
   const [pressed, setPressed] = useState(false);
   const moving = !useReducedMotion();
+  const downAt = useRef(NaN);
+
+  // A control in a sheet travels with the thumb that drags it, and so is
+  // still under it at the end.
+  const handlePress = (event?: GestureResponderEvent): void => {
+    const dragged =
+      event && Math.abs(event.nativeEvent.pageY - downAt.current) > DRAG_POINTS;
+    downAt.current = NaN;
+    if (!dragged) {
+      onPress();
+    }
+  };
+
   return (
     <AnimatedPressable
       role="button"
       {...rest}
       disabled={disabled}
-      onPress={() => onPress()}
-      onPressIn={() => setPressed(true)}
+      onPress={handlePress}
+      onPressIn={({nativeEvent}) => {
+        downAt.current = nativeEvent.pageY;
+        setPressed(true);
+      }}
       onPressOut={() => setPressed(false)}
       style={[
         style,

@@ -15,7 +15,8 @@ const phoneOn = (page, previewUrl) => ({
           }
         }
       },
-      {token, settings},
+      // Drawing a map without a GPU is slow, so a test asks for one.
+      {token, settings: {map: 'no token', ...settings}},
     );
     await page.goto(
       link ? `${previewUrl}?link=${encodeURIComponent(link)}` : previewUrl,

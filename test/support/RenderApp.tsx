@@ -8,6 +8,12 @@ const METRICS = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 
+// The bottom sheet's own complaints: it passes Reanimated dependency lists,
+// and Jest has no native views for it to find.
+const SHEET_WARNING = /Dependencies should only be used|scrollable node handle/;
+const {warn} = console;
+console.warn = (...parts) => SHEET_WARNING.test(parts[0]) || warn(...parts);
+
 /** Lets that much of the fake clock pass. */
 export const settle = (ms = 100) =>
   act(() => jest.advanceTimersByTimeAsync(ms));
