@@ -1,4 +1,5 @@
 import type {AnySchema} from 'yup';
+import {queueSchema} from '../core/tools/Queue';
 import {appearanceSchema} from '../features/appearance/AppearanceSlice';
 import {favouritesSchema} from '../features/favourites/FavouritesSlice';
 import {portalsSchema} from '../features/portals/PortalsSlice';
@@ -6,6 +7,9 @@ import {draftsSchema} from '../features/reports/DraftsSlice';
 import {seenReportsSchema} from '../features/reports/SeenReportsSlice';
 import {lastUserSchema} from '../features/session/LastUserSlice';
 import {songFilterSchema} from '../features/songs/SongFilterSlice';
+import {calculatorSchema} from '../features/tools/CalculatorSlice';
+import {creditsSchema} from '../features/tools/CreditsSlice';
+import {pickerSchema} from '../features/tools/PickerSlice';
 import {originSchema} from '../features/venues/OriginSlice';
 import {venueFilterSchema} from '../features/venues/VenueFilterSlice';
 import type {RootState} from './store';
@@ -28,4 +32,8 @@ export const SAVED_SLICES: SavedSlice[] = [
   {name: 'drafts', format: 1, schema: draftsSchema},
   {name: 'seenReports', format: 1, schema: seenReportsSchema},
   {name: 'favourites', format: 1, schema: favouritesSchema},
+  {name: 'calculator', format: 1, schema: calculatorSchema},
+  {name: 'credits', format: 1, schema: creditsSchema},
+  {name: 'picker', format: 1, schema: pickerSchema},
+  {name: 'queue', format: 1, schema: queueSchema},
 ];

@@ -19,6 +19,10 @@ import {sessionSlice} from '../features/session/SessionSlice';
 import {songFilterSlice} from '../features/songs/SongFilterSlice';
 import {songLibrarySlice} from '../features/songs/SongLibrarySlice';
 import {toastSlice} from '../features/toast/ToastSlice';
+import {calculatorSlice} from '../features/tools/CalculatorSlice';
+import {creditsSlice} from '../features/tools/CreditsSlice';
+import {pickerSlice} from '../features/tools/PickerSlice';
+import {queueSlice} from '../features/tools/QueueSlice';
 import {originSlice} from '../features/venues/OriginSlice';
 import {venueFilterSlice} from '../features/venues/VenueFilterSlice';
 import type {Services} from '../services/Services';
@@ -26,12 +30,16 @@ import type {Services} from '../services/Services';
 const reducer = combineSlices(
   baseApi,
   appearanceSlice,
+  calculatorSlice,
   catalogueSlice,
+  creditsSlice,
   deviceSlice,
   originSlice,
   lastUserSlice,
+  pickerSlice,
   portalsSlice,
   draftsSlice,
+  queueSlice,
   seenReportsSlice,
   favouritesSlice,
   sessionSlice,

@@ -14,7 +14,7 @@ export interface Outlook {
   leastFor(target: number): Result;
   /** Where each rank above the play begins, best first. */
   above(play: Result | null): Result[];
-  /** Plays from left (0) to right (1), and where the given one stands. */
+  /** Plays from left (0) to right (1), and where the given one stands if it is among them. */
   plot(play: Result | null): {
     curve: {x: number; result: Result}[];
     playX: number | null;
@@ -98,7 +98,10 @@ export const outlookOf = (
           x: (each - from) / span,
           result: at(each),
         })),
-        playX: rung < 0 ? null : (rung - from) / span,
+        playX:
+          rung >= 0 && at(rung).lamp === play?.lamp
+            ? (rung - from) / span
+            : null,
       };
     },
   };

@@ -10,6 +10,8 @@ export interface Formula {
   hiddenConstants?: boolean;
   /** Null where the lamp alone decides. */
   score: (Scale & {unit: 'points' | 'percent' | 'stars'}) | null;
+  /** What the game calls the score, where that is easily mistaken. */
+  scoreName?: 'musicRate';
   /** Of the rating. */
   decimals: number;
   /** Each lamp's bonus or factor, null for a play worth nothing. The first is the default. */

@@ -1,4 +1,4 @@
-export const DRAW_SIZES = [1, 2, 3, 4];
+export const DRAW_SIZE = {min: 1, max: 4} as const;
 
 export interface Draw {
   picks: string[];

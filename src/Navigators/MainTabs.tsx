@@ -5,6 +5,7 @@ import {
 import MeScreen from '../FeatureScreens/Me/MeScreen';
 import ScoresScreen from '../FeatureScreens/Scores/ScoresScreen';
 import SongsScreen from '../FeatureScreens/Songs/SongsScreen';
+import ToolsScreen from '../FeatureScreens/Tools/ToolsScreen';
 import MapScreen from '../FeatureScreens/Venues/MapScreen';
 import type {TabRoutes} from './Routes';
 import TabBar from './TabBar';
@@ -22,6 +23,7 @@ const MainTabs = () => {
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Songs" component={SongsScreen} />
       <Tabs.Screen name="Scores" component={ScoresScreen} />
+      <Tabs.Screen name="Tools" component={ToolsScreen} />
       <Tabs.Screen name="Me" component={MeScreen} />
     </Tabs.Navigator>
   );

@@ -7,7 +7,12 @@ import ReportFormScreen from '../FeatureScreens/Reports/ReportFormScreen';
 import ReportThreadScreen from '../FeatureScreens/Reports/ReportThreadScreen';
 import SignInFlow from '../FeatureScreens/SignIn/SignInFlow';
 import SongDetailScreen from '../FeatureScreens/Songs/SongDetailScreen';
+import CreditCounterScreen from '../FeatureScreens/Tools/CreditCounterScreen';
+import QueueTimerScreen from '../FeatureScreens/Tools/QueueTimerScreen';
+import RatingCalculatorScreen from '../FeatureScreens/Tools/RatingCalculatorScreen';
+import SongPickerScreen from '../FeatureScreens/Tools/SongPickerScreen';
 import VenueDetailScreen from '../FeatureScreens/Venues/VenueDetailScreen';
+import useQueueAlarm from '../Hooks/useQueueAlarm';
 import useStayCurrent from '../Hooks/useStayCurrent';
 import useTheme from '../Hooks/useTheme';
 import {useServices} from '../Providers/ServicesProvider';
@@ -23,6 +28,7 @@ const RootStack = () => {
   const {splash} = useServices();
   const still = useReducedMotion();
   useStayCurrent();
+  useQueueAlarm();
 
   return (
     <NavigationContainer
@@ -42,6 +48,13 @@ const RootStack = () => {
         <Stack.Screen name="ReportThread" component={ReportThreadScreen} />
         <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
         <Stack.Screen name="SongDetail" component={SongDetailScreen} />
+        <Stack.Screen
+          name="RatingCalculator"
+          component={RatingCalculatorScreen}
+        />
+        <Stack.Screen name="QueueTimer" component={QueueTimerScreen} />
+        <Stack.Screen name="CreditCounter" component={CreditCounterScreen} />
+        <Stack.Screen name="SongPicker" component={SongPickerScreen} />
       </Stack.Navigator>
       <SignInPrompt />
     </NavigationContainer>

@@ -7,6 +7,7 @@ import scores from './en/scores';
 import signIn from './en/signIn';
 import songs from './en/songs';
 import tabs from './en/tabs';
+import tools from './en/tools';
 import venues from './en/venues';
 
 export default {
@@ -19,5 +20,6 @@ export default {
   signIn,
   songs,
   tabs,
+  tools,
   venues,
 };

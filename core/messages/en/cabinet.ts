@@ -9,7 +9,6 @@ export default {
   decimalRange: 'Enter {{min}} to {{max}}, in steps of {{step}}.',
   lampNeedsScore: '{{lamp}} needs a score of {{score, number}}.',
   lampNeedsPercent: '{{lamp}} needs {{score, number}}% or more.',
-  topScoreLamp: 'The top score is always {{lamp}}.',
   queue: {
     turn: 'It’s your turn!',
     over: 'Your credit’s time is up.',

@@ -3,6 +3,7 @@ import {levels, percent, product, type Formula} from '../Shapes';
 export const jubeat: Formula = {
   constant: levels(109, 1),
   score: percent(1200, 1),
+  scoreName: 'musicRate',
   decimals: 1,
   lamps: {CLEAR: 0, FAILED: null},
   // Ranks go by points, which the music rate does not tell, so these have no name.

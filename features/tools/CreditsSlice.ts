@@ -1,0 +1,63 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {array, number, object, string} from 'yup';
+import {
+  addCredit,
+  readPrice,
+  undoCredit,
+  UNITS,
+  type CreditRun,
+} from '../../core/tools/Credits';
+
+interface CreditsState {
+  unit: string;
+  /** As typed for each unit, so that 100 yen never turns into 100 dollars. */
+  prices: Partial<Record<string, string>>;
+  /** Oldest first. */
+  runs: CreditRun[];
+}
+
+const knownUnit = string().oneOf(UNITS).required();
+const whole = number().integer().min(0).required();
+
+export const creditsSchema = object({
+  unit: knownUnit,
+  prices: object(Object.fromEntries(UNITS.map(unit => [unit, string()]))),
+  runs: array(
+    object({unit: knownUnit, hundredths: whole, count: whole}),
+  ).required(),
+});
+
+const initialState: CreditsState = {
+  unit: 'JPY',
+  prices: {JPY: '100'},
+  runs: [],
+};
+
+export const creditsSlice = createSlice({
+  name: 'credits',
+  initialState,
+  reducers: {
+    unitChosen: (state, {payload}: PayloadAction<string>) => {
+      state.unit = payload;
+    },
+    priceTyped: (state, {payload}: PayloadAction<string>) => {
+      state.prices[state.unit] = payload;
+    },
+    creditAdded: state => {
+      const {unit, prices, runs} = state;
+      const hundredths = readPrice(prices[unit] ?? '');
+      if (hundredths !== null) {
+        state.runs = addCredit(runs, {unit, hundredths});
+      }
+    },
+    creditUndone: state => {
+      state.runs = undoCredit(state.runs);
+    },
+    creditsReset: state => {
+      state.runs = [];
+    },
+  },
+});
+
+export const {unitChosen, priceTyped, creditAdded, creditUndone, creditsReset} =
+  creditsSlice.actions;

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {FORMULA_IDS, FORMULA_NAMES} from '../../../core/rating/Formulas';
+import {FORMULAS, readPlay} from '../../../core/rating/Rating';
+import {
+  entryChanged,
+  selectEntry,
+  type CalculatorEntry,
+} from '../../../features/tools/CalculatorSlice';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import type {ScreenProps} from '../../Navigators/Routes';
+import Banner from '../../UIElements/Banner';
+import PlayFields from './components/PlayFields';
+import RatingHero from './components/RatingHero';
+import RatingOutlook from './components/RatingOutlook';
+import SelectField from './components/SelectField';
+import ToolPage from './components/ToolPage';
+import useOpenedChart from './useOpenedChart';
+
+const GAMES = FORMULA_IDS.map(value => ({value, label: FORMULA_NAMES[value]}));
+
+const RatingCalculatorScreen = ({route}: ScreenProps<'RatingCalculator'>) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const chartName = useOpenedChart(route.params);
+  const entry = useAppSelector(selectEntry);
+  const formula = FORMULAS[entry.formula];
+  const reading = readPlay(formula, entry);
+
+  const handleChange = (change: Partial<CalculatorEntry>): void => {
+    dispatch(entryChanged(change));
+  };
+
+  return (
+    <ToolPage title={t('tools.rating.title')}>
+      <RatingHero
+        formula={formula}
+        result={reading.result}
+        chartName={chartName}
+      />
+      {!!chartName && !entry.constant && (
+        <Banner tone="warning" text={t('tools.rating.noConstant')} />
+      )}
+      <SelectField
+        label={t('tools.rating.game')}
+        options={GAMES}
+        value={entry.formula}
+        onChange={chosen => handleChange({formula: chosen})}
+      />
+      <PlayFields entry={entry} reading={reading} onChange={handleChange} />
+      {reading.constant !== null && (
+        <RatingOutlook
+          entry={entry}
+          constant={reading.constant}
+          result={reading.result}
+          onTargetChange={target => handleChange({target})}
+        />
+      )}
+    </ToolPage>
+  );
+};
+
+export default RatingCalculatorScreen;

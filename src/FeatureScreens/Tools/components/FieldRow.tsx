@@ -1,0 +1,23 @@
+import {Children, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+interface FieldRowProps {
+  children: ReactNode;
+}
+
+/** Short fields side by side, equally wide. */
+const FieldRow = ({children}: FieldRowProps) => (
+  <View style={styles.row}>
+    {Children.map(
+      children,
+      child => child && <View style={styles.cell}>{child}</View>,
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 10},
+  cell: {flex: 1},
+});
+
+export default FieldRow;

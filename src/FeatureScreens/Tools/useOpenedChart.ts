@@ -1,0 +1,52 @@
+import {useLayoutEffect} from 'react';
+import {chartEntry} from '../../../core/rating/ChartEntry';
+import {
+  selectGamesById,
+  selectSongsById,
+} from '../../../features/catalogue/CatalogueSelectors';
+import {
+  entryChanged,
+  selectEntry,
+} from '../../../features/tools/CalculatorSlice';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import type {StackRoutes} from '../../Navigators/Routes';
+import useSongWords from '../Songs/useSongWords';
+
+/**
+ * Fills the calculator in from the chart that opened it, and names that chart
+ * until the player changes the game or the constant.
+ */
+const useOpenedChart = (
+  opened: StackRoutes['RatingCalculator'],
+): string | null => {
+  const {t, title} = useSongWords();
+  const dispatch = useAppDispatch();
+  const entry = useAppSelector(selectEntry);
+  const song = useAppSelector(
+    state => opened && selectSongsById(state).get(opened.songId),
+  );
+  const game = useAppSelector(
+    state => song && selectGamesById(state).get(song.gameId),
+  );
+  const chart = song?.charts.find(({id}) => id === opened?.chartId);
+  const {formula, constant} = (game && chart && chartEntry(game, chart)) ?? {};
+
+  useLayoutEffect(() => {
+    if (formula) {
+      dispatch(entryChanged({formula, constant}));
+    }
+  }, [constant, dispatch, formula]);
+
+  return song &&
+    chart &&
+    entry.formula === formula &&
+    entry.constant === constant
+    ? t('tools.rating.chart', {
+        title: title(song),
+        difficulty: chart.difficulty,
+        level: chart.level,
+      })
+    : null;
+};
+
+export default useOpenedChart;

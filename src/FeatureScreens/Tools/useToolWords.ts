@@ -1,0 +1,71 @@
+import type {TFunction} from 'i18next';
+import memoize from 'lodash/memoize';
+import {useTranslation} from 'react-i18next';
+import {lampName, type Result} from '../../../core/rating/Rating';
+import type {Formula} from '../../../core/rating/Shapes';
+import {writeFixed} from '../../../core/text/FixedPoint';
+import {TOKENS, type Amount} from '../../../core/tools/Credits';
+
+/** Stands where there is no figure yet. */
+export const NO_FIGURE = '–';
+
+const SCORE_SIGNS = {points: '', percent: '%', stars: '★'};
+
+// Making a formatter is slow on a phone.
+const formatsFor = memoize((language: string) => {
+  const money = (digits: number) =>
+    memoize(
+      (currency: string) =>
+        new Intl.NumberFormat(language, {
+          style: 'currency',
+          currency,
+          minimumFractionDigits: digits,
+          maximumFractionDigits: digits,
+        }),
+    );
+  return {
+    number: new Intl.NumberFormat(language, {maximumFractionDigits: 4}),
+    time: new Intl.DateTimeFormat(language, {
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+    wholeMoney: money(0),
+    fineMoney: money(2),
+  };
+});
+
+interface ToolWords {
+  t: TFunction;
+  number(value: number): string;
+  time(instant: number): string;
+  amount(amount: Amount): string;
+  /** The play's score, or its lamp where the formula has no score. */
+  play(formula: Formula, play: Pick<Result, 'score' | 'lamp'>): string;
+  /** Marked where it is an estimate. */
+  rating(formula: Formula, result: Result): string;
+}
+
+/** How the tools' figures read in the app's language. */
+const useToolWords = (): ToolWords => {
+  const {t, i18n} = useTranslation();
+  const {number, time, wholeMoney, fineMoney} = formatsFor(i18n.language);
+  return {
+    t,
+    number: value => number.format(value),
+    time: instant => time.format(instant),
+    amount: ({unit, hundredths}) =>
+      unit === TOKENS
+        ? t('tools.credits.tokens', {count: hundredths / 100})
+        : (hundredths % 100 ? fineMoney : wholeMoney)(unit).format(
+            hundredths / 100,
+          ),
+    play: ({score: scale}, {score, lamp}) =>
+      scale
+        ? number.format(score / 10 ** scale.decimals) + SCORE_SIGNS[scale.unit]
+        : lampName(lamp),
+    rating: ({decimals}, {rating, estimate}) =>
+      (estimate ? '≈' : '') + writeFixed(rating, decimals),
+  };
+};
+
+export default useToolWords;
