@@ -1,5 +1,8 @@
+import {sql} from 'drizzle-orm';
+import times from 'lodash/times';
 import {seedCatalogue} from '../../dev/server/Seed';
 import {charts} from '../../server/src/features/catalogue/CatalogueTables';
+import {editCatalogue} from '../../server/src/features/catalogue/CatalogueWriter';
 import {storedRecords} from '../support/FeedReader';
 import {actAsMaintainer} from '../support/Maintainer';
 import {aGame, aSong, aVenue} from '../support/Records';
@@ -163,4 +166,24 @@ test('a region is named for all its venues, and for those that join it', async (
     joined,
     joined,
   ]);
+});
+
+test('a large write into a small table does not scan it for each row', async () => {
+  await server.db.execute(sql`analyze`);
+  const {rows} = await editCatalogue(server.db, async ({tx, write}) => {
+    for (const count of [10, 1000]) {
+      const save = times(count, () => aSong());
+      await write({
+        kind: 'songs',
+        action: 'import',
+        label: '',
+        authorId: null,
+        save,
+      });
+    }
+    return tx.execute(
+      sql`select seq_tup_read::int from pg_stat_xact_user_tables where relname = 'songs'`,
+    );
+  });
+  expect(rows[0].seq_tup_read).toBeLessThan(10_000);
 });
