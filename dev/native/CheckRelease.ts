@@ -52,6 +52,7 @@ const buildBundle = (platform: Platform): {file: string; modules: string[]} => {
     '--minify=false',
     `--bundle-output=${file}`,
     `--sourcemap-output=${file}.map`,
+    `--assets-dest=${OUT}/${platform}`,
   );
   const {sources}: {sources: string[]} = JSON.parse(
     fs.readFileSync(`${file}.map`, 'utf8'),
