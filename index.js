@@ -1,3 +1,4 @@
+// @ts-check
 import {API_URL, MAPBOX_TOKEN} from '@env';
 import {AppRegistry} from 'react-native';
 import App from './App';
