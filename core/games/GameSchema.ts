@@ -4,6 +4,8 @@ import {FORMULA_IDS} from '../rating/Formulas';
 import {nameList, optionalText, readText} from '../validation/Fields';
 import {trimmedText} from '../validation/Text';
 
+export const MAX_PORTALS = 10;
+
 const HEX = /^#?([\da-f]{6}|[\da-f]{3})$/i;
 // A plain host name: a login or a backslash before it would disguise the site.
 const HTTPS = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d{1,5})?([/?#]\S*)?$/i;
@@ -28,7 +30,7 @@ export const gameSchema = object({
   extraPortals: array(
     object({label: trimmedText(60).required(), url: httpsAddress.required()}),
   )
-    .max(10)
+    .max(MAX_PORTALS)
     .default([]),
   difficultyNames: nameList(40, 40),
   ratingFormula: optionalText(40).oneOf<string>(FORMULA_IDS),

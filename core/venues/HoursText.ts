@@ -1,6 +1,12 @@
 import {readClauses, type Clause} from './HoursClauses';
 import {DAY_MINUTES, DAY_NAMES, tokenize, type Token} from './HoursTokens';
-import {WEEKDAYS, type Hours, type Period, type Weekday} from './Venue';
+import {
+  MONDAY_FIRST,
+  WEEKDAYS,
+  type Hours,
+  type Period,
+  type Weekday,
+} from './Venue';
 
 export interface HoursReading {
   /** Empty when the text was not fully understood. */
@@ -11,7 +17,6 @@ export interface HoursReading {
 }
 
 const LONGEST = 1000;
-const MONDAY_FIRST: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
 const clock = (minutes: number): string =>
   [Math.floor(minutes / 60) % 24, minutes % 60]

@@ -16,7 +16,7 @@ export const PLACE_FIELDS = [
 ] as const;
 type PlacedVenue = Pick<Venue, (typeof PLACE_FIELDS)[number]>;
 
-export type PlaceSearch = (query: string) => Place[];
+export type PlaceSearch = (query: string, limit?: number) => Place[];
 
 const SUGGESTED = 10;
 
@@ -92,7 +92,7 @@ export const createPlaceSearch = (
     ),
   );
 
-  return query => {
+  return (query, limit = SUGGESTED) => {
     const whole = fold(query);
     if (!whole) {
       return [];
@@ -103,8 +103,8 @@ export const createPlaceSearch = (
       items: typeof regions | typeof entries,
       needles: string[],
     ): void => {
-      if (found.size < SUGGESTED) {
-        index(needles, SUGGESTED).forEach(at => found.add(items[at]));
+      if (found.size < limit) {
+        index(needles, limit).forEach(at => found.add(items[at]));
       }
     };
     for (const needle of [EDGE + whole + EDGE, EDGE + whole, whole]) {
@@ -122,7 +122,7 @@ export const createPlaceSearch = (
       );
     }
     return [...found]
-      .slice(0, SUGGESTED)
+      .slice(0, limit)
       .map(item => ('venue' in item ? toPlace(item.venue) : item.place));
   };
 };

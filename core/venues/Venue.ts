@@ -13,6 +13,7 @@ export interface Period {
 /** 0 is Sunday. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
+export const MONDAY_FIRST: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
 /** No period on any day means unknown; otherwise a day without one is closed. */
 export type Hours = Partial<Record<Weekday, Period[]>>;

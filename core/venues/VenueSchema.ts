@@ -14,6 +14,8 @@ import {readTime} from './HoursText';
 import {CONDITIONS, QUEUE_MODES} from './Venue';
 
 export const MAX_MACHINES = 200;
+export const MAX_COUNT = 50;
+export const MAX_PERIODS = 6;
 
 const ZONE_NAME = /^[A-Z][\w+-]*(\/[A-Z][\w+-]*)+$|^UTC$/;
 // Making a formatter is slow, and a file names the same few zones throughout.
@@ -46,7 +48,7 @@ const choice = <Value extends string>(
     .oneOf(values);
 
 const time = readText(20, readTime, () => message('catalogue.time')).required();
-const periods = array(object({open: time, close: time})).max(6);
+const periods = array(object({open: time, close: time})).max(MAX_PERIODS);
 
 const hours = object({
   0: periods,
@@ -71,7 +73,7 @@ const names = nameList(30, 200);
 export const machineSchema = object({
   gameId: recordId(),
   version: textOrEmpty(100),
-  count: optionalCount(1, 50).required(),
+  count: optionalCount(1, MAX_COUNT).required(),
   queueMode: choice(QUEUE_MODES),
   note: optionalText(500),
   price: optionalText(100),

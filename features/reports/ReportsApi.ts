@@ -7,6 +7,7 @@ import type {
 import type {ReportInput} from '../../core/reports/ReportSchema';
 import type {LocalFile} from '../../services/LocalFile';
 import {baseApi} from '../api/BaseApi';
+import {BY_CURSOR} from '../api/Paging';
 
 interface SentOnce {
   /** The server stores one thing for a key, however often it is sent. */
@@ -28,10 +29,7 @@ const reportPath = (id: string): string => `/reports/${encodeURIComponent(id)}`;
 const reportsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     myReports: build.infiniteQuery<Page<Report>, void, string>({
-      infiniteQueryOptions: {
-        initialPageParam: '',
-        getNextPageParam: page => (page.more ? page.cursor : null),
-      },
+      infiniteQueryOptions: BY_CURSOR,
       query: ({pageParam}) => ({
         path: '/reports',
         params: {cursor: pageParam || undefined},

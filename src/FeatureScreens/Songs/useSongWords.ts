@@ -25,7 +25,6 @@ const formatsOf = memoize((language: string) => {
     weekday: days({weekday: 'long', month: 'long'}),
     number: numbers(),
     constant: numbers({minimumFractionDigits: 1}),
-    percent: numbers({style: 'percent'}),
   };
 });
 

@@ -1,9 +1,10 @@
 import memoize from 'lodash/memoize';
 import {useTranslation} from 'react-i18next';
 import {DAY_MINUTES, type OpenState} from '../../../core/venues/OpeningHours';
-import {WEEKDAYS, type Weekday} from '../../../core/venues/Venue';
+import {WEEKDAYS, type Period, type Weekday} from '../../../core/venues/Venue';
 import type {ToneName} from '../../styles/Theme';
 
+const MIDNIGHT = '00:00';
 const CLOSING_SOON_MINUTES = 60;
 
 export interface OpenWords {
@@ -19,6 +20,7 @@ interface VenueWords {
   km(distance: number): string;
   weekday(day: Weekday): string;
   date(instant: string): string;
+  period(period: Period): string;
   open(state: OpenState): OpenWords;
 }
 
@@ -49,6 +51,16 @@ const useVenueWords = (): VenueWords => {
   const {t, i18n} = useTranslation();
   const formats = formatsFor(i18n.language);
 
+  const period = ({open, close}: Period): string => {
+    if (close !== MIDNIGHT) {
+      const kind = close > open ? 'period' : 'overnight';
+      return t(`venues.hours.${kind}`, {open, close});
+    }
+    return open === MIDNIGHT
+      ? t('venues.hours.allDay')
+      : t('venues.hours.period', {open, close: '24:00'});
+  };
+
   const open = (state: OpenState): OpenWords => {
     const now = t(`venues.hours.${state.kind}`);
     if (!('until' in state)) {
@@ -74,6 +86,7 @@ const useVenueWords = (): VenueWords => {
     km: distance => formats.km.format(distance),
     weekday: day => formats.days[day],
     date: instant => formats.date.format(new Date(instant)),
+    period,
     open,
   };
 };

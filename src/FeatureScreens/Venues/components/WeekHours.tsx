@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {deviceClock, hasHours} from '../../../../core/venues/OpeningHours';
-import type {Period, Venue, Weekday} from '../../../../core/venues/Venue';
+import {
+  MONDAY_FIRST,
+  type Venue,
+  type Weekday,
+} from '../../../../core/venues/Venue';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
@@ -9,9 +13,6 @@ import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
 import Section from '../../../UIElements/Section';
 import useVenueWords from '../useVenueWords';
-
-const MIDNIGHT = '00:00';
-const FROM_MONDAY: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
 interface WeekHoursProps {
   venue: Venue;
@@ -25,19 +26,9 @@ const WeekHours = ({venue: {hours, hoursNote}, now}: WeekHoursProps) => {
   const words = useVenueWords();
   const known = hasHours(hours);
 
-  const wordPeriod = ({open, close}: Period): string => {
-    if (close !== MIDNIGHT) {
-      const kind = close > open ? 'period' : 'overnight';
-      return t(`venues.hours.${kind}`, {open, close});
-    }
-    return open === MIDNIGHT
-      ? t('venues.hours.allDay')
-      : t('venues.hours.period', {open, close: '24:00'});
-  };
-
   const renderDay = (day: Weekday) => {
     const today = day === deviceClock(now).weekday;
-    const periods = (hours[day] ?? []).map(wordPeriod).join('\n');
+    const periods = (hours[day] ?? []).map(words.period).join('\n');
     return (
       <View key={day} accessible style={[styles.day, today && styles.today]}>
         <Label
@@ -57,7 +48,7 @@ const WeekHours = ({venue: {hours, hoursNote}, now}: WeekHoursProps) => {
   return known || hoursNote ? (
     <Section title={t('venues.hours.title')}>
       <Card flush>
-        {known && FROM_MONDAY.map(renderDay)}
+        {known && MONDAY_FIRST.map(renderDay)}
         {!!hoursNote && (
           <Label muted={known} selectable style={styles.note}>
             {hoursNote}
