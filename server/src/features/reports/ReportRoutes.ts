@@ -24,14 +24,16 @@ const querySchema = object({
     .oneOf(['large', 'thumb'] as const)
     .default('large'),
 });
-const headerSchema = object({'idempotency-key': storableText(200)});
+const headerSchema = object({idempotencyKey: storableText(200)});
 
 /** An empty parameter counts as left out. */
 const queryOf = (request: FastifyRequest) =>
   parse(querySchema, pickBy(request.query as object));
 
 const idempotencyKeyOf = (request: FastifyRequest): string | undefined =>
-  parse(headerSchema, request.headers)['idempotency-key'] || undefined;
+  parse(headerSchema, {
+    idempotencyKey: request.headers['idempotency-key'] || undefined,
+  }).idempotencyKey;
 
 export const addReportRoutes = (
   app: FastifyInstance,

@@ -1,11 +1,9 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import type {ReportCategory} from '../../../../core/reports/Report';
 import {TARGET_KINDS} from '../../../../core/reports/ReportTarget';
 import {nearestVenues} from '../../../../core/venues/Nearest';
-import {createPlaceSearch} from '../../../../core/venues/Places';
 import type {Venue} from '../../../../core/venues/Venue';
 import {
   selectGamesById,
@@ -14,6 +12,7 @@ import {
 } from '../../../../features/catalogue/CatalogueSelectors';
 import type {LinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {selectOrigin} from '../../../../features/venues/OriginSlice';
+import {selectSavedPlaceSearch} from '../../../../features/venues/VenueSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
 import useSongSearch from '../../../Hooks/useSongSearch';
 import Card from '../../../UIElements/Card';
@@ -25,7 +24,6 @@ import useSongWords from '../../Songs/useSongWords';
 import {CATEGORY_ICONS} from '../ReportLooks';
 
 const MOST_SONGS = 15;
-const selectSavedPlaceSearch = createSelector(selectVenues, createPlaceSearch);
 
 /** The venues that the query names; the nearest ones until something is typed. */
 const useFoundVenues = (query: string, wanted: boolean): Venue[] => {
