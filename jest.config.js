@@ -30,7 +30,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/{features,screens,adapters}/**/*.test.*'],
       preset: '@react-native/jest-preset',
       fakeTimers: {enableGlobally: true},
-      resolver: 'react-native-reanimated/jest/resolver',
+      resolver: './test/support/Resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns: transpile([
         ...ES_MODULES,

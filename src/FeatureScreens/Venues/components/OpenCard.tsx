@@ -42,7 +42,7 @@ const OpenCard = ({venue, now}: OpenCardProps) => {
   );
 
   return (
-    <Card>
+    <Card testID="open-state">
       <View style={styles.state}>
         <Tag icon="clock-outline" tone={here.tone} label={here.now} />
         {!!here.next && <Label variant="chip">{here.next}</Label>}
