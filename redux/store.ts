@@ -11,6 +11,7 @@ import {catalogueSlice} from '../features/catalogue/CatalogueSlice';
 import {createFeedSync, type FeedSync} from '../features/catalogue/FeedSync';
 import {deviceSlice} from '../features/device/DeviceSlice';
 import {favouritesSlice} from '../features/favourites/FavouritesSlice';
+import {importSlice} from '../features/maintain/ImportSlice';
 import {portalsSlice} from '../features/portals/PortalsSlice';
 import {draftsSlice} from '../features/reports/DraftsSlice';
 import {seenReportsSlice} from '../features/reports/SeenReportsSlice';
@@ -34,6 +35,7 @@ const reducer = combineSlices(
   catalogueSlice,
   creditsSlice,
   deviceSlice,
+  importSlice,
   originSlice,
   lastUserSlice,
   pickerSlice,

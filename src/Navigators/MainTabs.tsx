@@ -2,6 +2,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {selectIsMaintainer} from '../../features/session/SessionSlice';
+import {useAppSelector} from '../../redux/hooks';
+import MaintainScreen from '../FeatureScreens/Maintain/MaintainScreen';
 import MeScreen from '../FeatureScreens/Me/MeScreen';
 import ScoresScreen from '../FeatureScreens/Scores/ScoresScreen';
 import SongsScreen from '../FeatureScreens/Songs/SongsScreen';
@@ -16,6 +19,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 const MainTabs = () => {
+  const maintainer = useAppSelector(selectIsMaintainer);
   useIncomingLinks();
 
   return (
@@ -25,6 +29,7 @@ const MainTabs = () => {
       <Tabs.Screen name="Scores" component={ScoresScreen} />
       <Tabs.Screen name="Tools" component={ToolsScreen} />
       <Tabs.Screen name="Me" component={MeScreen} />
+      {maintainer && <Tabs.Screen name="Maintain" component={MaintainScreen} />}
     </Tabs.Navigator>
   );
 };

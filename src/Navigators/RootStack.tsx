@@ -1,6 +1,15 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from 'react-native-reanimated';
+import GameEditorScreen from '../FeatureScreens/Maintain/GameEditorScreen';
+import HistoryEntryScreen from '../FeatureScreens/Maintain/HistoryEntryScreen';
+import HistoryScreen from '../FeatureScreens/Maintain/HistoryScreen';
+import ImportScreen from '../FeatureScreens/Maintain/ImportScreen';
+import MachineEditorScreen from '../FeatureScreens/Maintain/MachineEditorScreen';
+import RecordsScreen from '../FeatureScreens/Maintain/RecordsScreen';
+import RegionEditorScreen from '../FeatureScreens/Maintain/RegionEditorScreen';
+import SongEditorScreen from '../FeatureScreens/Maintain/SongEditorScreen';
+import VenueEditorScreen from '../FeatureScreens/Maintain/VenueEditorScreen';
 import FavouritesScreen from '../FeatureScreens/Me/FavouritesScreen';
 import MyReportsScreen from '../FeatureScreens/Reports/MyReportsScreen';
 import ReportFormScreen from '../FeatureScreens/Reports/ReportFormScreen';
@@ -55,6 +64,15 @@ const RootStack = () => {
         <Stack.Screen name="QueueTimer" component={QueueTimerScreen} />
         <Stack.Screen name="CreditCounter" component={CreditCounterScreen} />
         <Stack.Screen name="SongPicker" component={SongPickerScreen} />
+        <Stack.Screen name="Records" component={RecordsScreen} />
+        <Stack.Screen name="GameEditor" component={GameEditorScreen} />
+        <Stack.Screen name="VenueEditor" component={VenueEditorScreen} />
+        <Stack.Screen name="MachineEditor" component={MachineEditorScreen} />
+        <Stack.Screen name="SongEditor" component={SongEditorScreen} />
+        <Stack.Screen name="RegionEditor" component={RegionEditorScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
       <SignInPrompt />
     </NavigationContainer>

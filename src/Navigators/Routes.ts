@@ -1,5 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {FeedKind} from '../../core/catalogue/Feed';
+import type {HistoryEntry} from '../../core/history/History';
 import type {DraftSubject} from '../../features/reports/OpenDraft';
 
 export type TabRoutes = {
@@ -28,6 +30,11 @@ export type StackRoutes = {
   VenueEditor: {venueId?: string};
   MachineEditor: {venueId: string; machineId?: string};
   SongEditor: {songId?: string};
+  RegionEditor: {region: string};
+  Records: {kind: FeedKind | 'regions'};
+  History: undefined;
+  HistoryEntry: {entry: HistoryEntry};
+  Import: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

@@ -1,6 +1,7 @@
 import messages from '../../core/messages/en';
 import common from './en/common';
 import favourites from './en/favourites';
+import maintain from './en/maintain';
 import me from './en/me';
 import reports from './en/reports';
 import scores from './en/scores';
@@ -13,6 +14,7 @@ import venues from './en/venues';
 export default {
   common,
   favourites,
+  maintain,
   me,
   messages,
   reports,

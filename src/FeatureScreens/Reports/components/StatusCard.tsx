@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReportStatus} from '../../../../core/reports/Report';
 import useTheme from '../../../Hooks/useTheme';
@@ -8,9 +9,11 @@ import {STATUS_LOOKS} from '../ReportLooks';
 
 interface StatusCardProps {
   status: ReportStatus;
+  /** A maintainer's buttons. */
+  children?: ReactNode;
 }
 
-const StatusCard = ({status}: StatusCardProps) => {
+const StatusCard = ({status, children}: StatusCardProps) => {
   const {t} = useTranslation();
   const look = STATUS_LOOKS[status];
   const {border} = useTheme()[look.tone];
@@ -29,6 +32,7 @@ const StatusCard = ({status}: StatusCardProps) => {
       <Label variant="meta" muted centered>
         {t(`reports.thread.statusLines.${status}`)}
       </Label>
+      {children}
     </Card>
   );
 };

@@ -10,6 +10,8 @@ import Label from '../../../UIElements/Label';
 import OfflineBanner from '../../../UIElements/OfflineBanner';
 import PageScroll from '../../../UIElements/PageScroll';
 import Section from '../../../UIElements/Section';
+import FixButton from '../../Maintain/components/FixButton';
+import StatusButtons from '../../Maintain/components/StatusButtons';
 import Gallery from './Gallery';
 import LinkedRecordCard from './LinkedRecordCard';
 import MessageCard from './MessageCard';
@@ -30,6 +32,7 @@ const ThreadView = ({report, user, onRefresh}: ThreadViewProps) => {
   const scroll = useRef<ScrollView>(null);
   const sentReplyId = useRef<string>(null);
   const own = report.userId === user.id;
+  const maintainer = user.role === 'maintainer';
 
   useEffect(() => {
     if (own) {
@@ -52,12 +55,15 @@ const ThreadView = ({report, user, onRefresh}: ThreadViewProps) => {
         refreshControl={refreshControl}
         onContentSizeChange={handleGrowth}>
         <OfflineBanner />
-        <StatusCard status={report.status} />
+        <StatusCard status={report.status}>
+          {maintainer && <StatusButtons report={report} />}
+        </StatusCard>
         <Section title={t(`reports.about.${report.category}`)}>
           {!!report.targetId && <LinkedRecordCard report={report} />}
           <MessageCard message={report} own={own}>
             <Gallery imageKeys={report.imageKeys} />
           </MessageCard>
+          {maintainer && <FixButton report={report} />}
         </Section>
         <Section title={t('reports.thread.replies')}>
           {report.replies.map(reply => (

@@ -1,0 +1,98 @@
+import sumBy from 'lodash/sumBy';
+import {useTranslation} from 'react-i18next';
+import type {Game} from '../../../core/games/Game';
+import {FORMULA_IDS, FORMULA_NAMES} from '../../../core/rating/Formulas';
+import {
+  selectGames,
+  selectGamesById,
+} from '../../../features/catalogue/CatalogueSelectors';
+import {blankGame, gameForm} from '../../../features/maintain/forms/GameForm';
+import {useAppSelector} from '../../../redux/hooks';
+import useFeed from '../../Hooks/useFeed';
+import type {ScreenProps} from '../../Navigators/Routes';
+import {GAME_COLOURS} from '../../styles/GameColours';
+import RecordEditor from './editor/RecordEditor';
+import type {Removal} from './editor/RemovalSheet';
+import ColourField from './fields/ColourField';
+import EditorField from './fields/EditorField';
+import FieldGroup from './fields/FieldGroup';
+import ListField from './fields/ListField';
+import PickerField from './fields/PickerField';
+import PortalFields from './fields/PortalFields';
+import useFacts from './useFacts';
+
+const FORMULAS = FORMULA_IDS.map(id => ({value: id, label: FORMULA_NAMES[id]}));
+
+const GameEditorScreen = ({route}: ScreenProps<'GameEditor'>) => {
+  const {gameId} = route.params;
+  const {t} = useTranslation();
+  const facts = useFacts();
+  const games = useAppSelector(selectGames);
+  const venues = useFeed('venues').items;
+  const songs = useFeed('songs').items;
+
+  const removal = ({id, name}: Game): Removal => {
+    const usesIn = (users: readonly {gameId: string}[]): number =>
+      users.filter(user => user.gameId === id).length;
+    const uses = {
+      machines: sumBy(venues, venue => usesIn(venue.machines)),
+      songs: usesIn(songs),
+    };
+    return uses.machines || uses.songs
+      ? {
+          name,
+          barred: true,
+          consequence: t('messages.catalogue.gameInUse', uses),
+        }
+      : {name, consequence: t('maintain.remove.game')};
+  };
+
+  return (
+    <RecordEditor
+      kind={gameForm}
+      title={t(gameId ? 'maintain.edit.game' : 'maintain.add.games')}
+      select={gameId ? state => selectGamesById(state).get(gameId) : undefined}
+      create={{
+        path: gameForm.path,
+        blank: blankGame(GAME_COLOURS[games.length % GAME_COLOURS.length]),
+      }}
+      describe={facts.game}
+      removal={removal}>
+      {form => (
+        <>
+          <FieldGroup
+            icon="gamepad-variant-outline"
+            title={t('maintain.groups.basics')}>
+            <EditorField
+              label={t('maintain.fields.name')}
+              {...form.bind('name')}
+            />
+            <ColourField {...form.bind('color')} />
+            <ListField
+              commas
+              form={form}
+              path="difficultyNames"
+              label={t('maintain.fields.difficultyNames')}
+              hint={t('maintain.hints.difficultyNames')}
+              placeholder={'BASIC\nADVANCED\nEXPERT\nMASTER'}
+              autoCapitalize="characters"
+            />
+            <PickerField
+              label={t('maintain.fields.ratingFormula')}
+              options={[
+                {value: '', label: t('maintain.editor.none')},
+                ...FORMULAS,
+              ]}
+              value={form.values.ratingFormula}
+              error={form.errorAt('ratingFormula')}
+              onChange={id => form.setFieldValue('ratingFormula', id)}
+            />
+          </FieldGroup>
+          <PortalFields form={form} />
+        </>
+      )}
+    </RecordEditor>
+  );
+};
+
+export default GameEditorScreen;

@@ -1,0 +1,15 @@
+import type {FeedKind} from '../../../core/catalogue/Feed';
+import type {IconName} from '../../UIElements/Icon';
+
+export const KIND_ICONS: Record<FeedKind | 'regions', IconName> = {
+  games: 'gamepad-variant-outline',
+  venues: 'map-marker-outline',
+  songs: 'music-note',
+  regions: 'earth',
+};
+
+export const EDITORS = {
+  games: 'GameEditor',
+  venues: 'VenueEditor',
+  songs: 'SongEditor',
+} as const;

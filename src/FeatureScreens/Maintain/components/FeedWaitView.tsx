@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import type {FeedKind} from '../../../../core/catalogue/Feed';
+import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
+import {useAppDispatch} from '../../../../redux/hooks';
+import useFeed from '../../../Hooks/useFeed';
+import FailureView from '../../../UIElements/FailureView';
+import Skeleton from '../../../UIElements/Skeleton';
+
+interface FeedWaitViewProps {
+  kind: FeedKind;
+  children: ReactElement;
+}
+
+/** Holds back "there is none" until the feed has been heard from. */
+const FeedWaitView = ({kind, children}: FeedWaitViewProps) => {
+  const dispatch = useAppDispatch();
+  const {phase, error} = useFeed(kind);
+  if (phase !== 'settled') {
+    return <Skeleton />;
+  }
+  return error ? (
+    <FailureView error={error} onRetry={() => dispatch(syncFeed(kind))} />
+  ) : (
+    children
+  );
+};
+
+export default FeedWaitView;

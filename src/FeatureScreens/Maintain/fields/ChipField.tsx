@@ -1,0 +1,41 @@
+import {StyleSheet, View} from 'react-native';
+import FieldFrame from '../../../UIElements/FieldFrame';
+import FilterChip from '../../../UIElements/FilterChip';
+
+interface ChipFieldProps<Value> {
+  label: string;
+  hint?: string;
+  choices: readonly Value[];
+  nameOf: (value: Value) => string;
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few choices, all in view. */
+const ChipField = <Value extends string>({
+  choices,
+  nameOf,
+  value,
+  onChange,
+  ...frame
+}: ChipFieldProps<Value>) => (
+  <FieldFrame {...frame}>
+    <View role="radiogroup" aria-label={frame.label} style={styles.chips}>
+      {choices.map(choice => (
+        <FilterChip
+          key={choice}
+          role="radio"
+          label={nameOf(choice)}
+          active={choice === value}
+          onPress={() => onChange(choice)}
+        />
+      ))}
+    </View>
+  </FieldFrame>
+);
+
+const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+});
+
+export default ChipField;

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import useToday from '../../../Hooks/useToday';
+import Button from '../../../UIElements/Button';
+import EditorField from './EditorField';
+
+interface DateFieldProps {
+  hint: string;
+  value: string;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+}
+
+const DateField = (field: DateFieldProps) => {
+  const {t} = useTranslation();
+  const today = useToday();
+  return (
+    <EditorField
+      label={t('maintain.fields.addedAt')}
+      placeholder={t('maintain.hints.date')}
+      keyboardType="numbers-and-punctuation"
+      trailing={
+        <Button
+          small
+          look="soft"
+          style={styles.today}
+          label={t('songs.today')}
+          onPress={() => field.onChangeText(today)}
+        />
+      }
+      {...field}
+    />
+  );
+};
+
+const styles = StyleSheet.create({today: {margin: 3}});
+
+export default DateField;

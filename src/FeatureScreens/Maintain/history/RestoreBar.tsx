@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {canRestore, type HistoryEntry} from '../../../../core/history/History';
+import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
+import {useRestoreEntryMutation} from '../../../../features/maintain/HistoryApi';
+import {useAppDispatch} from '../../../../redux/hooks';
+import useToast from '../../../Hooks/useToast';
+import ActionBar from '../../../UIElements/ActionBar';
+import Banner from '../../../UIElements/Banner';
+import Button from '../../../UIElements/Button';
+import ConfirmSheet from '../../../UIElements/ConfirmSheet';
+
+type Effect =
+  'many' | 'removes' | 'returns' | 'venueReturns' | 'reverts' | 'overwrites';
+
+const effectOf = ({kind, change}: HistoryEntry): Effect => {
+  if (!change) {
+    return 'many';
+  }
+  if (!change.before) {
+    return 'removes';
+  }
+  if (!change.after) {
+    return kind === 'venues' ? 'venueReturns' : 'returns';
+  }
+  return change.editedSince ? 'overwrites' : 'reverts';
+};
+
+interface RestoreBarProps {
+  entry: HistoryEntry;
+}
+
+/** Undoes an entry, after saying what that does. */
+const RestoreBar = ({entry}: RestoreBarProps) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [restoreEntry] = useRestoreEntryMutation();
+  const [asking, setAsking] = useState(false);
+  const verb = entry.change?.before ? 'restore' : 'undo';
+  const label = t(
+    `maintain.restore.${entry.action === 'import' ? 'undoImport' : verb}`,
+  );
+
+  const handleRestore = async (): Promise<void> => {
+    const {restored, skipped} = await restoreEntry(entry.id)
+      .unwrap()
+      .finally(() => {
+        dispatch(syncFeed(entry.kind));
+      });
+    toast.show(
+      'success',
+      entry.change
+        ? t('maintain.restore.done')
+        : t('maintain.restore.doneCounts', {restored, skipped}),
+    );
+    navigation.goBack();
+  };
+
+  return (
+    <ActionBar>
+      {canRestore(entry) ? (
+        <Button icon="restore" label={label} onPress={() => setAsking(true)} />
+      ) : (
+        <Banner tone="neutral" text={t('maintain.restore.tooLate')} />
+      )}
+      {asking && (
+        <ConfirmSheet
+          look={entry.added ? 'danger' : 'solid'}
+          question={t('maintain.restore.question')}
+          consequence={t(`maintain.restore.effects.${effectOf(entry)}`)}
+          confirmLabel={label}
+          onConfirm={handleRestore}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </ActionBar>
+  );
+};
+
+export default RestoreBar;

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {syncOpenFeeds} from '../../../../features/catalogue/CatalogueThunks';
+import {useAppDispatch} from '../../../../redux/hooks';
+import CardList, {type CardListProps} from '../components/CardList';
+
+export interface SearchedProps {
+  query: string;
+  whenEmpty: ReactElement;
+}
+
+type RecordListProps<Item> = SearchedProps &
+  Pick<CardListProps<Item>, 'items' | 'renderCard'>;
+
+const idOf = ({id}: {id: string}): string => id;
+
+const RecordList = <Item extends {id: string}>(
+  props: RecordListProps<Item>,
+) => {
+  const dispatch = useAppDispatch();
+  return (
+    <CardList
+      {...props}
+      keyOf={idOf}
+      onRefresh={() => dispatch(syncOpenFeeds())}
+    />
+  );
+};
+
+export default RecordList;

@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {machineTotal} from '../../../../core/venues/MachineTotal';
+import {selectVenuesById} from '../../../../features/catalogue/CatalogueSelectors';
+import {selectLatestVenues} from '../../../../features/maintain/MaintainSelectors';
+import {selectSavedPlaceSearch} from '../../../../features/venues/VenueSelectors';
+import {useAppSelector} from '../../../../redux/hooks';
+import ListCard from '../../../UIElements/ListCard';
+import Tag from '../../../UIElements/Tag';
+import useVenueWords from '../../Venues/useVenueWords';
+import {KIND_ICONS} from '../RecordKinds';
+import RecordList, {type SearchedProps} from './RecordList';
+
+const VenueList = ({query, whenEmpty}: SearchedProps) => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const words = useVenueWords();
+  const latest = useAppSelector(selectLatestVenues);
+  const byId = useAppSelector(selectVenuesById);
+  const search = useAppSelector(state =>
+    query ? selectSavedPlaceSearch(state) : null,
+  );
+  const venues = useMemo(
+    () =>
+      search?.(query, Infinity).flatMap(
+        ({venueId = ''}) => byId.get(venueId) ?? [],
+      ) ?? latest,
+    [byId, latest, query, search],
+  );
+
+  return (
+    <RecordList
+      query={query}
+      whenEmpty={whenEmpty}
+      items={venues}
+      renderCard={venue => (
+        <ListCard
+          icon={KIND_ICONS.venues}
+          title={venue.name}
+          meta={venue.address}
+          onPress={() => navigate('VenueEditor', {venueId: venue.id})}>
+          <Tag
+            tone={venue.machines.length ? 'accent' : 'warning'}
+            label={t('venues.machineCount', {count: machineTotal(venue, [])})}
+          />
+          <Tag icon="update" label={words.date(venue.updatedAt)} />
+        </ListCard>
+      )}
+    />
+  );
+};
+
+export default memo(VenueList);
