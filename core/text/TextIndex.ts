@@ -56,7 +56,7 @@ export const createTextIndex = (texts: readonly string[]): TextIndex => {
       while (candidates && found.length < limit) {
         const lowest = candidates & -candidates;
         const position = column * 32 + 31 - Math.clz32(lowest);
-        if (needles.every(needle => texts[position].includes(needle))) {
+        if (needles.every(needle => texts[position]?.includes(needle))) {
           found.push(position);
         }
         candidates ^= lowest;

@@ -26,6 +26,11 @@ const CLUSTER_RADIUS = 36;
 const CELL = 8;
 const PADDING = 200;
 
+// Markers regroup at each such step, and hold still in between.
+const ZOOM_STEP = 0.25;
+const stepBelow = (zoom: number): number =>
+  Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP;
+
 /**
  * Gathers the matching venues in and round the view into cells a few points
  * wide, so that clustering costs the same however many venues there are.
@@ -41,7 +46,7 @@ const groupInView = (
     width: width + 2 * PADDING,
     height: height + 2 * PADDING,
   });
-  const cell = CELL * degreesPerPoint(Math.floor(camera.zoom));
+  const cell = CELL * degreesPerPoint(stepBelow(camera.zoom));
   const columns = Math.ceil(360 / cell) + 1;
   const groups = new Map<number, Group>();
 
@@ -82,7 +87,7 @@ export const markersInView: (
   return new Supercluster<{groups: Group[]}, {groups: Group[]}>({
     minZoom: zoom,
     maxZoom: zoom,
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS / 2 ** (stepBelow(camera.zoom) - zoom),
     reduce: (cluster, {groups}) => cluster.groups.push(...groups),
   })
     .load(points)
@@ -103,7 +108,7 @@ export const viewInto = (
 ): Camera | null => {
   const view = frame(middleOf(venues), venues, size, MAX_ZOOM);
   for (
-    let zoom = Math.max(view.zoom, Math.floor(from.zoom) + 1);
+    let zoom = Math.max(view.zoom, Math.round(from.zoom) + 1);
     zoom <= MAX_ZOOM;
     zoom = Math.floor(zoom) + 1
   ) {

@@ -13,8 +13,8 @@ export const SHEET_HEADER = 60;
 const RESTING_SHARE = 0.43;
 const RESTING_ON_MESSAGE = SHEET_HEADER + 260;
 const LIKELY_BAR = 114;
-// Keeps a framed marker and its name off the edges.
-const MARGIN = 36;
+// Keeps a framed marker off the edges.
+const MARGIN = 28;
 
 export interface MapLayout {
   screen: Size;

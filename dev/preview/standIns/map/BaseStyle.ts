@@ -187,8 +187,8 @@ export const baseStyle = (dark: boolean): StyleSpecification => {
         maxzoom: 11,
         ...names(11, theme.text2, {
           'symbol-sort-key': ['get', 'rank'],
-          'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
-          'text-radial-offset': 2.4,
+          'text-variable-anchor': ['center', 'top', 'bottom'],
+          'text-radial-offset': 2.1,
         }),
       },
     ],

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Game} from '../../../../core/games/Game';
@@ -11,12 +12,11 @@ import RoundButton from '../../../UIElements/RoundButton';
 import Tag from '../../../UIElements/Tag';
 import TagRow from '../../../UIElements/TagRow';
 
-const QUEUE_ICONS: Record<QueueMode, IconName> = {
+const QUEUE_ICONS: Record<Exclude<QueueMode, 'unknown'>, IconName> = {
   card: 'card-outline',
   coin_line: 'circle-multiple-outline',
   app_ticket: 'cellphone',
   free_line: 'human-queue',
-  unknown: 'help-circle-outline',
 };
 
 const CONDITION_TONES = {
@@ -41,6 +41,11 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
   const trio = game ? theme.trioOf(game.color) : theme.neutral;
   const title = game?.name ?? t('venues.detail.unknownGame');
   const named = {machine: `${title} ${version}`.trim()};
+  const subline = compact([
+    version,
+    queueMode === 'unknown' && t('venues.queueModes.unknown'),
+  ]).join(' · ');
+  const tagged = queueMode !== 'unknown' || !!price || condition !== 'unknown';
 
   return (
     <View testID="machine-row" style={styles.row}>
@@ -60,9 +65,9 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
         <View style={styles.heading}>
           <View style={styles.names}>
             <Label variant="cardTitle">{title}</Label>
-            {!!version && (
+            {!!subline && (
               <Label variant="meta" muted>
-                {version}
+                {subline}
               </Label>
             )}
           </View>
@@ -88,19 +93,23 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
             />
           )}
         </View>
-        <TagRow>
-          <Tag
-            icon={QUEUE_ICONS[queueMode]}
-            label={t(`venues.queueModes.${queueMode}`)}
-          />
-          {!!price && <Tag label={price} />}
-          {condition !== 'unknown' && (
-            <Tag
-              tone={CONDITION_TONES[condition]}
-              label={t(`venues.conditions.${condition}`)}
-            />
-          )}
-        </TagRow>
+        {tagged && (
+          <TagRow>
+            {queueMode !== 'unknown' && (
+              <Tag
+                icon={QUEUE_ICONS[queueMode]}
+                label={t(`venues.queueModes.${queueMode}`)}
+              />
+            )}
+            {!!price && <Tag label={price} />}
+            {condition !== 'unknown' && (
+              <Tag
+                tone={CONDITION_TONES[condition]}
+                label={t(`venues.conditions.${condition}`)}
+              />
+            )}
+          </TagRow>
+        )}
         {!!note && (
           <Label variant="meta" muted selectable>
             {note}
