@@ -79,7 +79,8 @@ const ScreenshotFrame = ({footer, children}: ScreenshotFrameProps) => {
 const useStyles = themedStyles(theme => ({
   frame: {flex: 1},
   subject: {flex: 1, backgroundColor: theme.page},
-  button: {position: 'absolute', right: SPACE.gutter},
+  // A firm edge, since a portal's page may be any colour.
+  button: {position: 'absolute', right: SPACE.gutter, borderColor: theme.text3},
   flash: {backgroundColor: theme.white, pointerEvents: 'none'},
 }));
 

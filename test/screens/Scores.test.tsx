@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {createMemoryBackend} from '../support/MemoryBackend';
 import {aGame} from '../support/Records';
 import {press, renderApp, settle} from '../support/RenderApp';
@@ -59,6 +59,7 @@ test('only https loads, and the back button retraces it before closing', async (
   const pressBack = () =>
     act(async () => [...handlers].reverse().some(handler => handler()));
   const {links} = await openScores();
+  jest.replaceProperty(Platform, 'OS', 'android');
   await press(/Main site/);
 
   await follow('http://news.example/today');

@@ -96,7 +96,7 @@ test('the timer is right after a restart, and rings on another screen', async ()
 
   await press('Tools', 'tab');
   await press(/Queue timer/);
-  await press('Time my credit');
+  await press('My credit');
   skipMinutes(24 * 60);
   await restartOffline(services);
   await settle(500);

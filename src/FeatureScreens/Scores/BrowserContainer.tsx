@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {
   createLoadJudge,
   secureAddress,
@@ -43,6 +43,9 @@ const BrowserContainer = ({
 
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') {
+        return;
+      }
       const back = BackHandler.addEventListener('hardwareBackPress', () => {
         if (page.canGoBack) {
           browser.current?.goBack();

@@ -37,9 +37,6 @@ const RatingCalculatorScreen = ({route}: ScreenProps<'RatingCalculator'>) => {
         result={reading.result}
         chartName={chartName}
       />
-      {!!chartName && !entry.constant && (
-        <Banner tone="warning" text={t('tools.rating.noConstant')} />
-      )}
       <SelectField
         label={t('tools.rating.game')}
         options={GAMES}
@@ -47,6 +44,9 @@ const RatingCalculatorScreen = ({route}: ScreenProps<'RatingCalculator'>) => {
         onChange={chosen => handleChange({formula: chosen})}
       />
       <PlayFields entry={entry} reading={reading} onChange={handleChange} />
+      {!!chartName && !entry.constant && (
+        <Banner tone="warning" text={t('tools.rating.noConstant')} />
+      )}
       {reading.constant !== null && (
         <RatingOutlook
           entry={entry}

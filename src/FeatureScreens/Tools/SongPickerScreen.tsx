@@ -80,7 +80,7 @@ const SongPickerScreen = () => {
     ) : (
       <EmptyState
         icon="dice-multiple-outline"
-        title={t('tools.picker.idle')}
+        title={t('tools.picker.promptTitle')}
         line={t('tools.picker.prompt')}
       />
     );

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {FORMULA_NAMES} from '../../../core/rating/Formulas';
@@ -12,18 +14,21 @@ import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
 import TabHeader from '../../UIElements/TabHeader';
 import useSongWords from '../Songs/useSongWords';
-import ToolTile from './components/ToolTile';
+import ToolTile, {type TilePlace} from './components/ToolTile';
 import useQueue from './useQueue';
 import useToolWords from './useToolWords';
 
-const RatingTile = () => {
+// What a row needs beside its pictures: the words and the gaps.
+const WORDS_HEIGHT = 150;
+
+const RatingTile = (place: TilePlace) => {
   const {t, rating} = useToolWords();
   const entry = useAppSelector(selectEntry);
   const formula = FORMULAS[entry.formula];
   const {result} = readPlay(formula, entry);
   return (
     <ToolTile
-      index={0}
+      {...place}
       route="RatingCalculator"
       icon="calculator-variant-outline"
       title={t('tools.rating.title')}
@@ -33,7 +38,7 @@ const RatingTile = () => {
   );
 };
 
-const QueueTile = () => {
+const QueueTile = (place: TilePlace) => {
   const {t} = useTranslation();
   const {queue, left, turnAt, caption} = useQueue();
   const idle = queue.phase === 'ready';
@@ -43,7 +48,7 @@ const QueueTile = () => {
       : caption;
   return (
     <ToolTile
-      index={1}
+      {...place}
       route="QueueTimer"
       icon="timer-outline"
       title={t('tools.queue.title')}
@@ -54,13 +59,13 @@ const QueueTile = () => {
   );
 };
 
-const CreditsTile = () => {
+const CreditsTile = (place: TilePlace) => {
   const {t, amount} = useToolWords();
   const runs = useAppSelector(state => state.credits.runs);
   const count = countCredits(runs);
   return (
     <ToolTile
-      index={2}
+      {...place}
       route="CreditCounter"
       icon="circle-multiple-outline"
       title={t('tools.credits.title')}
@@ -70,7 +75,7 @@ const CreditsTile = () => {
   );
 };
 
-const PickerTile = () => {
+const PickerTile = (place: TilePlace) => {
   const {t, title} = useSongWords();
   const song = useAppSelector(state => {
     const [id] = state.picker.picks;
@@ -78,7 +83,7 @@ const PickerTile = () => {
   });
   return (
     <ToolTile
-      index={3}
+      {...place}
       route="SongPicker"
       icon="dice-multiple-outline"
       title={t('tools.picker.title')}
@@ -90,17 +95,21 @@ const PickerTile = () => {
 
 const ToolsScreen = () => {
   const {t} = useTranslation();
+  const [height, setHeight] = useState(0);
+  const artHeight = clamp(Math.floor(height / 2) - WORDS_HEIGHT, 64, 220);
   return (
     <Page>
       <TabHeader eyebrow={t('tools.eyebrow')} title={t('tabs.Tools')} />
-      <PageScroll contentContainerStyle={styles.grid}>
+      <PageScroll
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        contentContainerStyle={styles.grid}>
         <View style={styles.row}>
-          <RatingTile />
-          <QueueTile />
+          <RatingTile index={0} artHeight={artHeight} />
+          <QueueTile index={1} artHeight={artHeight} />
         </View>
         <View style={styles.row}>
-          <CreditsTile />
-          <PickerTile />
+          <CreditsTile index={2} artHeight={artHeight} />
+          <PickerTile index={3} artHeight={artHeight} />
         </View>
       </PageScroll>
     </Page>

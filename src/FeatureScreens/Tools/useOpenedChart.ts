@@ -14,7 +14,7 @@ import useSongWords from '../Songs/useSongWords';
 
 /**
  * Fills the calculator in from the chart that opened it, and names that chart
- * until the player changes the game or the constant.
+ * until the player changes the game or a known constant.
  */
 const useOpenedChart = (
   opened: StackRoutes['RatingCalculator'],
@@ -40,7 +40,7 @@ const useOpenedChart = (
   return song &&
     chart &&
     entry.formula === formula &&
-    entry.constant === constant
+    (!constant || entry.constant === constant)
     ? t('tools.rating.chart', {
         title: title(song),
         difficulty: chart.difficulty,

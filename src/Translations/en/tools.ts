@@ -5,7 +5,7 @@ export default {
   reset: 'Reset',
   rating: {
     title: 'Rating calculator',
-    idle: 'What a score is worth',
+    idle: 'What a score is worth, and what to aim for',
     game: 'Game',
     rating: 'Rating',
     constant: 'Constant',
@@ -35,7 +35,7 @@ export default {
   },
   queue: {
     title: 'Queue timer',
-    idle: 'Know when you’re up',
+    idle: 'Know when it will be your turn',
     phases: {
       ready: 'Per credit',
       running: 'This credit',
@@ -50,11 +50,11 @@ export default {
     now: 'Now',
     waitMinutes: '{{minutes, number}} min',
     ahead: 'Players ahead',
-    aheadLine: 'With those playing',
+    aheadLine: 'Count those playing',
     minutes: 'Minutes per credit',
     cabinets: 'Cabinets',
     start: 'Start',
-    startOwn: 'Time my credit',
+    startOwn: 'My credit',
     pause: 'Pause',
     resume: 'Resume',
     next: 'Next credit',
@@ -63,7 +63,7 @@ export default {
   },
   credits: {
     title: 'Credit counter',
-    idle: 'Add up what you spend',
+    idle: 'Add up what this trip costs',
     total: 'Total',
     count_one: '{{count, number}} credit',
     count_other: '{{count, number}} credits',
@@ -86,7 +86,8 @@ export default {
   },
   picker: {
     title: 'Random song',
-    idle: 'Let chance choose',
+    idle: 'Let chance choose your next song',
+    promptTitle: 'What next?',
     latest: 'Latest draw',
     pool: 'In the pool',
     left: 'Not drawn',

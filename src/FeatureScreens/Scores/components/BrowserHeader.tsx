@@ -12,7 +12,6 @@ import useTheme from '../../../Hooks/useTheme';
 import {RADIUS, SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Icon from '../../../UIElements/Icon';
-import IconTile from '../../../UIElements/IconTile';
 import Label from '../../../UIElements/Label';
 import OptionSheet from '../../../UIElements/OptionSheet';
 import RoundButton from '../../../UIElements/RoundButton';
@@ -51,13 +50,11 @@ const BrowserHeader = ({
         aria-label={t('scores.switchFrom', {name: nameOf(portal), host})}
         onPress={() => setSwitching(true)}
         style={styles.address}>
-        <IconTile
-          icon="trophy-outline"
-          tone={theme.trioOf(portal.game.color)}
-          size={34}
-        />
         <View style={styles.texts}>
-          <Label variant="chip" numberOfLines={1}>
+          <Label
+            variant="chip"
+            color={theme.trioOf(portal.game.color).text}
+            numberOfLines={1}>
             {nameOf(portal)}
           </Label>
           <View style={styles.host}>
@@ -111,9 +108,8 @@ const useStyles = themedStyles(theme => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
     marginRight: 8,
-    paddingHorizontal: 8,
+    paddingHorizontal: SPACE.between,
     paddingVertical: 5,
     backgroundColor: theme.card,
     borderRadius: RADIUS.card,

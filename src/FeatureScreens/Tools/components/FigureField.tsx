@@ -7,13 +7,12 @@ interface FigureFieldProps extends ComponentProps<typeof Field> {
   decimals: number;
 }
 
-/** A number that is usually replaced whole, so a tap selects it. */
 const FigureField = ({decimals, ...rest}: FigureFieldProps) => (
   <Field
     inputMode={decimals ? 'decimal' : 'numeric'}
     enterKeyHint="done"
     autoComplete="off"
-    selectTextOnFocus
+    clearButtonMode="while-editing"
     maxLength={20}
     style={!!rest.value && styles.figure}
     {...rest}

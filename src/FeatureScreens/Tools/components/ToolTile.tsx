@@ -1,19 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import useTheme from '../../../Hooks/useTheme';
-import {RADIUS} from '../../../styles/Theme';
+import {RADIUS, SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Card from '../../../UIElements/Card';
 import Entering from '../../../UIElements/Entering';
-import Icon, {type IconName} from '../../../UIElements/Icon';
+import type {IconName} from '../../../UIElements/Icon';
 import IconTile from '../../../UIElements/IconTile';
 import Label from '../../../UIElements/Label';
 
 // The most characters that fit a narrow phone's tile at the large size.
 const LARGE_FIGURE = 6;
+// The opacity of each ring that spreads from the icon.
+const RIPPLES = [0.9, 0.5, 0.25];
 
-interface ToolTileProps {
+export interface TilePlace {
   index: number;
+  /** Of the picture, which takes the height that the words leave. */
+  artHeight: number;
+}
+
+interface ToolTileProps extends TilePlace {
   route: 'RatingCalculator' | 'QueueTimer' | 'CreditCounter' | 'SongPicker';
   icon: IconName;
   title: string;
@@ -25,6 +32,7 @@ interface ToolTileProps {
 
 const ToolTile = ({
   index,
+  artHeight,
   route,
   icon,
   title,
@@ -35,30 +43,46 @@ const ToolTile = ({
   const navigation = useNavigation();
   const theme = useTheme();
   const styles = useStyles();
+  const iconSize = Math.round(32 + artHeight / 6);
+
+  const renderRipple = (opacity: number, ring: number) => {
+    const size = iconSize * (1.5 + ring * 0.55);
+    return (
+      <View
+        key={ring}
+        style={[
+          styles.ripple,
+          {width: size, height: size, borderRadius: size / 3, opacity},
+        ]}
+      />
+    );
+  };
+
   return (
     <Entering index={index} style={styles.cell}>
       <Card
         onPress={() => navigation.navigate(route)}
-        style={[styles.tile, active && styles.active]}>
-        <View style={styles.watermark}>
-          <Icon name={icon} size={132} color={theme.separator} />
+        style={[styles.tile, active && styles.activeTile]}>
+        <View
+          style={[styles.art, active && styles.activeArt, {height: artHeight}]}>
+          {RIPPLES.map(renderRipple)}
+          <IconTile icon={icon} size={iconSize} />
         </View>
-        <View style={styles.heading}>
-          <IconTile icon={icon} />
+        <View style={styles.words}>
           <Label variant="cardTitle">{title}</Label>
-        </View>
-        <View>
-          {!!figure && (
-            <Label
-              variant={figure.length > LARGE_FIGURE ? 'barTitle' : 'figure'}
-              color={theme.accent.text}
-              numberOfLines={3}>
-              {figure}
+          <View>
+            {!!figure && (
+              <Label
+                variant={figure.length > LARGE_FIGURE ? 'cardTitle' : 'figure'}
+                color={theme.accent.text}
+                numberOfLines={2}>
+                {figure}
+              </Label>
+            )}
+            <Label variant="meta" muted>
+              {line}
             </Label>
-          )}
-          <Label variant="meta" muted>
-            {line}
-          </Label>
+          </View>
         </View>
       </Card>
     </Entering>
@@ -67,25 +91,21 @@ const ToolTile = ({
 
 const useStyles = themedStyles(theme => ({
   cell: {flex: 1},
-  tile: {
-    flexGrow: 1,
-    minHeight: 190,
-    justifyContent: 'space-between',
-    padding: 14,
-    paddingRight: 8,
-    borderRadius: RADIUS.chip,
+  tile: {flexGrow: 1, gap: 0, padding: 0, borderRadius: RADIUS.chip},
+  activeTile: {borderColor: theme.accent.solid},
+  art: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: theme.inset,
   },
-  active: {
-    backgroundColor: theme.accent.fill,
+  activeArt: {backgroundColor: theme.accent.fill},
+  ripple: {
+    position: 'absolute',
+    borderWidth: 1,
     borderColor: theme.accent.border,
   },
-  watermark: {
-    position: 'absolute',
-    top: '32%',
-    right: -34,
-    transform: [{rotate: '-12deg'}],
-  },
-  heading: {gap: 10},
+  words: {gap: 4, padding: SPACE.between},
 }));
 
 export default ToolTile;
