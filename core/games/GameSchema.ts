@@ -1,5 +1,6 @@
 import {array, object, type InferType} from 'yup';
 import {message} from '../messages/Message';
+import {hostOf, secureAddress} from '../portals/Address';
 import {FORMULA_IDS} from '../rating/Formulas';
 import {nameList, optionalText, readText} from '../validation/Fields';
 import {trimmedText} from '../validation/Text';
@@ -7,8 +8,6 @@ import {trimmedText} from '../validation/Text';
 export const MAX_PORTALS = 10;
 
 const HEX = /^#?([\da-f]{6}|[\da-f]{3})$/i;
-// A plain host name: a login or a backslash before it would disguise the site.
-const HTTPS = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d{1,5})?([/?#]\S*)?$/i;
 
 const readColour = (text: string): string | null => {
   const digits = HEX.exec(text)?.[1];
@@ -17,10 +16,15 @@ const readColour = (text: string): string | null => {
     : null;
 };
 
-const httpsAddress = readText(
-  500,
-  text => (HTTPS.test(text) ? text.replace(/^https/i, 'https') : null),
-  () => message('catalogue.https'),
+const readAddress = (text: string): string | null =>
+  secureAddress(text) === text &&
+  hostOf(text)?.includes('.') &&
+  !/\s/.test(text)
+    ? text.replace(/^https/i, 'https')
+    : null;
+
+const httpsAddress = readText(500, readAddress, () =>
+  message('catalogue.https'),
 );
 
 export const gameSchema = object({

@@ -22,13 +22,13 @@ import Card from '../../UIElements/Card';
 import ConfirmSheet from '../../UIElements/ConfirmSheet';
 import Label from '../../UIElements/Label';
 import Section from '../../UIElements/Section';
+import SelectField from '../../UIElements/SelectField';
 import StatPair from '../../UIElements/StatPair';
 import ControlBar from './components/ControlBar';
 import CreditTotals from './components/CreditTotals';
-import FieldRow from './components/FieldRow';
+import FieldPair from './components/FieldPair';
 import FigureField from './components/FigureField';
 import FigureRow from './components/FigureRow';
-import SelectField from './components/SelectField';
 import ToolPage from './components/ToolPage';
 import useToolWords, {NO_FIGURE} from './useToolWords';
 
@@ -93,7 +93,7 @@ const CreditCounterScreen = () => {
         }}
       />
       <View style={styles.price}>
-        <FieldRow>
+        <FieldPair>
           <FigureField
             ref={priceBox}
             label={t('tools.credits.price')}
@@ -111,7 +111,7 @@ const CreditCounterScreen = () => {
             value={unit}
             onChange={chosen => dispatch(unitChosen(chosen))}
           />
-        </FieldRow>
+        </FieldPair>
         <Label variant="meta" muted>
           {t('tools.credits.priceHint')}
         </Label>

@@ -9,10 +9,10 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../Navigators/Routes';
 import Banner from '../../UIElements/Banner';
+import SelectField from '../../UIElements/SelectField';
 import PlayFields from './components/PlayFields';
 import RatingHero from './components/RatingHero';
 import RatingOutlook from './components/RatingOutlook';
-import SelectField from './components/SelectField';
 import ToolPage from './components/ToolPage';
 import useOpenedChart from './useOpenedChart';
 

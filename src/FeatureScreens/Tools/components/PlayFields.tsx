@@ -11,7 +11,7 @@ import useSay from '../../../Hooks/useSay';
 import FieldFrame from '../../../UIElements/FieldFrame';
 import FilterChip from '../../../UIElements/FilterChip';
 import useToolWords from '../useToolWords';
-import FieldRow from './FieldRow';
+import FieldPair from './FieldPair';
 import FigureField from './FigureField';
 
 interface PlayFieldsProps {
@@ -33,7 +33,7 @@ const PlayFields = ({entry, reading, onChange}: PlayFieldsProps) => {
 
   return (
     <>
-      <FieldRow>
+      <FieldPair>
         <FigureField
           label={t(
             hiddenConstants ? 'tools.rating.constant' : 'tools.rating.level',
@@ -61,7 +61,7 @@ const PlayFields = ({entry, reading, onChange}: PlayFieldsProps) => {
             onChangeText={text => onChange({score: text})}
           />
         )}
-      </FieldRow>
+      </FieldPair>
       {lamps && (
         <FieldFrame
           label={lampLabel}

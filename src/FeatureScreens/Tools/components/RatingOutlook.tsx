@@ -23,7 +23,7 @@ import Label from '../../../UIElements/Label';
 import Section from '../../../UIElements/Section';
 import Tag from '../../../UIElements/Tag';
 import useToolWords, {NO_FIGURE} from '../useToolWords';
-import FieldRow from './FieldRow';
+import FieldPair from './FieldPair';
 import FigureField from './FigureField';
 import FigureRow from './FigureRow';
 import RatingPlot from './RatingPlot';
@@ -69,7 +69,7 @@ const RatingOutlook = ({
 
   return (
     <View style={styles.sections}>
-      <FieldRow>
+      <FieldPair>
         <FigureField
           label={t('tools.rating.target')}
           placeholder={t('tools.rating.upTo', {
@@ -97,7 +97,7 @@ const RatingOutlook = ({
             </Label>
           </View>
         </FieldFrame>
-      </FieldRow>
+      </FieldPair>
       <Section
         title={t(score ? 'tools.rating.plot' : 'tools.rating.plotByFlare')}>
         <RatingPlot

@@ -1,12 +1,12 @@
 import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-interface FieldRowProps {
+interface FieldPairProps {
   children: ReactNode;
 }
 
 /** Short fields side by side, equally wide. */
-const FieldRow = ({children}: FieldRowProps) => (
+const FieldPair = ({children}: FieldPairProps) => (
   <View style={styles.row}>
     {Children.map(
       children,
@@ -20,4 +20,4 @@ const styles = StyleSheet.create({
   cell: {flex: 1},
 });
 
-export default FieldRow;
+export default FieldPair;
