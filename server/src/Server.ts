@@ -15,8 +15,8 @@ import {addMachineRoutes} from './features/venues/MachineRoutes';
 import {addRegionRoutes} from './features/venues/RegionRoutes';
 import {closeConnectionsOnceAnswered} from './http/Draining';
 import {handleError} from './http/ErrorHandler';
-import {guardInput} from './http/InputGuard';
 import {logAnswer, loggingOptions} from './http/Logging';
+import {guardPath} from './http/PathGuard';
 import {Refusal} from './http/Refusal';
 import type {ServerContext} from './ServerContext';
 
@@ -59,7 +59,7 @@ export const buildServer = (context: ServerContext): FastifyInstance => {
   });
   app.register(async scope => {
     enforceAccess(scope, context.db);
-    scope.addHook('preValidation', guardInput);
+    scope.addHook('preValidation', guardPath);
     ROUTES.forEach(add => add(scope, context));
   });
   return app;

@@ -1,6 +1,7 @@
 import type {AnySchema, InferType} from 'yup';
 import {message, type Message} from '../../../core/messages/Message';
 import {validate, type Faults} from '../../../core/validation/Validate';
+import {flawInShape} from './InputShape';
 
 const CODES = {
   401: 'unauthorized',
@@ -37,6 +38,13 @@ export const parse = <Schema extends AnySchema>(
   schema: Schema,
   input: unknown,
 ): InferType<Schema> => {
+  const flaw = flawInShape(input);
+  if (flaw) {
+    throw new Refusal(
+      flaw === 'tooLarge' ? 413 : 422,
+      message(`errors.${flaw}`),
+    );
+  }
   const checked = validate(schema, input);
   if (!checked.ok) {
     throw new Refusal(422, undefined, checked.faults);

@@ -70,8 +70,13 @@ const applyChange = async <Kind extends FeedKind>(
   change: Change<Kind>,
 ): Promise<Written<Kind>> => {
   const {kind, action, label, authorId, save = [], remove = []} = change;
-  const stamp = {revision, action, createdAt: new Date().toISOString()};
-  const finish = await RULES[kind](tx, {...stamp, save, remove});
+  const stamp = {
+    id: randomId(),
+    revision,
+    action,
+    createdAt: new Date().toISOString(),
+  };
+  const finish = await RULES[kind](tx, stamp, {save, remove});
   const records: FeedRecords[Kind][] = [];
   const counts = {added: 0, updated: 0, deleted: 0};
 
@@ -130,10 +135,8 @@ const applyChange = async <Kind extends FeedKind>(
   if (!counts.added && !counts.updated && !counts.deleted) {
     return {entryId: null, records, ...counts};
   }
-  const entryId = randomId();
   await tx.update(revisionCounter).set({revision});
   await tx.insert(historyEntries).values({
-    id: entryId,
     kind,
     label,
     // The account may have been deleted while a long import ran.
@@ -142,7 +145,7 @@ const applyChange = async <Kind extends FeedKind>(
     ...stamp,
     ...counts,
   });
-  return {entryId, records, ...counts};
+  return {entryId: stamp.id, records, ...counts};
 };
 
 /** Waits for the writer before this one, and gives the revision that it left. */

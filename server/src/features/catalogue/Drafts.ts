@@ -34,33 +34,30 @@ export interface Drafts {
   songs: SongDraft;
 }
 
+/** The history entry that a write is about to become. */
 export interface Stamp {
+  id: string;
   revision: number;
   action: HistoryAction;
   createdAt: string;
 }
 
-/** What is particular to one kind of record when it is written. */
-export interface WriteRules<Kind extends FeedKind> {
-  /** Refuses what would break the catalogue, or says how to finish a draft. */
-  (
-    tx: Transaction,
-    write: Stamp & {save: readonly Drafts[Kind][]; remove: readonly string[]},
-  ): Promise<
-    (
-      draft: Drafts[Kind],
-      id: string,
-      stored: FeedRecords[Kind] | undefined,
-    ) => FeedRecords[Kind]
-  >;
-}
+type Finish<Kind extends FeedKind> = (
+  draft: Drafts[Kind],
+  id: string,
+  stored: FeedRecords[Kind] | undefined,
+) => FeedRecords[Kind];
 
-/** Never used twice, and nearly free once a page is compressed. */
-export const partId = (
-  ownerId: string,
-  revision: number,
-  index: number,
-): string => `${ownerId}-${revision.toString(36)}-${index.toString(36)}`;
+/** Refuses what would break the catalogue, or says how to finish each draft. */
+export type WriteRules<Kind extends FeedKind> = (
+  tx: Transaction,
+  stamp: Stamp,
+  change: {save: readonly Drafts[Kind][]; remove: readonly string[]},
+) => Promise<Finish<Kind>>;
+
+/** The parts of one write share a random stem, which costs nothing compressed. */
+export const partId = (ownerId: string, stamp: Stamp, index: number): string =>
+  `${ownerId}-${stamp.id.slice(0, 4)}${index.toString(36)}`;
 
 /** Equal but for when they were written. */
 export const sameContent = (one: unknown, other: unknown): boolean =>

@@ -45,7 +45,8 @@ const requireDistinctNames = (
 
 export const gameRules: WriteRules<'games'> = async (
   tx,
-  {revision, save, remove},
+  {revision},
+  {save, remove},
 ) => {
   await requireUnused(tx, remove);
   const touched = new Set([...remove, ...save.map(game => game.id)]);

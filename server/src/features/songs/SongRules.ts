@@ -1,12 +1,12 @@
 import {partId, type WriteRules} from '../catalogue/Drafts';
 import {requireGames} from '../games/GameRules';
 
-export const songRules: WriteRules<'songs'> = async (tx, {revision, save}) => {
+export const songRules: WriteRules<'songs'> = async (tx, stamp, {save}) => {
   await requireGames(tx, save);
 
   return (draft, id) => ({
     id,
-    revision,
+    revision: stamp.revision,
     gameId: draft.gameId,
     title: draft.title,
     artist: draft.artist,
@@ -17,7 +17,7 @@ export const songRules: WriteRules<'songs'> = async (tx, {revision, save}) => {
     bpm: draft.bpm,
     bpmMin: draft.bpmMin,
     charts: draft.charts.map((chart, index) => ({
-      id: chart.id ?? partId(id, revision, index),
+      id: chart.id ?? partId(id, stamp, index),
       songId: id,
       difficulty: chart.difficulty,
       level: chart.level,

@@ -4,6 +4,7 @@ import type {Machine, Point, Venue} from '../../../../core/venues/Venue';
 import {
   partId,
   sameContent,
+  type Stamp,
   type VenueDraft,
   type WriteRules,
 } from '../catalogue/Drafts';
@@ -28,14 +29,14 @@ const needsRegionAliases = (draft: VenueDraft, stored?: Venue): boolean =>
 const machinesOf = (
   draft: VenueDraft,
   venueId: string,
-  revision: number,
+  stamp: Stamp,
   stored?: Venue,
 ): Machine[] =>
   draft.machines.map((given, index) => {
     const machine: Machine = {
-      id: given.id ?? partId(venueId, revision, index),
+      id: given.id ?? partId(venueId, stamp, index),
       venueId,
-      revision,
+      revision: stamp.revision,
       gameId: given.gameId,
       version: given.version,
       count: given.count,
@@ -48,10 +49,8 @@ const machinesOf = (
     return old && sameContent(old, machine) ? old : machine;
   });
 
-export const venueRules: WriteRules<'venues'> = async (
-  tx,
-  {revision, action, createdAt, save},
-) => {
+export const venueRules: WriteRules<'venues'> = async (tx, stamp, {save}) => {
+  const {revision, action, createdAt} = stamp;
   await requireGames(
     tx,
     save.flatMap(venue => venue.machines),
@@ -79,6 +78,6 @@ export const venueRules: WriteRules<'venues'> = async (
     hoursNote: draft.hoursNote,
     timeZone: zoneOf(draft, verbatim ? undefined : stored),
     updatedAt: (!stored && draft.updatedAt) || createdAt,
-    machines: machinesOf(draft, id, revision, stored),
+    machines: machinesOf(draft, id, stamp, stored),
   });
 };

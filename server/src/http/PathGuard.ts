@@ -1,0 +1,10 @@
+import type {FastifyRequest} from 'fastify';
+import {Refusal} from './Refusal';
+
+/** PostgreSQL throws on NUL, and no record's id or name holds one. */
+export const guardPath = async (request: FastifyRequest): Promise<void> => {
+  const names: string[] = Object.values(request.params ?? {});
+  if (names.some(name => name.includes('\0'))) {
+    throw new Refusal(404);
+  }
+};
