@@ -13,8 +13,7 @@ export default {
       'The workbook cannot be read. Save it as XLSX without a password, or as CSV.',
     quotes:
       'A quotation mark on line {{line}} is not closed where its cell ends.',
-    missingColumns:
-      'The file needs a header row with these columns too: {{names}}.',
+    missingColumns: 'The header row lacks these required columns: {{names}}.',
     doubleColumn: 'The file has two columns named {{column}}. Remove one.',
     otherKind: 'The columns are those of another kind of file.',
   },
@@ -22,8 +21,8 @@ export default {
     missing: 'This is required, but the cell is empty.',
     extraCells:
       'This row has more cells than the header. Put text that holds a comma in quotation marks.',
-    dateCell:
-      'The spreadsheet turned this into a date. Format the column as text and type it again.',
+    rewritten:
+      'The spreadsheet took this for a date or a formula. Format the column as text and type it again.',
     unknownGame: 'There is no game of this name. Add or import the game first.',
     nameTaken: 'Another game has this name.',
     newVersion:

@@ -12,9 +12,11 @@ import {readWorkbook} from './Workbook';
 const MAX_ROWS = 2_000_000;
 const UNPACKED_FACTOR = 20;
 const ZIP_START = Buffer.from('PK\x03\x04');
-// Elsewhere a date cell is text that a spreadsheet rewrote, such as 5-10 or
-// 24/7. A bpm like that is merely unreadable, which stops no row.
-const MAY_HOLD_DATE: Column[] = ['added_at', 'song_added_at', 'bpm'];
+const DATE_COLUMNS: Column[] = ['added_at', 'song_added_at'];
+
+/** Text that a spreadsheet took for a date (`5-10`) or a formula (`-65℃`). */
+const isRewritten = (cell: Cell | undefined, column: Column): boolean =>
+  cell instanceof Date ? !DATE_COLUMNS.includes(column) : cell === '#NAME?';
 
 const rawText = (cell: Cell | undefined): string => {
   if (typeof cell === 'string') {
@@ -73,8 +75,9 @@ export const readTable = (
         textOf(cells[at]) || (column === 'title' ? rawText(cells[at]) : '');
     }
     for (const [column, at] of used) {
-      if (cells[at] instanceof Date && !MAY_HOLD_DATE.includes(column)) {
-        findings.fault(row, column, message('imports.faults.dateCell'));
+      // A bpm like that is merely unreadable, which stops no row.
+      if (isRewritten(cells[at], column) && column !== 'bpm') {
+        findings.fault(row, column, message('imports.faults.rewritten'));
       }
     }
     if (cells.slice(names.length).some(textOf)) {

@@ -7,7 +7,7 @@ const DELIMITERS = [',', ';', '\t'];
 const TOP_LENGTH = 100_000;
 
 const FORMULA = /^[=+\-@＝＋－＠]/;
-const NUMBER_OR_DATE = /^([\d.]+%?|\d+([-/:]\d+){1,2}|\d+e\d+)$/i;
+const NUMBER_OR_DATE = /^([\d.]+%?|\d\d?([-/:]\d+){1,2}|\d+e\d+)$/i;
 
 /** A spreadsheet would run this, or rewrite it as it does `010` and `5-10`. */
 const needsApostrophe = (text: string): boolean => {
@@ -23,7 +23,9 @@ const withoutApostrophe = (cell: string): string =>
 
 const decode = (bytes: Uint8Array, encoding: string): string => {
   try {
-    return new TextDecoder(encoding, {fatal: true}).decode(bytes);
+    const decoder = new TextDecoder(encoding, {fatal: true});
+    // Unless it streams, Node 20 reads windows-1252 as Latin-1 and loses ’ and €.
+    return decoder.decode(bytes, {stream: true}) + decoder.decode();
   } catch (error) {
     const unknown =
       (error as NodeJS.ErrnoException).code === 'ERR_ENCODING_NOT_SUPPORTED';

@@ -2,6 +2,7 @@ import {unzipSync} from 'fflate';
 // Unlike the Node entry, this one unpacks no more than the sizes checked below.
 import readExcelFile from 'read-excel-file/universal';
 import writeExcelFile from 'write-excel-file/universal';
+import {getCellAddress} from 'write-excel-file/utility';
 import {MEGABYTE} from '../../../../../core/imports/Import';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
@@ -46,6 +47,34 @@ export const readWorkbook = async (
   }
 };
 
+// The library drops these, and one real song's whole title is U+FFFD.
+const DROPPED = /(?![\t\n])[\p{Control}\p{Noncharacter_Code_Point}\ufffd]/u;
+
+/** Writes the cells that hold such characters anew, in XLSX's own escapes. */
+const keepEveryCharacter = (sheetXml: string, grid: ExportGrid): string => {
+  const texts = new Map<string, string>();
+  grid.forEach((cells, row) =>
+    cells.forEach((cell, column) => {
+      if (typeof cell === 'string' && DROPPED.test(cell)) {
+        texts.set(getCellAddress(row, column), cell);
+      }
+    }),
+  );
+  const pattern = new RegExp(
+    `<c r="(${[...texts.keys()].join('|')})".*?</c>`,
+    'g',
+  );
+  return sheetXml.replace(pattern, (_cell, address: string) => {
+    const escaped = texts
+      .get(address)
+      ?.replace(
+        /[\W_]/g,
+        unit => `_x${unit.charCodeAt(0).toString(16).padStart(4, '0')}_`,
+      );
+    return `<c r="${address}" t="inlineStr"><is><t>${escaped}</t></is></c>`;
+  });
+};
+
 export const writeWorkbook = async (grid: ExportGrid): Promise<Buffer> => {
   const rows = grid.map(cells =>
     // The Text format keeps a cell as typed when it is edited, too.
@@ -53,6 +82,11 @@ export const writeWorkbook = async (grid: ExportGrid): Promise<Buffer> => {
       typeof value === 'string' ? {value, type: String, format: '@'} : value,
     ),
   );
-  const blob = await writeExcelFile(rows, {stickyRowsCount: 1}).toBlob();
+  const sheet = {transform: (xml: string) => keepEveryCharacter(xml, grid)};
+  const blob = await writeExcelFile(
+    rows,
+    {stickyRowsCount: 1},
+    {features: [{files: {transform: {'xl/worksheets/sheet{id}.xml': sheet}}}]},
+  ).toBlob();
   return Buffer.from(await blob.arrayBuffer());
 };

@@ -1,5 +1,4 @@
 // The entry point of the process that runs one import for a server.
-import {constants, getPriority, setPriority} from 'node:os';
 import {message} from '../../../../../core/messages/Message';
 import {openDatabase} from '../../../database/Database';
 import {Refusal} from '../../../http/Refusal';
@@ -41,9 +40,6 @@ const run = async ({id, databaseUrl, request}: JobOrder): Promise<void> => {
     }
   }
 };
-
-// Players' calls come first.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 process.on('disconnect', () => process.exit(1));
 process.on('message', (order: JobOrder) =>

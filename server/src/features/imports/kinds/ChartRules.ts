@@ -5,7 +5,8 @@ import {chartSchema, MAX_CHARTS} from '../../../../../core/songs/SongSchema';
 import type {ChartDraft, SongDraft} from '../../catalogue/Drafts';
 import {fromSchema, type CellReader} from '../plan/CellReaders';
 import type {PartRules, PlanInput} from '../plan/Rules';
-import {gameNamed, looseName} from './GameRows';
+import {gameNamed} from './GameRows';
+import {looseName} from './Names';
 
 const NEW_CHART: ChartDraft = {
   difficulty: '',
@@ -17,6 +18,10 @@ const NEW_CHART: ChartDraft = {
 
 const plainLevel = (level = ''): string =>
   level.normalize('NFKC').replace(/^(\d+),(\d+)$/, '$1.$2');
+
+/** A spreadsheet turns the level `7.20` into the number 7.2. */
+const levelKey = (level?: string): string =>
+  plainLevel(level).replace(/^\d+\.\d+$/, text => String(Number(text)));
 
 /** Spells a difficulty as its game does, and refuses one that the game lacks. */
 const difficultyCell = ({
@@ -73,15 +78,15 @@ const repeatedDifficulties = (
   const isOfGame = memoize(
     (name: string) => gameNamed(games, name)?.id === gameId,
   );
-  const levels = new Map<string, string>();
+  const charts = new Map<string, string>();
   for (const row of rows.filter(one => isOfGame(one.game))) {
     const difficulty = looseName(row.difficulty);
-    const level = plainLevel(row.level);
     const key = `${row.title}\0${row.artist}\0${difficulty}`;
-    if ((levels.get(key) ?? level) !== level) {
+    const chart = [row.level, row.constant, row.notes, row.added_at].join('\0');
+    if ((charts.get(key) ?? chart) !== chart) {
       repeated.add(difficulty);
     }
-    levels.set(key, level);
+    charts.set(key, chart);
   }
   return repeated;
 };
@@ -91,7 +96,7 @@ export const chartRules = (
   toDate: (text: string) => string,
 ): PartRules<SongDraft, ChartDraft> => {
   const loose = memoize(looseName);
-  const plain = memoize(plainLevel);
+  const plain = memoize(levelKey);
   const repeatedIn = memoize((gameId: string) =>
     repeatedDifficulties(input, gameId),
   );

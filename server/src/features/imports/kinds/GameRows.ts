@@ -12,6 +12,7 @@ import {
 } from '../plan/CellReaders';
 import {planRecords, type Plan} from '../plan/Plan';
 import type {PlanInput} from '../plan/Rules';
+import {looseName} from './Names';
 
 const NEW_GAME: GameDraft = {
   name: '',
@@ -21,10 +22,6 @@ const NEW_GAME: GameDraft = {
   difficultyNames: [],
   ratingFormula: null,
 };
-
-/** A game's or difficulty's name without its case, width and extra spaces. */
-export const looseName = (name = ''): string =>
-  name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
 
 export const gameNamed = (games: Game[], name: string): Game | undefined =>
   games.find(game => game.name === name) ??
@@ -63,7 +60,7 @@ export const planGames = (input: PlanInput<GameDraft>): Plan<GameDraft> =>
         fromSchema(gameSchema, 'ratingFormula', looseName),
       ],
       keyFields: ['name'],
-      keyOf: ({name = ''}) => name.normalize().toLowerCase(),
+      keyOf: ({name}) => looseName(name),
       unique: true,
       apply: (fields, stored = NEW_GAME) => ({...stored, ...fields}),
       finish: (draft, {row, fields}, _parts, stored) => {

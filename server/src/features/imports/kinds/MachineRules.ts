@@ -9,6 +9,7 @@ import type {Column} from '../files/Columns';
 import {fromSchema} from '../plan/CellReaders';
 import type {PartRules, PlanInput} from '../plan/Rules';
 import {gameCell} from './GameRows';
+import {visibleName} from './Names';
 
 const NEW_MACHINE: MachineDraft = {
   gameId: '',
@@ -31,7 +32,7 @@ const FIELDS = [
 const COLUMNS = ['game', ...FIELDS].map(snakeCase) as Column[];
 
 const keyOf = ({gameId, version = ''}: Partial<MachineDraft>): string =>
-  `${gameId}\0${version}`;
+  visibleName(`${gameId}\0${version}`);
 
 export const machineRules = ({
   games,

@@ -16,6 +16,7 @@ import {planRecords, type Plan} from '../plan/Plan';
 import type {PlanInput} from '../plan/Rules';
 import {chartRules} from './ChartRules';
 import {gameCell} from './GameRows';
+import {visibleName} from './Names';
 
 type SongFields = SongDraft & {unreadBpm: boolean};
 
@@ -95,7 +96,7 @@ export const planSongs = (input: PlanInput<SongDraft>): Plan<SongDraft> => {
       ],
       keyFields: ['gameId', 'title', 'artist'],
       keyOf: ({gameId, title, artist = ''}) =>
-        `${gameId}\0${title}\0${byArtist ? artist : ''}`.normalize(),
+        visibleName(`${gameId}\0${title}\0${byArtist ? artist : ''}`),
       apply: ({unreadBpm: _unread, ...fields}, stored = NEW_SONG) => ({
         ...stored,
         ...fields,

@@ -21,6 +21,7 @@ import {
 import {planRecords, type Plan} from '../plan/Plan';
 import type {PlanInput} from '../plan/Rules';
 import {machineRules} from './MachineRules';
+import {visibleName} from './Names';
 
 type VenueFields = VenueDraft & {reading: HoursReading; converted: boolean};
 
@@ -72,26 +73,36 @@ const hoursCells = (): CellReader<VenueFields> =>
     return checked.ok ? {ok: true, value: {reading}} : checked;
   });
 
-const applyVenue = (
-  {reading, converted: _converted, ...fields}: Partial<VenueFields>,
-  stored = NEW_VENUE,
-): VenueDraft => {
-  if (!reading) {
-    return {...stored, ...fields};
-  }
+const hoursAfter = (
+  reading: HoursReading,
+  note: string | null | undefined,
+  stored: VenueDraft,
+): Pick<VenueDraft, 'hours' | 'hoursNote'> => {
   const same = writeHours(reading.hours) === writeHours(stored.hours);
   // A note that spells out the old hours would contradict the new ones.
   const old = readHours(same ? '' : (stored.hoursNote ?? ''));
   const outdated = old.understood && isEqual(old.hours, stored.hours);
   return {
-    ...stored,
-    ...fields,
     hours: same ? stored.hours : reading.hours,
     hoursNote:
-      joinNotes(reading.note, fields.hoursNote) ||
-      (outdated ? null : stored.hoursNote),
+      joinNotes(reading.note, note) || (outdated ? null : stored.hoursNote),
   };
 };
+
+/** Spreadsheets drop the last digits, and a centimetre is no move. */
+const unlessNear = (stored: number, given = stored): number =>
+  Math.abs(given - stored) < 1e-7 ? stored : given;
+
+const applyVenue = (
+  {reading, converted: _converted, ...fields}: Partial<VenueFields>,
+  stored = NEW_VENUE,
+): VenueDraft => ({
+  ...stored,
+  ...fields,
+  lat: unlessNear(stored.lat, fields.lat),
+  lon: unlessNear(stored.lon, fields.lon),
+  ...(reading && hoursAfter(reading, fields.hoursNote, stored)),
+});
 
 export const planVenues = (input: PlanInput<VenueDraft>): Plan<VenueDraft> =>
   planRecords<VenueDraft, VenueFields, MachineDraft>(
@@ -109,7 +120,7 @@ export const planVenues = (input: PlanInput<VenueDraft>): Plan<VenueDraft> =>
         fromSchema(venueSchema, 'timeZone'),
       ],
       keyFields: ['name', 'address'],
-      keyOf: ({name, address}) => `${name}\0${address}`.normalize(),
+      keyOf: ({name, address}) => visibleName(`${name}\0${address}`),
       apply: applyVenue,
       parts: machineRules(input),
       finish: (draft, {row, fields: {reading, converted}}, machines) => {

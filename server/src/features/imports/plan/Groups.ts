@@ -42,8 +42,11 @@ export const groupEntries = <Draft, Fields, Part>(
     if (deletedIds.has(row.id)) {
       findings.fault(row, 'revision', message('imports.faults.deleted'));
     }
-    const rivals = [...namesakes, byKey.get(key) ?? group];
-    if (rules.unique && rivals.some(({id}) => id !== group.id)) {
+    if (
+      rules.unique &&
+      !namesakes.some(({id}) => id === group.id) &&
+      (namesakes.length || (byKey.get(key) ?? group) !== group)
+    ) {
       findings.fault(row, 'name', message('imports.faults.nameTaken'));
     } else if (!byKey.has(key)) {
       byKey.set(key, group);
