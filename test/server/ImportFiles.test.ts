@@ -1,0 +1,205 @@
+import {zipSync} from 'fflate';
+import writeExcelFile from 'write-excel-file/universal';
+import {readGrids} from '../../server/src/features/imports/files/Table';
+import {
+  bringIn,
+  contentOf,
+  emptyCatalogue,
+  GAMES_CSV,
+} from '../support/Imports';
+import {startTestServer} from '../support/TestServer';
+
+const HEADER = 'game,title,added_at,difficulty,level,constant,notes';
+const ROW = 'CHUNITHM,Café Noir,2026-08-07,MASTER,13+,13.7,1187';
+const CLEAN = `${HEADER}\n${ROW}\nCHUNITHM,Café Noir,,EXPERT,10,,\n`;
+const GRID = CLEAN.trim()
+  .split('\n')
+  .map(line => line.split(','));
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  await emptyCatalogue(server.db);
+  await bringIn(server.db, 'games', GAMES_CSV);
+});
+
+const songs = (content, options) =>
+  bringIn(server.db, 'songs', content, options);
+const workbook = async sheets =>
+  (
+    await writeExcelFile(
+      Object.entries(sheets).map(([sheet, data]) => ({
+        sheet,
+        data,
+        dateFormat: 'mm/dd/yy',
+      })),
+    ).toBlob()
+  ).arrayBuffer();
+
+const expectCleanResult = async () =>
+  expect(await contentOf(server.db, 'songs')).toMatchObject([
+    {
+      title: 'Café Noir',
+      addedAt: '2026-08-07',
+      charts: [
+        {difficulty: 'MASTER', level: '13+', constant: 13.7, notes: 1187},
+        {difficulty: 'EXPERT', level: '10', constant: null, notes: null},
+      ],
+    },
+  ]);
+
+test.each([
+  ['nothing odd', CLEAN],
+  ['a byte-order mark', `\ufeff${CLEAN}`],
+  ['Windows line endings', CLEAN.replaceAll('\n', '\r\n')],
+  ['mixed line endings', CLEAN.replace('\n', '\r').replace('\n', '\r\n')],
+  ['tabs', CLEAN.replaceAll(',', '\t')],
+  [
+    'semicolons and decimal commas',
+    CLEAN.replaceAll(',', ';').replace('.', ','),
+  ],
+  ['columns in another order', GRID.map(row => row.toReversed()).join('\n')],
+  [
+    'other headers',
+    CLEAN.replace(
+      HEADER,
+      'GAME,Song Title, Added At ,Diff.,Lv,ＣＯＮＳＴ,Note count',
+    ),
+  ],
+  ['title rows', `Game list; August, 2026\n\ngame\n,,\n${CLEAN}`],
+  ['empty rows', CLEAN.replaceAll('\n', '\n\n, ,,\n')],
+  ['the header repeated', `${HEADER}\n${ROW}\n${CLEAN}`],
+  ['padded cells', CLEAN.replaceAll(',', ' , ')],
+  [
+    'a no-break space and a loose accent',
+    CLEAN.replace('é ', 'e\u0301\u00a0').replace(
+      /(.*\n)(.*\n)/,
+      `$1${ROW}\n$2`,
+    ),
+  ],
+  [
+    'full-width digits',
+    CLEAN.replace('13+,13.7,1187', '１３＋,１３．７,１１８７'),
+  ],
+  ['grouped thousands', CLEAN.replace('1187', '"1,187"')],
+  [
+    'other letter cases',
+    CLEAN.replace('CHUNITHM', 'Chunithm').replace('MASTER', 'master'),
+  ],
+  ...['2026/8/7', '20260807', '2026年8月7日', '7 Aug 2026'].map(date => [
+    date,
+    CLEAN.replace('2026-08-07', date),
+  ]),
+])('a file with %s gives the clean result', async (_form, content) => {
+  expect((await songs(content)).faults).toEqual([]);
+  await expectCleanResult();
+});
+
+test('a workbook gives it too, and what was left out is named', async () => {
+  const first = [
+    'CHUNITHM',
+    'Café Noir',
+    new Date('2026-08-07'),
+    'MASTER',
+    '13+',
+    13.7,
+    1187,
+    'Ann',
+  ];
+  const file = await workbook({
+    'Read me': [['Game', 'list']],
+    Songs: [['Our songs'], [], [...GRID[0], 'Charter'], first, GRID[2]],
+  });
+  expect((await songs(file)).assumed).toEqual({
+    unknownColumns: 'Charter',
+    otherSheets: 'Read me',
+  });
+  await expectCleanResult();
+});
+
+test('coordinates are found under their other names', async () => {
+  await bringIn(
+    server.db,
+    'venues',
+    'Name;Address;Latitude;lng\nA;1 Road;35,698;139,773',
+  );
+  expect(await contentOf(server.db, 'venues')).toMatchObject([
+    {lat: 35.698, lon: 139.773},
+  ]);
+});
+
+test('titles stay text, and one that a spreadsheet rewrote is a fault', async () => {
+  const titles = ['.59', '010', '5-10', 'TRUE', 'n/a'];
+  await songs(
+    [HEADER, ...titles.map(title => ROW.replace('Café Noir', title))].join(
+      '\n',
+    ),
+  );
+  expect((await contentOf(server.db, 'songs')).map(song => song.title)).toEqual(
+    titles,
+  );
+
+  const file = await workbook({
+    Songs: [
+      GRID[0],
+      GRID[1].with(1, new Date('2026-05-10')),
+      GRID[1].with(1, '#NAME?'),
+    ],
+  });
+  expect((await songs(file)).faults).toEqual([
+    '2 title rewritten',
+    '3 title rewritten',
+  ]);
+});
+
+test('a date that could be two is refused unless another row settles it', async () => {
+  const unsettled = CLEAN.replace('2026-08-07', '07/08/2026');
+  expect((await songs(unsettled)).faults).toEqual(['2 added_at ambiguousDate']);
+  await songs(unsettled.replace(',,EXPERT', ',25/12/2026,EXPERT'));
+  await expectCleanResult();
+});
+
+test.each([
+  ['utf-16', Buffer.from('\ufeffname\n太鼓', 'utf16le'), '太鼓'],
+  ['shift_jis', Buffer.from('name\n\x91\xbe\x8c\xdb', 'latin1'), '太鼓'],
+  ['windows-1252', Buffer.from('name\npop\x92n', 'latin1'), 'pop’n'],
+])('%s is read only when it is named', async (encoding, bytes, name) => {
+  await expect(bringIn(server.db, 'games', bytes)).rejects.toThrow(
+    'file.encoding',
+  );
+  await bringIn(server.db, 'games', bytes, {encoding});
+  expect((await contentOf(server.db, 'games')).at(-1).name).toBe(name);
+});
+
+test.each([
+  ['missingColumns', '', {names: 'game, title, difficulty, level'}],
+  ['missingColumns', CLEAN.replace('level', 'stars'), {names: 'level'}],
+  ['doubleColumn', CLEAN.replace('notes', 'Level'), {column: 'level'}],
+  ['quotes', `${CLEAN}CHUNITHM,"Open\n${ROW}`, {line: 4}],
+  ['workbook', 'PK\x03\x04 cut short', undefined],
+])('a file is refused whole for %s', async (cause, content, values) => {
+  await expect(songs(content)).rejects.toMatchObject({
+    reason: {key: `imports.file.${cause}`, values},
+  });
+});
+
+test('a list of venues is not taken for games', async () => {
+  await expect(
+    bringIn(server.db, 'games', 'name,address,lat,lon\nA,1 Road,1,1'),
+  ).rejects.toThrow('otherKind');
+});
+
+test('faults give the line in the file, past a cell of several lines', async () => {
+  const file = `${HEADER}\nCHUNITHM,"Two\nlines",,MASTER,1,,\n\n${ROW.replace('1187', '1,187')}`;
+  expect((await songs(file)).faults).toEqual(['5 null extraCells']);
+});
+
+test('a workbook that unpacks to over 20 times the limit is refused', async () => {
+  const bytes = zipSync({'xl/workbook.xml': new Uint8Array(20_001)});
+  await expect(
+    readGrids({name: 'songs.xlsx', bytes, maxBytes: 1000}),
+  ).rejects.toThrow('unpacksTooLarge');
+});
