@@ -1,6 +1,6 @@
 /* eslint-disable no-bitwise */
 
-/** The positions of the first `limit` texts that hold every needle. */
+/** The positions of the first `limit` texts that hold every needle; none when all are empty. */
 export type TextIndex = (needles: readonly string[], limit: number) => number[];
 
 // A prime, so that characters spread over all of the rows.
@@ -9,13 +9,18 @@ const ROWS = 1021;
 const rowOfPair = (first: number, second: number): number =>
   (first * 131 + second) % ROWS;
 
-const rowsOf = (needle: string): number[] =>
-  needle.split('').flatMap((_, at) => {
-    const code = needle.charCodeAt(at);
-    return at > 0
-      ? [rowOfPair(needle.charCodeAt(at - 1), code), code % ROWS]
-      : [code % ROWS];
-  });
+const rowsOf = (needles: readonly string[]): number[] => {
+  const rows: number[] = [];
+  for (const needle of needles) {
+    for (let at = 0; at < needle.length; at++) {
+      rows.push(needle.charCodeAt(at) % ROWS);
+      if (at > 0) {
+        rows.push(rowOfPair(needle.charCodeAt(at - 1), needle.charCodeAt(at)));
+      }
+    }
+  }
+  return rows;
+};
 
 /**
  * Finds substrings without reading every text. Each character and each pair of
@@ -37,26 +42,38 @@ export const createTextIndex = (texts: readonly string[]): TextIndex => {
     }
   });
 
+  // How full a row is, judged by every 32nd text when it is first asked for.
+  const weights = new Int32Array(ROWS).fill(-1);
+  const weightOf = (row: number): number => {
+    if (weights[row] < 0) {
+      weights[row] = bits
+        .subarray(row * width, (row + 1) * width)
+        .reduce((sum, word) => sum + (word & 1), 0);
+    }
+    return weights[row];
+  };
+
   return (needles, limit) => {
-    const starts = [...new Set(needles.flatMap(rowsOf))].map(
-      row => row * width,
-    );
+    const starts = rowsOf(needles)
+      .sort((one, other) => weightOf(one) - weightOf(other))
+      .map(row => row * width);
+    const [one = 0, two = one, three = one, four = one] = starts;
     const found: number[] = [];
-    for (let column = 0; column < width && found.length < limit; column++) {
-      let candidates = -1;
-      for (let row = 0; row < starts.length && candidates; row++) {
+    const columns = starts.length ? width : 0;
+    for (let column = 0; column < columns && found.length < limit; column++) {
+      // The emptiest four rule out nearly everything, without a branch.
+      let candidates =
+        bits[one + column] &
+        bits[two + column] &
+        bits[three + column] &
+        bits[four + column];
+      for (let row = 4; candidates && row < starts.length; row++) {
         candidates &= bits[starts[row] + column];
-        if (!candidates && row > 0) {
-          // A row that rules texts out is tried sooner from here on.
-          const telling = starts[row];
-          starts[row] = starts[row - 1];
-          starts[row - 1] = telling;
-        }
       }
       while (candidates && found.length < limit) {
         const lowest = candidates & -candidates;
         const position = column * 32 + 31 - Math.clz32(lowest);
-        if (needles.every(needle => texts[position]?.includes(needle))) {
+        if (needles.every(needle => texts[position].includes(needle))) {
           found.push(position);
         }
         candidates ^= lowest;

@@ -1,5 +1,6 @@
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import {fold} from '../text/Fold';
-import {createTextIndex, type TextIndex} from '../text/TextIndex';
+import {createTextIndex} from '../text/TextIndex';
 import {middleOf} from './Geography';
 import type {Place, Venue} from './Venue';
 
@@ -20,37 +21,69 @@ export type PlaceSearch = (query: string, limit?: number) => Place[];
 
 const SUGGESTED = 10;
 
-// Folding leaves no line break, so one marks where a name starts and ends.
-const EDGE = '\n';
-const foldNames = (names: readonly string[]): string =>
-  EDGE + names.map(name => fold(name)).join(EDGE) + EDGE;
+interface Listing {
+  /** Folded: its name, then its aliases. */
+  names: string[];
+  venue: PlacedVenue;
+}
+
+interface Region {
+  names: string[];
+  place: Place;
+  listings: Listing[];
+}
+
+// Folding leaves no line break, so no query matches across one.
+const APART = '\n';
 
 const compareText = (one: string, other: string): number =>
   one < other ? -1 : one > other ? 1 : 0;
 
-const groupRegions = (
-  venues: readonly PlacedVenue[],
-): {place: Place; names: string}[] => {
-  const members = new Map<string, PlacedVenue[]>();
-  for (const venue of venues) {
-    if (members.has(venue.region)) {
-      members.get(venue.region)?.push(venue);
-    } else if (venue.region) {
-      members.set(venue.region, [venue]);
+/** The largest first. */
+const groupRegions = (all: readonly Listing[]): Region[] => {
+  const members = new Map<string, Listing[]>();
+  for (const listing of all) {
+    const {region} = listing.venue;
+    const listings = members.get(region);
+    if (listings) {
+      listings.push(listing);
+    } else if (region) {
+      members.set(region, [listing]);
     }
   }
-  return [...members]
-    .sort(
-      ([one, few], [other, many]) =>
-        many.length - few.length || compareText(one, other),
-    )
-    .map(([label, within]) => ({
-      place: {kind: 'region', label, ...middleOf(within)},
-      names: foldNames([
-        label,
-        ...new Set(within.flatMap(venue => venue.regionAliases)),
-      ]),
-    }));
+  return Array.from(members, ([label, listings]): Region => {
+    const venues = listings.map(({venue}) => venue);
+    const aliases = new Set(venues.flatMap(venue => venue.regionAliases));
+    return {
+      names: [label, ...aliases].map(fold),
+      place: {kind: 'region', label, ...middleOf(venues)},
+      listings,
+    };
+  }).sort((one, other) => other.listings.length - one.listings.length);
+};
+
+/** Finds items by how one of their names holds the needle. */
+const indexNames = <Item extends {names: string[]}>(items: readonly Item[]) => {
+  const inside = createTextIndex(items.map(({names}) => names.join(APART)));
+  const keys = items
+    .flatMap(item => item.names.map(name => ({name, item})))
+    .sort((one, other) => compareText(one.name, other.name));
+  const keysFrom = (name: string, limit: number) => {
+    const start = sortedIndexBy<{name: string}>(keys, {name}, key => key.name);
+    return keys.slice(start, start + limit);
+  };
+  return {
+    equal: (needle: string, limit: number): Item[] =>
+      keysFrom(needle, limit)
+        .filter(({name}) => name === needle)
+        .map(({item}) => item),
+    starting: (needle: string, limit: number): Item[] =>
+      keysFrom(needle, limit)
+        .filter(({name}) => name.startsWith(needle))
+        .map(({item}) => item),
+    holding: (needle: string, limit: number): Item[] =>
+      inside([needle], limit).map(at => items[at]),
+  };
 };
 
 const toPlace = ({id, name, address, lat, lon}: PlacedVenue): Place => ({
@@ -65,62 +98,54 @@ const toPlace = ({id, name, address, lat, lon}: PlacedVenue): Place => ({
 /**
  * Suggests up to ten places. Names and aliases that are the query come first,
  * then those that start with it, then those that hold it, a region ahead of a
- * venue each time. Last come venues with every word of the query somewhere in
- * their names, address or region.
+ * venue each time. Then come the venues of those regions, and last any with
+ * every word of the query somewhere in their names, address or region.
  */
 export const createPlaceSearch = (
   venues: readonly PlacedVenue[],
 ): PlaceSearch => {
-  const regions = groupRegions(venues);
-  const regionNames = new Map(
-    regions.map(({place, names}) => [place.label, names]),
-  );
   // Sorted, so that the server and a phone suggest the same ten.
-  const entries = venues
-    .map(venue => ({venue, names: foldNames([venue.name, ...venue.aliases])}))
+  const listings = venues
+    .map(venue => ({venue, names: [venue.name, ...venue.aliases].map(fold)}))
     .sort(
       (one, other) =>
-        compareText(one.names, other.names) ||
+        compareText(one.names[0], other.names[0]) ||
         compareText(one.venue.id, other.venue.id),
     );
-  const inRegions = createTextIndex(regions.map(({names}) => names));
-  const inNames = createTextIndex(entries.map(({names}) => names));
+  const regions = groupRegions(listings);
+  const byName = [indexNames(regions), indexNames(listings)];
+  const regionTexts = new Map(
+    regions.map(({place, names}) => [place.label, names.join(APART)]),
+  );
   const anywhere = createTextIndex(
-    entries.map(
-      ({venue, names}) =>
-        names + fold(venue.address) + (regionNames.get(venue.region) ?? ''),
+    listings.map(({venue, names}) =>
+      [...names, fold(venue.address), regionTexts.get(venue.region)].join(
+        APART,
+      ),
     ),
   );
 
   return (query, limit = SUGGESTED) => {
     const whole = fold(query);
-    if (!whole) {
-      return [];
-    }
-    const found = new Set<(typeof regions | typeof entries)[number]>();
-    const take = (
-      index: TextIndex,
-      items: typeof regions | typeof entries,
-      needles: string[],
-    ): void => {
-      if (found.size < limit) {
-        index(needles, limit).forEach(at => found.add(items[at]));
+    const found = new Set<Region | Listing>();
+    const take = (find: () => (Region | Listing)[]): void => {
+      if (whole && found.size < limit) {
+        find().forEach(item => found.add(item));
       }
     };
-    for (const needle of [EDGE + whole + EDGE, EDGE + whole, whole]) {
-      take(inRegions, regions, [needle]);
-      take(inNames, entries, [needle]);
+    for (const how of ['equal', 'starting', 'holding'] as const) {
+      byName.forEach(index => take(() => index[how](whole, limit)));
     }
-    take(anywhere, entries, [EDGE + whole]);
-    take(anywhere, entries, [whole]);
-    const words = query.trim().split(/[\s,、]+/);
-    if (words.length > 1) {
-      take(
-        anywhere,
-        entries,
-        words.map(word => fold(word)),
-      );
+    for (const item of found) {
+      if ('listings' in item) {
+        take(() => item.listings.slice(0, limit));
+      }
     }
+    take(() =>
+      anywhere(query.split(/[\s,、]+/).map(fold), limit).map(
+        at => listings[at],
+      ),
+    );
     return [...found]
       .slice(0, limit)
       .map(item => ('venue' in item ? toPlace(item.venue) : item.place));

@@ -50,7 +50,11 @@ test('the same ten are suggested whatever the order of the venues', () => {
 
 test('the index finds what reading every text finds', () => {
   const text = maxLength =>
-    fc.string({unit: fc.constantFrom(...'ab\n東京𠮷'), maxLength});
+    fc.string({
+      unit: fc.constantFrom(...'ab\n東京𠮷'),
+      minLength: 1,
+      maxLength,
+    });
   fc.assert(
     fc.property(
       fc.array(text(8), {maxLength: 100, size: 'max'}),
