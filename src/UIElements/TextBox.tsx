@@ -9,6 +9,8 @@ export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   icon?: IconName;
   invalid?: boolean;
+  /** Raised, for lying over the map. */
+  floating?: boolean;
   /** A button inside the right edge. */
   trailing?: ReactNode;
 }
@@ -17,6 +19,7 @@ export interface TextBoxProps extends TextInputProps {
 const TextBox = ({
   icon,
   invalid,
+  floating,
   trailing,
   style,
   onFocus,
@@ -30,6 +33,7 @@ const TextBox = ({
     <View
       style={[
         styles.box,
+        floating && styles.floating,
         focused && styles.focused,
         invalid && styles.invalid,
       ]}>
@@ -73,6 +77,7 @@ const useStyles = themedStyles(theme => ({
     borderWidth: 1,
     borderColor: theme.border,
   },
+  floating: {backgroundColor: theme.card},
   focused: {borderColor: theme.accent.solid},
   invalid: {borderColor: theme.danger.solid},
   icon: {paddingLeft: 14},

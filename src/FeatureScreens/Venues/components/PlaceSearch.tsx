@@ -1,6 +1,8 @@
-import {useState, type ReactNode} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   StyleSheet,
@@ -17,6 +19,7 @@ import SearchBox from '../../../UIElements/SearchBox';
 import PlaceSuggestions from './PlaceSuggestions';
 
 const FADE_HEIGHT = 170;
+const BLANK = {text: '', submitted: false};
 
 interface PlaceSearchProps {
   onPick: (place: Place) => void;
@@ -31,15 +34,24 @@ const PlaceSearch = ({onPick, onLayout, children}: PlaceSearchProps) => {
   const theme = useTheme();
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
-  const [{text, submitted}, setEntry] = useState({text: '', submitted: false});
+  const [{text, submitted}, setEntry] = useState(BLANK);
   const searching = text.trim() !== '';
 
-  const handleType = (typed: string): void =>
-    setEntry({text: typed, submitted: false});
+  useFocusEffect(
+    useCallback(() => {
+      if (searching) {
+        const back = BackHandler.addEventListener('hardwareBackPress', () => {
+          setEntry(BLANK);
+          return true;
+        });
+        return () => back.remove();
+      }
+    }, [searching]),
+  );
 
   const handlePick = (place: Place): void => {
     Keyboard.dismiss();
-    handleType('');
+    setEntry(BLANK);
     onPick(place);
   };
 
@@ -57,9 +69,10 @@ const PlaceSearch = ({onPick, onLayout, children}: PlaceSearchProps) => {
         style={[styles.floating, {paddingTop: top + SPACE.between}]}>
         <View style={styles.box}>
           <SearchBox
+            floating
             label={t('venues.search.label')}
             value={text}
-            onChangeText={handleType}
+            onChangeText={typed => setEntry({...BLANK, text: typed})}
             onSubmitEditing={() => setEntry({text, submitted: true})}
           />
         </View>
