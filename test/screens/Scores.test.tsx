@@ -58,8 +58,8 @@ test('only https loads, and the back button retraces it before closing', async (
     });
   const pressBack = () =>
     act(async () => [...handlers].reverse().some(handler => handler()));
-  const {links} = await openScores();
   jest.replaceProperty(Platform, 'OS', 'android');
+  const {links} = await openScores();
   await press(/Main site/);
 
   await follow('http://news.example/today');

@@ -19,7 +19,7 @@ import useQueue from './useQueue';
 import useToolWords from './useToolWords';
 
 // What a row needs beside its pictures: the words and the gaps.
-const WORDS_HEIGHT = 150;
+const WORDS_HEIGHT = 140;
 
 const RatingTile = (place: TilePlace) => {
   const {t, rating} = useToolWords();
@@ -101,7 +101,7 @@ const ToolsScreen = () => {
     <Page>
       <TabHeader eyebrow={t('tools.eyebrow')} title={t('tabs.Tools')} />
       <PageScroll
-        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        onLayout={event => setHeight(event.nativeEvent.layout.height || height)}
         contentContainerStyle={styles.grid}>
         <View style={styles.row}>
           <RatingTile index={0} artHeight={artHeight} />
