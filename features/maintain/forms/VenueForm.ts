@@ -1,8 +1,10 @@
+import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
 import {string} from 'yup';
 import {message} from '../../../core/messages/Message';
 import {readDecimal} from '../../../core/text/TypedNumber';
 import {toWgs84, type Datum} from '../../../core/venues/Datum';
+import {readTime, writeHours} from '../../../core/venues/HoursText';
 import {readPoint} from '../../../core/venues/TypedPoint';
 import {
   WEEKDAYS,
@@ -36,6 +38,14 @@ export const weekOf = (
   periodsOn: (day: Weekday) => Period[] | undefined,
 ): Week =>
   Object.fromEntries(WEEKDAYS.map(day => [day, periodsOn(day) ?? []])) as Week;
+
+/** The week as one line, with each typed time in its stored form. */
+export const lineOf = (week: Week): string =>
+  writeHours(
+    weekOf(day =>
+      week[day].map(period => mapValues(period, time => readTime(time) ?? '…')),
+    ),
+  );
 
 /** Six decimals are about 10 cm. */
 export const positionAt = (

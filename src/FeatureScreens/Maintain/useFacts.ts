@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import type {FeedKind, FeedRecords} from '../../../core/catalogue/Feed';
 import type {Game} from '../../../core/games/Game';
 import {FORMULA_NAMES, isFormulaId} from '../../../core/rating/Formulas';
-import {writeHours} from '../../../core/venues/HoursText';
 import type {RegionInput} from '../../../core/venues/VenueSchema';
 import {selectGamesById} from '../../../features/catalogue/CatalogueSelectors';
 import {
@@ -22,6 +21,7 @@ import {
   type SongValues,
 } from '../../../features/maintain/forms/SongForm';
 import {
+  lineOf,
   venueForm,
   type VenueValues,
 } from '../../../features/maintain/forms/VenueForm';
@@ -100,7 +100,7 @@ const describers = (
     return facts({
       ...plain,
       position: inLine([`${lat}, ${lon}`, datum === 'gcj02' ? 'GCJ-02' : '']),
-      hours: unreadHours || writeHours(hours).split('; '),
+      hours: unreadHours || lineOf(hours).split('; '),
       hoursNote,
       timeZone,
     });

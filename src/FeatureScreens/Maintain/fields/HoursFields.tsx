@@ -2,9 +2,10 @@ import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {readHours, writeHours} from '../../../../core/venues/HoursText';
+import {readHours} from '../../../../core/venues/HoursText';
 import {MONDAY_FIRST, type Weekday} from '../../../../core/venues/Venue';
 import {
+  lineOf,
   weekOf,
   type VenueValues,
   type Week,
@@ -64,7 +65,7 @@ const HoursFields = ({form}: HoursFieldsProps) => {
         hint={t('maintain.hours.lineHint')}
         value={
           unreadHours ||
-          (line && isEqual(line.hours, hours) ? line.text : writeHours(hours))
+          (line && isEqual(line.hours, hours) ? line.text : lineOf(hours))
         }
         error={form.errorAt('unreadHours')}
         onChangeText={handleLine}
