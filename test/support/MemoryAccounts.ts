@@ -1,0 +1,84 @@
+import {randomInt, randomUUID} from 'node:crypto';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createMemoryBackend, refusal} from './MemoryBackend';
+import {press, settle} from './RenderApp';
+
+const ok = data => ({status: 200, data});
+const DONE = {status: 204};
+
+/** The in-memory backend with sign-in, favourites and filing. */
+export const createAccountBackend = (lists = {}) => {
+  const codes = new Map();
+  const sessions = new Map();
+  const favourites = new Map();
+  const filed = [];
+  const member = answer => request => {
+    const user = sessions.get(request.headers.Authorization?.split(' ')[1]);
+    return user ? answer(user, request) : refusal(401, 'Sign in to continue.');
+  };
+
+  const routes = {
+    'POST /auth/code': ({body}) => {
+      codes.set(body.email, String(randomInt(1e7, 1e8)));
+      return DONE;
+    },
+    'POST /auth/session': ({body: {email, code}}) => {
+      if (code !== codes.get(email)) {
+        return refusal(422, 'Wrong code.', {code: 'Wrong code.'});
+      }
+      const [name] = email.split('@');
+      const token = randomUUID();
+      sessions.set(token, {
+        id: name,
+        authId: email,
+        displayName: name,
+        role: 'player',
+        createdAt: '2026-01-05T00:00:00.000Z',
+      });
+      return ok({token, user: {...sessions.get(token)}});
+    },
+    'GET /me': member(user => ok({...user})),
+    'GET /favourites': member(user =>
+      ok({
+        items: [...favourites.values()].filter(
+          ({userId}) => userId === user.id,
+        ),
+      }),
+    ),
+    'GET /reports': member(() => ok({items: [], cursor: null, more: false})),
+    'POST /reports': member((_user, {form}) => {
+      filed.push({...form.fields, ...form.files});
+      return ok({});
+    }),
+  };
+  for (const {id: venueId} of lists.venues ?? []) {
+    routes[`PUT /favourites/${venueId}`] = member(({id: userId}) => {
+      favourites.set(userId + venueId, {userId, venueId});
+      return DONE;
+    });
+    routes[`DELETE /favourites/${venueId}`] = member(user => {
+      favourites.delete(user.id + venueId);
+      return DONE;
+    });
+  }
+  return Object.assign(createMemoryBackend({...lists, routes}), {
+    codes,
+    sessions,
+    favourites,
+    filed,
+  });
+};
+
+export const type = async (label, text) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+};
+
+/** Goes through the open sign-in screen. */
+export const signInAs = async ({codes}, name) => {
+  const email = `${name}@example.test`;
+  await type('E-mail address', email);
+  await press('Send code');
+  await type('Code', codes.get(email));
+  await settle();
+};
