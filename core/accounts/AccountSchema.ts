@@ -4,7 +4,7 @@ import {trimmedText} from '../validation/Text';
 
 export const CODE_LENGTH = 8;
 export const CODE_MINUTES = 10;
-export const LONGEST_NAME = 40;
+const LONGEST_NAME = 40;
 
 const isAddress = (text: string): boolean =>
   text.length <= 254 &&

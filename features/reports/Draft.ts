@@ -8,6 +8,9 @@ import {
 } from '../../core/reports/ReportTarget';
 import type {LinkedRecord} from './LinkedRecord';
 
+/** Far past what can be sent, yet small enough for the phone's storage. */
+export const LONGEST_DRAFT = 10_000;
+
 const linkSchema = object({
   kind: string<TargetKind>().oneOf(TARGET_KINDS.other).required(),
   id: string().required(),

@@ -1,7 +1,7 @@
 export default {
   badAddress: 'Enter an e-mail address, such as name@example.com.',
   badCode: 'Enter the {{length}} digits from the e-mail.',
-  wrongCode: 'That code is not right. Check the newest e-mail.',
+  wrongCode: 'That code is not right. Use the one in the newest message.',
   lapsedCode:
     'That code has expired or was tried too often. Ask for a new one.',
   tooManyCodes_one: 'Too many codes were asked for. Try again in a minute.',

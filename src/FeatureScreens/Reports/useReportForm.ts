@@ -2,6 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {reportSchema} from '../../../core/reports/ReportSchema';
+import {refusalOf} from '../../../features/api/ApiError';
 import {linkOf, type Draft} from '../../../features/reports/Draft';
 import {draftCleared, draftEdited} from '../../../features/reports/DraftsSlice';
 import {useSendReportMutation} from '../../../features/reports/ReportsApi';
@@ -13,7 +14,7 @@ import {useServices} from '../../Providers/ServicesProvider';
 
 type Change = (draft: Draft) => Partial<Draft>;
 
-interface ReportForm extends SchemaForm<Draft> {
+export interface ReportForm extends SchemaForm<Draft> {
   edit: (change: Change) => void;
   /** Of the upload, from 0 to 1. */
   progress: number;
@@ -37,15 +38,20 @@ const useReportForm = (start: Draft, onSent: () => void): ReportForm => {
       if (await dropLostImages(images)) {
         return;
       }
-      await sendReport({
+      const {error} = await sendReport({
         ...input,
         targetId: linkOf(values)?.id,
         images,
         sendKey,
         onProgress: setProgress,
-      }).unwrap();
-      dispatch(draftCleared(sendKey));
-      onSent();
+      });
+      if (!error) {
+        dispatch(draftCleared(sendKey));
+        onSent();
+      } else if (refusalOf(error)?.status !== 401) {
+        // A 401 opens sign-in, after which its message would no longer be true.
+        throw error;
+      }
     },
   });
   const {values, setFormikState, validateForm} = form;

@@ -37,6 +37,6 @@ export default {
       'Mapbox draws it, and receives your network address, the area on screen and an identifier for counting use. Place searches go to our server, which does not keep them.',
     portals: 'Score portals',
     portalsLine:
-      'You sign in on the official site itself. Beatroam never reads your password, and the session ends when you close the portal.',
+      'You sign in on the official site itself. Beatroam never reads your password, and the session ends when you close the browser.',
   },
 };

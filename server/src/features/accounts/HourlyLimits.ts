@@ -4,7 +4,7 @@ import {Refusal} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {keyedHash} from './KeyedHash';
 
-export interface HourlyLimit {
+interface HourlyLimit {
   /** What is counted, and for whom. */
   key: string[];
   most: number;

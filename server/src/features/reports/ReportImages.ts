@@ -7,7 +7,7 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 const MEGAPIXELS = 50;
 const THUMB_EDGE = 240;
 
-export interface CleanImage {
+interface CleanImage {
   large: Buffer;
   thumb: Buffer;
 }

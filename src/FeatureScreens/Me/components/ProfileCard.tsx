@@ -1,9 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
 import type {User} from '../../../../core/accounts/User';
 import useTheme from '../../../Hooks/useTheme';
+import {SPACE} from '../../../styles/Theme';
 import Card from '../../../UIElements/Card';
+import Icon from '../../../UIElements/Icon';
 import IconTile from '../../../UIElements/IconTile';
 import Label from '../../../UIElements/Label';
 import RoundButton from '../../../UIElements/RoundButton';
@@ -18,25 +21,31 @@ const ProfileCard = ({user}: ProfileCardProps) => {
   const {accent} = useTheme();
   const [renaming, setRenaming] = useState(false);
   return (
-    <Card style={styles.card}>
-      <IconTile
-        icon={user.role === 'maintainer' ? 'shield-account' : 'account-music'}
-        size={56}
-      />
-      <View style={styles.texts}>
-        <Label variant="eyebrow" color={accent.text}>
-          {t(`me.roles.${user.role}`)}
-        </Label>
-        <Label variant="barTitle">{user.displayName}</Label>
+    <Card>
+      <View style={styles.row}>
+        <IconTile
+          icon={user.role === 'maintainer' ? 'shield-account' : 'account-music'}
+          size={56}
+        />
+        <View style={styles.texts}>
+          <Label variant="eyebrow" color={accent.text}>
+            {t(`me.roles.${user.role}`)}
+          </Label>
+          <Label variant="barTitle">{user.displayName}</Label>
+        </View>
+        <RoundButton
+          icon="pencil-outline"
+          label={t('me.rename')}
+          onPress={() => setRenaming(true)}
+        />
+      </View>
+      <Divider bold />
+      <View style={styles.address}>
+        <Icon name="email-outline" size={18} />
         <Label variant="meta" muted>
           {user.authId}
         </Label>
       </View>
-      <RoundButton
-        icon="pencil-outline"
-        label={t('me.rename')}
-        onPress={() => setRenaming(true)}
-      />
       {renaming && (
         <NameSheet name={user.displayName} onClose={() => setRenaming(false)} />
       )}
@@ -45,7 +54,8 @@ const ProfileCard = ({user}: ProfileCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center'},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.between},
+  address: {flexDirection: 'row', gap: 8},
   texts: {flex: 1},
 });
 

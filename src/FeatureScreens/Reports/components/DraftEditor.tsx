@@ -1,22 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type TextInput} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {REPORT_CATEGORIES} from '../../../../core/reports/Report';
 import {LONGEST_TEXT, textLength} from '../../../../core/reports/ReportSchema';
-import {isBlank, linkOf, type Draft} from '../../../../features/reports/Draft';
+import {
+  isBlank,
+  linkOf,
+  LONGEST_DRAFT,
+  type Draft,
+} from '../../../../features/reports/Draft';
 import {draftCleared} from '../../../../features/reports/DraftsSlice';
-import {selectSignedIn} from '../../../../features/session/SessionSlice';
-import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
+import {useAppDispatch} from '../../../../redux/hooks';
+import useAboveKeyboard from '../../../Hooks/useAboveKeyboard';
 import {SPACE} from '../../../styles/Theme';
-import ActionBar from '../../../UIElements/ActionBar';
 import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
 import ChoiceGrid from '../../../UIElements/ChoiceGrid';
 import ConfirmSheet from '../../../UIElements/ConfirmSheet';
 import Field from '../../../UIElements/Field';
 import FieldFrame from '../../../UIElements/FieldFrame';
-import Label from '../../../UIElements/Label';
 import Page from '../../../UIElements/Page';
 import PageScroll from '../../../UIElements/PageScroll';
 import PushedHeader from '../../../UIElements/PushedHeader';
@@ -25,6 +28,7 @@ import {CATEGORY_ICONS} from '../ReportLooks';
 import useReportForm from '../useReportForm';
 import LinkField from './LinkField';
 import PictureField from './PictureField';
+import SendBar from './SendBar';
 
 interface DraftEditorProps {
   start: Draft;
@@ -36,11 +40,10 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const signedIn = useAppSelector(selectSignedIn);
-  const bodyBox = useRef<TextInput>(null);
+  const {scroll, onFieldLayout, input: bodyBox} = useAboveKeyboard();
   const [discarding, setDiscarding] = useState(false);
   const form = useReportForm(start, onSent);
-  const {values: draft, edit, failure, isSubmitting} = form;
+  const {values: draft, edit, isSubmitting} = form;
 
   const handleSend = async (): Promise<void> => {
     form.submitForm();
@@ -66,43 +69,45 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
           />
         )}
       </PushedHeader>
-      <PageScroll>
-        <View style={[styles.fields, isSubmitting && styles.locked]}>
-          {!isBlank(start) && (
-            <Banner
-              tone="accent"
-              icon="history"
-              text={t('reports.form.resumed')}>
-              <RoundButton
-                look="bare"
-                icon="file-plus-outline"
-                label={t('reports.form.startAnother')}
-                onPress={onStartAnother}
-              />
-            </Banner>
-          )}
-          <FieldFrame label={t('reports.form.category')}>
-            <ChoiceGrid
-              label={t('reports.form.category')}
-              columns={REPORT_CATEGORIES.length}
-              choices={REPORT_CATEGORIES.map(value => ({
-                value,
-                icon: CATEGORY_ICONS[value],
-                label: t(`reports.categories.${value}`),
-              }))}
-              chosen={draft.category}
-              onChoose={category => edit(() => ({category}))}
+      <PageScroll
+        {...scroll}
+        contentContainerStyle={[styles.fields, isSubmitting && styles.locked]}>
+        {!isBlank(start) && (
+          <Banner tone="accent" icon="history" text={t('reports.form.resumed')}>
+            <Button
+              small
+              look="soft"
+              icon="plus"
+              label={t('reports.form.startAnother')}
+              onPress={onStartAnother}
+              style={styles.another}
             />
-          </FieldFrame>
-          <LinkField
-            category={draft.category}
-            link={linkOf(draft)}
-            error={form.errorAt('targetId')}
-            onChange={links => edit(() => ({links}))}
+          </Banner>
+        )}
+        <FieldFrame label={t('reports.form.category')}>
+          <ChoiceGrid
+            label={t('reports.form.category')}
+            columns={REPORT_CATEGORIES.length}
+            choices={REPORT_CATEGORIES.map(value => ({
+              value,
+              icon: CATEGORY_ICONS[value],
+              label: t(`reports.categories.${value}`),
+            }))}
+            chosen={draft.category}
+            onChoose={category => edit(() => ({category}))}
           />
+        </FieldFrame>
+        <LinkField
+          category={draft.category}
+          link={linkOf(draft)}
+          error={form.errorAt('targetId')}
+          onChange={links => edit(() => ({links}))}
+        />
+        <View onLayout={onFieldLayout}>
           <Field
             ref={bodyBox}
             multiline
+            maxLength={LONGEST_DRAFT}
             label={t('reports.form.body')}
             placeholder={t(`reports.form.bodyExamples.${draft.category}`)}
             aside={t('reports.form.counter', {
@@ -114,45 +119,18 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
             onChangeText={body => edit(() => ({body}))}
             style={styles.body}
           />
-          <PictureField
-            images={draft.images}
-            onChange={change => edit(({images}) => ({images: change(images)}))}
-          />
         </View>
+        <PictureField
+          images={draft.images}
+          onChange={change => edit(({images}) => ({images: change(images)}))}
+        />
       </PageScroll>
-      <ActionBar>
-        {!!failure && <Banner tone="danger" text={failure} />}
-        {!!failure && (
-          <Label variant="meta" muted centered>
-            {t('reports.form.saved')}
-          </Label>
-        )}
-        {signedIn ? (
-          <Button
-            icon="send"
-            label={
-              isSubmitting && draft.images.length
-                ? t('reports.form.sending', {
-                    percent: Math.round(form.progress * 100),
-                  })
-                : t('reports.form.send')
-            }
-            busy={isSubmitting}
-            onPress={handleSend}
-          />
-        ) : (
-          <Button
-            icon="login"
-            label={t('reports.form.signInToSend')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        )}
-      </ActionBar>
+      <SendBar form={form} onSend={handleSend} />
       {discarding && (
         <ConfirmSheet
           question={t('reports.form.discardQuestion')}
           consequence={t('reports.form.discardLine')}
-          confirmLabel={t('reports.form.discard')}
+          confirmLabel={t('reports.form.confirmDiscard')}
           onConfirm={handleDiscard}
           onClose={() => setDiscarding(false)}
         />
@@ -164,6 +142,7 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
 const styles = StyleSheet.create({
   fields: {gap: SPACE.gutter},
   locked: {opacity: 0.6, pointerEvents: 'none'},
+  another: {margin: 4},
   body: {minHeight: 132, maxHeight: 220},
 });
 

@@ -7,6 +7,7 @@ import {replySchema} from '../../../../core/reports/ReportSchema';
 import {isSettled} from '../../../../core/reports/ReportStatus';
 import {validate} from '../../../../core/validation/Validate';
 import {describeError} from '../../../../features/api/ApiError';
+import {LONGEST_DRAFT} from '../../../../features/reports/Draft';
 import {
   draftCleared,
   replyEdited,
@@ -59,6 +60,7 @@ const ReplyBar = ({report, user, onSent}: ReplyBarProps) => {
         <View style={styles.box}>
           <TextBox
             multiline
+            maxLength={LONGEST_DRAFT}
             aria-label={t('reports.thread.reply')}
             placeholder={t('reports.thread.reply')}
             invalid={checked?.ok === false}

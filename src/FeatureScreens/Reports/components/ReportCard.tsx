@@ -30,18 +30,7 @@ const ReportCard = ({report, withAuthor}: ReportCardProps) => {
   return (
     <ListCard
       testID="report-card"
-      badge={
-        <>
-          <StatusTag status={report.status} />
-          {news && (
-            <Tag
-              tone="accent"
-              icon="bell-badge"
-              label={t('reports.list.updated')}
-            />
-          )}
-        </>
-      }
+      badge={<StatusTag status={report.status} />}
       value={moment(report.createdAt)}
       icon={CATEGORY_ICONS[category]}
       title={report.targetName?.trim() || t(`reports.about.${category}`)}
@@ -49,7 +38,7 @@ const ReportCard = ({report, withAuthor}: ReportCardProps) => {
       onPress={() =>
         navigation.navigate('ReportThread', {reportId: report.id})
       }>
-      {(withAuthor || total > 0 || replyCount > 0) && (
+      {(news || withAuthor || total > 0 || replyCount > 0) && (
         <>
           {imageKeys.map((imageKey, index) => (
             <Thumbnail
@@ -59,6 +48,13 @@ const ReportCard = ({report, withAuthor}: ReportCardProps) => {
               width={52}
             />
           ))}
+          {news && (
+            <Tag
+              tone="accent"
+              icon="bell-ring"
+              label={t('reports.list.updated')}
+            />
+          )}
           {withAuthor && (
             <Tag icon="account-outline" label={report.authorName} />
           )}

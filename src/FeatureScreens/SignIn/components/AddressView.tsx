@@ -7,7 +7,6 @@ import useSchemaForm from '../../../Hooks/useSchemaForm';
 import ActionBar from '../../../UIElements/ActionBar';
 import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
-import Field from '../../../UIElements/Field';
 import SignInStep from './SignInStep';
 
 interface AddressViewProps {
@@ -33,20 +32,19 @@ const AddressView = ({email, onSent}: AddressViewProps) => {
       <SignInStep
         index={0}
         title={t('signIn.addressTitle')}
-        line={t(lapsed ? 'signIn.lapsed' : 'signIn.addressLine')}>
-        <Field
-          label={t('signIn.address')}
-          placeholder={t('signIn.addressExample')}
-          icon="email-outline"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoFocus
-          enterKeyHint="send"
-          onSubmitEditing={form.isSubmitting ? undefined : form.submitForm}
-          {...form.bind('email')}
-        />
+        line={t(lapsed ? 'signIn.lapsed' : 'signIn.addressLine')}
+        field={{
+          label: t('signIn.address'),
+          placeholder: t('signIn.addressExample'),
+          icon: 'email-outline',
+          inputMode: 'email',
+          autoComplete: 'email',
+          autoCapitalize: 'none',
+          autoCorrect: false,
+          enterKeyHint: 'send',
+          onSubmitEditing: form.isSubmitting ? undefined : form.submitForm,
+          ...form.bind('email'),
+        }}>
         {!!form.failure && asked && (
           <Button
             small

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   CODE_LENGTH,
   CODE_MINUTES,
@@ -14,7 +14,6 @@ import useToast from '../../../Hooks/useToast';
 import ActionBar from '../../../UIElements/ActionBar';
 import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
-import Field from '../../../UIElements/Field';
 import ResendButton from './ResendButton';
 import SignInStep from './SignInStep';
 
@@ -52,28 +51,25 @@ const CodeView = ({email, onChangeAddress}: CodeViewProps) => {
       <SignInStep
         index={1}
         title={t('signIn.codeTitle')}
-        line={t('signIn.codeLine', {length: CODE_LENGTH, email})}>
-        <Field
-          label={t('signIn.code')}
-          hint={t('signIn.codeHint', {minutes: CODE_MINUTES})}
-          placeholder={'·'.repeat(CODE_LENGTH)}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-          value={value}
-          error={error}
-          onChangeText={isSubmitting ? undefined : handleCode}
-          style={styles.code}
+        line={t('signIn.codeLine', {length: CODE_LENGTH, email})}
+        field={{
+          label: t('signIn.code'),
+          hint: t('signIn.codeHint', {minutes: CODE_MINUTES}),
+          placeholder: '·'.repeat(CODE_LENGTH),
+          inputMode: 'numeric',
+          autoComplete: 'one-time-code',
+          value,
+          error,
+          onChangeText: isSubmitting ? undefined : handleCode,
+          style: styles.code,
+        }}>
+        <ResendButton email={email} onSent={() => handleCode('')} />
+        <Button
+          small
+          look="plain"
+          label={t('signIn.otherAddress')}
+          onPress={onChangeAddress}
         />
-        <View style={styles.others}>
-          <ResendButton email={email} onSent={() => handleCode('')} />
-          <Button
-            small
-            look="plain"
-            label={t('signIn.otherAddress')}
-            onPress={onChangeAddress}
-          />
-        </View>
       </SignInStep>
       <ActionBar>
         {!!failure && !error && <Banner tone="danger" text={failure} />}
@@ -96,7 +92,6 @@ const styles = StyleSheet.create({
     letterSpacing: 8,
     textAlign: 'center',
   },
-  others: {gap: 10},
 });
 
 export default CodeView;

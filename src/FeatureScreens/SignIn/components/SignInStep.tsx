@@ -1,8 +1,10 @@
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import useAboveKeyboard from '../../../Hooks/useAboveKeyboard';
 import {SPACE} from '../../../styles/Theme';
 import Entering from '../../../UIElements/Entering';
+import Field from '../../../UIElements/Field';
 import Label from '../../../UIElements/Label';
 import PageScroll from '../../../UIElements/PageScroll';
 import StepTrack from '../../../UIElements/StepTrack';
@@ -11,26 +13,31 @@ interface SignInStepProps {
   index: number;
   title: string;
   line: string;
+  /** The one thing that the step asks for. */
+  field: ComponentProps<typeof Field>;
+  /** Its other ways on. */
   children: ReactNode;
 }
 
-const SignInStep = ({index, title, line, children}: SignInStepProps) => {
+const SignInStep = ({index, title, line, field, children}: SignInStepProps) => {
   const {t} = useTranslation();
+  const {scroll, onFieldLayout, input} = useAboveKeyboard();
   return (
-    <PageScroll>
+    <PageScroll {...scroll} contentContainerStyle={styles.body}>
       <StepTrack
         steps={[t('signIn.addressStep'), t('signIn.codeStep')]}
         current={index}
       />
-      <Entering style={styles.body}>
-        <View style={styles.heading}>
-          <Label variant="pageTitle" role="heading">
-            {title}
-          </Label>
-          <Label muted>{line}</Label>
-        </View>
-        {children}
+      <Entering style={styles.heading}>
+        <Label variant="pageTitle" role="heading">
+          {title}
+        </Label>
+        <Label muted>{line}</Label>
       </Entering>
+      <View onLayout={onFieldLayout}>
+        <Field ref={input} autoFocus {...field} />
+      </View>
+      <View style={styles.others}>{children}</View>
     </PageScroll>
   );
 };
@@ -38,6 +45,7 @@ const SignInStep = ({index, title, line, children}: SignInStepProps) => {
 const styles = StyleSheet.create({
   body: {gap: SPACE.gutter},
   heading: {gap: 6},
+  others: {gap: 10},
 });
 
 export default SignInStep;

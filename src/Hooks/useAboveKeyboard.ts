@@ -1,0 +1,38 @@
+import {useRef, type RefObject} from 'react';
+import type {LayoutChangeEvent, ScrollView, TextInput} from 'react-native';
+import {SPACE} from '../styles/Theme';
+
+type OnLayout = (event: LayoutChangeEvent) => void;
+
+interface AboveKeyboard {
+  /** Props for the PageScroll. */
+  scroll: {ref: RefObject<ScrollView | null>; onLayout: OnLayout};
+  /** For the child of the PageScroll that holds the field. */
+  onFieldLayout: OnLayout;
+  input: RefObject<TextInput | null>;
+}
+
+/** Shows a field whole, with its label and error, when the keyboard shrinks the page. */
+const useAboveKeyboard = (): AboveKeyboard => {
+  const ref = useRef<ScrollView>(null);
+  const input = useRef<TextInput>(null);
+  const field = useRef({y: 0, height: 0});
+
+  const onLayout: OnLayout = ({nativeEvent: {layout}}) => {
+    const {y, height} = field.current;
+    const covered = y + height + SPACE.section - layout.height;
+    if (covered > 0 && input.current?.isFocused()) {
+      ref.current?.scrollTo({y: Math.min(y, covered)});
+    }
+  };
+
+  return {
+    scroll: {ref, onLayout},
+    onFieldLayout: event => {
+      field.current = event.nativeEvent.layout;
+    },
+    input,
+  };
+};
+
+export default useAboveKeyboard;
