@@ -1,8 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import takeWhile from 'lodash/takeWhile';
 import {fold, foldSymbols} from '../text/Fold';
-import {soundOf, soundsBegunBy} from '../text/Sound';
-import type {Matches, Term, TermIndex} from '../text/TermIndex';
+import {loanSoundOf, soundOf, soundsBegunBy} from '../text/Sound';
+import {
+  isLoneLetter,
+  type Matches,
+  type Term,
+  type TermIndex,
+} from '../text/TermIndex';
 import {findAlike, findWithTypo} from '../text/Typos';
 import type {Song} from './Song';
 import type {SongTest} from './SongFilter';
@@ -67,7 +72,7 @@ const withTypo = (index: SongIndex, needle: string): Ranking => {
       ...find(index.titles, needle),
       ...find(index.aliases, needle),
       // A sound is loose already: with a typo too, it is inside too many.
-      ...find(index.titleSounds, soundOf(needle)).map(matches => ({
+      ...find(index.titleSounds, loanSoundOf(needle)).map(matches => ({
         ...matches,
         inside: [],
       })),
@@ -78,9 +83,9 @@ const withTypo = (index: SongIndex, needle: string): Ranking => {
 
 const alike = (index: SongIndex, needle: string): Ranking => ({
   titles: [
-    findAlike(index.titles, needle),
-    findAlike(index.aliases, needle),
-    findAlike(index.titleSounds, soundOf(needle)),
+    findAlike(index.titles, needle, 'whole'),
+    findAlike(index.aliases, needle, 'whole'),
+    findAlike(index.titleSounds, loanSoundOf(needle), 'start'),
   ],
   artists: [],
 });
@@ -122,7 +127,10 @@ const byWords = (
   query: string,
   accepts?: SongTest,
 ): Song[] => {
-  const words = query.split(/\s+/).map(fold).filter(Boolean);
+  const words = query
+    .split(/\s+/)
+    .map(fold)
+    .filter(word => word && !isLoneLetter(word));
   if (words.length < 2 || words.length > MOST_WORDS) {
     return [];
   }

@@ -60,6 +60,10 @@ export const soundOf = (folded: string): string =>
     .replace(SPELLING, respell)
     .replace(LONG_VOWEL, vowels => vowels[0]);
 
+/** As `soundOf`, for loanwords typed as English spells them: `balalaika`. */
+export const loanSoundOf = (folded: string): string =>
+  soundOf(folded.replace(/l+/g, 'r').replace(/ck|c(?!c?h)|q/g, 'k'));
+
 // The next letter that would change the sound of the last one typed.
 const NEXT_LETTERS: Record<string, string[]> = {
   c: ['h', 'ch'],

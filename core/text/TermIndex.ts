@@ -1,5 +1,4 @@
 const SLOTS = 8192;
-const LAST_ASCII = 0x7f;
 
 export interface Term<Owner> {
   text: string;
@@ -14,13 +13,15 @@ export interface Matches<Owner> {
   inside: Term<Owner>[];
 }
 
+export const isLoneLetter = (text: string): boolean =>
+  text.length === 1 && text >= 'a' && text <= 'z';
+
 // Two pairs may share a slot, which only adds candidates.
 const slotOf = (first: number, second: number): number =>
   (first * 131 + second) % SLOTS;
 
 /** Finds texts by any part of them, through the pairs of characters they hold. */
 export class TermIndex<Owner> {
-  private readonly terms: Term<Owner>[] = [];
   private readonly byText = new Map<string, Term<Owner>>();
   private readonly slots = new Array<Term<Owner>[] | null>(SLOTS).fill(null);
 
@@ -33,14 +34,12 @@ export class TermIndex<Owner> {
     }
     const term = {text, owners: [owner]};
     this.byText.set(text, term);
-    this.terms.push(term);
     for (let at = 0, previous = 0; at < text.length; at++) {
       const code = text.charCodeAt(at);
       if (previous) {
         this.post(slotOf(previous, code), term);
       }
-      // A lone Latin letter is in too many texts to be worth listing.
-      if (code > LAST_ASCII) {
+      if (!previous || code < 0x61 || code > 0x7a) {
         this.post(slotOf(0, code), term);
       }
       previous = code;
@@ -57,20 +56,23 @@ export class TermIndex<Owner> {
     return this.byText.get(text)?.owners ?? [];
   }
 
-  /** Every term that holds the needle, among a few that do not. */
+  /** Every term that `find` could give, among others. */
   candidates(needle: string): Term<Owner>[] {
-    const first = needle.charCodeAt(0);
-    let fewest = first > LAST_ASCII ? this.slots[slotOf(0, first)] : this.terms;
-    for (let at = 1; fewest && at < needle.length; at++) {
+    let fewest = this.slots[slotOf(0, needle.charCodeAt(0))] ?? [];
+    for (let at = 1; at < needle.length; at++) {
       const terms =
         this.slots[slotOf(needle.charCodeAt(at - 1), needle.charCodeAt(at))];
-      if (!terms || terms.length < fewest.length) {
+      if (!terms) {
+        return [];
+      }
+      if (at === 1 || terms.length < fewest.length) {
         fewest = terms;
       }
     }
-    return fewest ?? [];
+    return fewest;
   }
 
+  /** A lone Latin letter is inside most texts, so it finds only those it starts. */
   find(needle: string): Matches<Owner> {
     const terms = this.candidates(needle);
     const bySurplus: Term<Owner>[][] = [[]];
@@ -84,7 +86,13 @@ export class TermIndex<Owner> {
         (bySurplus[term.text.length - needle.length] ??= []).push(term);
       }
     }
-    return {exact: bySurplus[0], prefix: bySurplus.slice(1).flat(), inside};
+    return {
+      exact: bySurplus[0],
+      prefix: ([] as Term<Owner>[]).concat(
+        ...bySurplus.slice(1).filter(Boolean),
+      ),
+      inside: isLoneLetter(needle) ? [] : inside,
+    };
   }
 
   private post(slot: number, term: Term<Owner>): void {

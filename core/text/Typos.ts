@@ -63,15 +63,17 @@ export const findWithTypo = <Owner>(
   return matches;
 };
 
-/** The terms that differ from the whole needle in few letters, closest first. */
+/** The terms whose whole or start is the needle but for a few letters, closest first. */
 export const findAlike = <Owner>(
   index: TermIndex<Owner>,
   needle: string,
+  extent: 'whole' | 'start',
 ): Term<Owner>[] => {
   const allowed = Math.floor(needle.length / LETTERS_PER_SLIP);
   if (allowed < 2) {
     return [];
   }
+  const longest = needle.length + allowed;
   const third = Math.ceil(needle.length / 3);
   const candidates = [0, third, 2 * third].flatMap(start => {
     const piece = needle.slice(start, start + third);
@@ -79,13 +81,19 @@ export const findAlike = <Owner>(
       .candidates(piece)
       .filter(
         ({text}) =>
-          Math.abs(text.length - needle.length) <= allowed &&
-          text.includes(piece),
+          text.length >= needle.length - allowed &&
+          (text.length <= longest || extent === 'start') &&
+          text.lastIndexOf(piece, start + allowed) >= 0,
       );
   });
   const alike = Array.from(new Set(candidates), term => ({
     term,
-    slips: distance(needle, term.text),
+    slips: distance(
+      needle,
+      term.text.length > longest
+        ? term.text.slice(0, needle.length)
+        : term.text,
+    ),
   })).filter(({slips}) => slips <= allowed);
   return sortBy(alike, 'slips').map(({term}) => term);
 };

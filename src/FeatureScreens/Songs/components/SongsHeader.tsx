@@ -11,7 +11,7 @@ import RoundButton from '../../../UIElements/RoundButton';
 import TabHeader from '../../../UIElements/TabHeader';
 
 const SORT_ICONS: Record<SongSort, IconName> = {
-  newest: 'sort-calendar-descending',
+  newest: 'sort-clock-ascending-outline',
   title: 'sort-alphabetical-ascending',
   level: 'sort-numeric-descending',
 };
