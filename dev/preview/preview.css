@@ -15,6 +15,14 @@ html {
   height: 100%;
   overflow: hidden;
 }
+/*
+ * A covered screen keeps its layout, as on a phone. Taken out of it, a list
+ * measures each row as flat and draws them all to fill its window.
+ */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 #panel {
   display: none;
 }

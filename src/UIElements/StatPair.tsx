@@ -6,6 +6,8 @@ import Label from './Label';
 interface Stat {
   label: string;
   value: string;
+  /** Keeps room for a date on a narrow phone. */
+  wide?: boolean;
 }
 
 interface StatPairProps {
@@ -13,14 +15,17 @@ interface StatPairProps {
   right: Stat;
 }
 
-const StatTile = ({label, value}: Stat) => (
-  <View accessible style={useStyles().tile}>
-    <Label variant="eyebrow" muted>
-      {label}
-    </Label>
-    <Label variant="rowFigure">{value}</Label>
-  </View>
-);
+const StatTile = ({label, value, wide}: Stat) => {
+  const styles = useStyles();
+  return (
+    <View accessible style={[styles.tile, wide && styles.wide]}>
+      <Label variant="eyebrow" muted>
+        {label}
+      </Label>
+      <Label variant="rowFigure">{value}</Label>
+    </View>
+  );
+};
 
 /** Two inset tiles of label and value, side by side. */
 const StatPair = ({left, right}: StatPairProps) => (
@@ -32,6 +37,7 @@ const StatPair = ({left, right}: StatPairProps) => (
 
 const useStyles = themedStyles(theme => ({
   pair: {alignSelf: 'stretch', flexDirection: 'row', gap: 10},
+  wide: {minWidth: 156},
   tile: {
     flex: 1,
     justifyContent: 'space-between',

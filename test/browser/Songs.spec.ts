@@ -68,7 +68,12 @@ test('acceptance 10: a catalogue of 20 MB is listed and searched offline after a
   await expect(
     page.getByTestId('songs').getByText('Offline – showing saved data'),
   ).toBeVisible();
+  await page.getByRole('button', {name: /^ヒバナ, Saved/}).click();
+  await phone.tap('Back');
+  expect(await page.getByTestId('song').count()).toBeLessThan(40);
+
   await searchBox(page).fill('ﾋﾊﾞﾅ');
+  await expect(page.getByText('24,001 songs')).toBeHidden();
   await expect(
     page.getByRole('button', {name: /^ヒバナ, Saved/}),
   ).toBeInViewport();

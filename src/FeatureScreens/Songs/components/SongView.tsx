@@ -104,6 +104,7 @@ const SongView = ({song}: SongViewProps) => {
           }}
           right={{
             label: t('songs.added'),
+            wide: true,
             value: addedAt ? words.date(addedAt) : t('songs.unknown'),
           }}
         />
