@@ -21,8 +21,8 @@ const formsOf = ({name, aliases}: Candidate): string[] =>
     .filter(Boolean);
 
 const alike = (one: string, other: string): boolean =>
-  one.includes(other) ||
-  other.includes(one) ||
+  (other.length > 1 && one.includes(other)) ||
+  (one.length > 1 && other.includes(one)) ||
   distance(one, other) <= Math.max(one.length, other.length) * MOST_UNLIKE;
 
 /** The nearest other venue that is probably the same place. */

@@ -139,8 +139,13 @@ test('a venue’s form shows its errors, takes hours and points, and warns of a 
   await hands.confirm('Discard');
   await phone.tap('Back');
   await phone.tap('Regions 1');
+  const synced = page.waitForResponse(/venues\?updatedSince/);
   await phone.tap(/Tokyo/);
-  await hands.fill({Name: '北京市', 'Other names': 'Beijing\n베이징'});
+  await synced;
+  await hands.fill({Name: '北京市', 'Other names': 'Peking'});
+  await hands.send('PUT', '/regions/Tokyo', {aliases: ['Beijing', '베이징']});
+  await phone.tap('Save');
+  await hands.confirm('Use theirs');
   await hands.saveTo('Regions');
   await expect(page.getByText('1 venue · Beijing · 베이징')).toBeVisible();
 });
@@ -165,17 +170,17 @@ test('the second of two maintainers is told, and loses nothing', async ({
   await synced;
   await hands.fill({Artist: 'Mine', 'Level of MASTER': '14'});
   await otherSaves({
-    artist: 'Theirs',
+    artist: 'Other',
     bpm: 180,
     charts: [{...song.charts[0], notes: 900}],
   });
   await phone.tap('Save');
   await expect(page.getByTestId('change')).toHaveText([
-    /Artist.*Old.*Theirs.*Yours.*Mine/,
+    /Artist.*Old.*Theirs.*Other.*Yours.*Mine/,
     /BPM.*100.*180$/,
     /Chart.*Notes: 900$/,
   ]);
-  expect((await stored()).artist).toBe('Theirs');
+  expect((await stored()).artist).toBe('Other');
   await hands.confirm('Keep mine');
   await expect(hands.field('BPM')).toHaveValue('180');
 

@@ -53,6 +53,7 @@ describe('near duplicates', () => {
     ['Taito Station', 0, false],
     ['GiGO Akihabara 1', 300, false],
     ['GiGO Akihabara 3', 1500, false],
+    ['A', 20, false],
     ['★', 20, false],
   ])('%s at %d m: %s', (name, metres, warned) => {
     expect(findNearDuplicate([stored], north(name, metres))?.venue).toBe(

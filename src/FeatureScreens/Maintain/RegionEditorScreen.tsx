@@ -43,7 +43,6 @@ const RegionEditorScreen = ({route}: ScreenProps<'RegionEditor'>) => {
             path="aliases"
             label={t('maintain.fields.aliases')}
             hint={t('maintain.hints.aliases')}
-            placeholder={'Tokyo\n东京\n도쿄'}
           />
         </>
       )}

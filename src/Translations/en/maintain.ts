@@ -202,6 +202,7 @@ export default {
     command: 'Command line',
     before: 'Before',
     after: 'After',
+    theirs: 'Theirs',
     yours: 'Yours',
     blank: 'Empty',
     editedSince: 'Changed since',

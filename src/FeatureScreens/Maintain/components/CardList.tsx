@@ -67,7 +67,7 @@ const CardList = <Item,>({
       onEndReached={onEndReached}
       ListHeaderComponent={
         <View>
-          <OfflineBanner style={styles.banner} />
+          {items.length > 0 && <OfflineBanner style={styles.banner} />}
           {header}
         </View>
       }

@@ -9,10 +9,12 @@ import type {FactChange} from '../useFacts';
 const SIDES = [
   ['before', 'neutral'],
   ['after', 'success'],
+  ['theirs', 'warning'],
   ['yours', 'accent'],
 ] as const;
 
-type Shown = FactChange & {yours?: string};
+type Shown = Pick<FactChange, 'key' | 'label'> &
+  Partial<Record<(typeof SIDES)[number][0], string>>;
 
 interface ChangeCardProps {
   changes: Shown[];

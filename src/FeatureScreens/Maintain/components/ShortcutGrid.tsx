@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {selectImportPhase} from '../../../../features/maintain/ImportSlice';
 import {selectRegions} from '../../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
@@ -35,6 +35,7 @@ const ShortcutGrid = () => {
   const {t} = useTranslation();
   const theme = useTheme();
   const {navigate} = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const {number} = useSongWords();
   const importPhase = useAppSelector(selectImportPhase);
   const venues = useFeed('venues');
@@ -71,7 +72,7 @@ const ShortcutGrid = () => {
           key={icon}
           aria-label={[label, figure].join(' ').trim()}
           onPress={onPress}
-          style={styles.tile}>
+          style={[styles.tile, {flexBasis: `${30 * fontScale}%`}]}>
           <View style={styles.top}>
             <Icon name={icon} color={theme[tone].text} />
             <Label variant="tag" muted>
@@ -87,7 +88,7 @@ const ShortcutGrid = () => {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  tile: {flexGrow: 1, flexBasis: '30%', gap: 6, padding: 10},
+  tile: {flexGrow: 1, gap: 6, padding: 10},
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,8 +23,9 @@ const ConflictSheet = <Values,>({
   const {t} = useTranslation();
   const clashes = changesBetween(describe(takingTheirs), describe(keepingMine));
   const changes = changesBetween(describe(base), describe(theirs)).map(
-    change => ({
+    ({after, ...change}) => ({
       ...change,
+      theirs: after,
       yours: clashes.find(({key}) => key === change.key)?.after,
     }),
   );

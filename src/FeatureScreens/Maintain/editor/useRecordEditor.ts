@@ -90,7 +90,9 @@ const useRecordEditor = <
     // A write that timed out may have landed, so every outcome syncs.
     const synced = dispatch(syncFeed(kind.feed));
     if (error) {
-      await (isOutdated(error) && synced);
+      if (isOutdated(error)) {
+        await synced;
+      }
       throw error;
     }
     setWritten(true);
@@ -98,8 +100,11 @@ const useRecordEditor = <
     return data as Saved;
   };
 
-  const update = async (record: Item, body: Input): Promise<void> => {
-    if (isUnseen(record)) {
+  const update = async (
+    record: Item | undefined,
+    body: Input,
+  ): Promise<void> => {
+    if (!record || isUnseen(record)) {
       return review(record);
     }
     try {
@@ -115,7 +120,7 @@ const useRecordEditor = <
       if (!isOutdated(error) || newer === record) {
         throw error;
       }
-      await (newer && update(newer, body));
+      await update(newer, body);
     }
   };
 
@@ -125,7 +130,11 @@ const useRecordEditor = <
     if (doubt && doubt !== overruled.current) {
       setWarning(doubt);
     } else if (stored) {
-      await update(stored, body);
+      // The server cannot tell that a record without a revision is stale.
+      if (stored.revision === undefined) {
+        await dispatch(syncFeed(kind.feed));
+      }
+      await update(latest(), body);
     } else if (create) {
       onDone('created', await write({method: 'POST', path: create.path, body}));
     }

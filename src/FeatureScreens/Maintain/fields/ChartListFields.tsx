@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Game} from '../../../../core/games/Game';
 import {MAX_CHARTS} from '../../../../core/songs/SongSchema';
@@ -14,6 +14,7 @@ import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
 import OptionSheet from '../../../UIElements/OptionSheet';
 import {FaultSpot} from '../editor/FaultScroll';
+import {sameFields} from '../editor/SameFields';
 import ChartFields from './ChartFields';
 import FieldGroup from './FieldGroup';
 
@@ -82,4 +83,4 @@ const ChartListFields = ({form, game}: ChartListFieldsProps) => {
   );
 };
 
-export default ChartListFields;
+export default memo(ChartListFields, sameFields('charts'));

@@ -49,7 +49,7 @@ const DayFields = ({form, day, open, onToggle}: DayFieldsProps) => {
   const expanded = open || (form.submitCount > 0 && !!getIn(form.errors, path));
 
   const setWeek = (week: Week): void => {
-    form.setValues({...form.values, hours: week, unreadHours: ''});
+    form.setValues(values => ({...values, hours: week, unreadHours: ''}));
   };
   const setPeriods = (next: Period[]): void => setWeek({...hours, [day]: next});
 

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {readHours} from '../../../../core/venues/HoursText';
@@ -12,6 +12,7 @@ import {
 } from '../../../../features/maintain/forms/VenueForm';
 import type {SchemaForm} from '../../../Hooks/useSchemaForm';
 import Card from '../../../UIElements/Card';
+import {sameFields} from '../editor/SameFields';
 import DayFields from './DayFields';
 import EditorField from './EditorField';
 import FieldGroup from './FieldGroup';
@@ -47,12 +48,12 @@ const HoursFields = ({form}: HoursFieldsProps) => {
     };
     const ownNote = hoursNote !== line?.note && hoursNote;
     setLine(read);
-    form.setValues({
-      ...form.values,
+    form.setValues(values => ({
+      ...values,
       hours: read.hours,
       unreadHours: '',
       hoursNote: ownNote || read.note,
-    });
+    }));
   };
 
   return (
@@ -101,4 +102,7 @@ const HoursFields = ({form}: HoursFieldsProps) => {
 
 const styles = StyleSheet.create({twoLines: {minHeight: 68}});
 
-export default HoursFields;
+export default memo(
+  HoursFields,
+  sameFields('hours', 'unreadHours', 'hoursNote', 'timeZone'),
+);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {readPoint} from '../../../../core/venues/TypedPoint';
@@ -13,6 +13,7 @@ import type {SchemaForm} from '../../../Hooks/useSchemaForm';
 import useToast from '../../../Hooks/useToast';
 import {useServices} from '../../../Providers/ServicesProvider';
 import Button from '../../../UIElements/Button';
+import {sameFields} from '../editor/SameFields';
 import DatumField from './DatumField';
 import EditorField from './EditorField';
 import FieldGroup from './FieldGroup';
@@ -120,4 +121,4 @@ const styles = StyleSheet.create({
   source: {flexGrow: 1, flexBasis: 130},
 });
 
-export default PositionFields;
+export default memo(PositionFields, sameFields('position', ...AXES));

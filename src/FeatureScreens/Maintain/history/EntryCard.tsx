@@ -23,18 +23,14 @@ const EntryCard = ({entry}: EntryCardProps) => {
   return (
     <ListCard
       testID="entry"
-      badge={
-        <>
-          <Tag {...action} />
-          <Tag icon="account-outline" label={author} />
-        </>
-      }
+      badge={<Tag {...action} />}
       value={when}
       icon={KIND_ICONS[entry.kind]}
       title={title}
       meta={counts || uniq(edits.map(edit => edit.label)).join(' · ')}
-      onPress={() => navigate('HistoryEntry', {entry})}
-    />
+      onPress={() => navigate('HistoryEntry', {entry})}>
+      <Tag icon="account-outline" label={author} />
+    </ListCard>
   );
 };
 

@@ -43,25 +43,29 @@ const SummaryView = ({summary}: SummaryViewProps) => {
           tone={TONES[verdict]}
           text={t(`maintain.import.verdicts.${verdict}`)}
         />
+        {pending && (summary.needsVersionChoice || choices.newVersions) && (
+          <Card>
+            <ChipField
+              label={t('maintain.import.newVersions')}
+              choices={NEW_VERSION_CHOICES}
+              nameOf={choice => t(`maintain.import.versions.${choice}`)}
+              value={choices.newVersions}
+              onChange={newVersions => dispatch(choose({newVersions}))}
+            />
+          </Card>
+        )}
+        {pending && summary.faultCount > 0 && (
+          <Card>
+            <SwitchField
+              label={t('maintain.import.skip')}
+              hint={t('maintain.import.skipHint')}
+              on={!!choices.skipInvalid}
+              onChange={skipInvalid => dispatch(choose({skipInvalid}))}
+            />
+          </Card>
+        )}
         <CountsCard kind={choices.kind} summary={summary} />
       </Section>
-      {pending && (summary.needsVersionChoice || choices.newVersions) && (
-        <ChipField
-          label={t('maintain.import.newVersions')}
-          choices={NEW_VERSION_CHOICES}
-          nameOf={choice => t(`maintain.import.versions.${choice}`)}
-          value={choices.newVersions}
-          onChange={newVersions => dispatch(choose({newVersions}))}
-        />
-      )}
-      {pending && summary.faultCount > 0 && (
-        <SwitchField
-          label={t('maintain.import.skip')}
-          hint={t('maintain.import.skipHint')}
-          on={!!choices.skipInvalid}
-          onChange={skipInvalid => dispatch(choose({skipInvalid}))}
-        />
-      )}
       {summary.faultCount > 0 && <FaultList summary={summary} />}
       {summary.assumptions.length > 0 && (
         <Section title={t('maintain.import.assumptions')}>
