@@ -1,6 +1,8 @@
+import {compareText} from '../text/Compare';
 import type {SlicedLoop} from '../time/Slices';
 import {levelValue} from './Level';
-import type {Chart, Song} from './Song';
+import type {Song} from './Song';
+import type {ChartTest} from './SongFilter';
 import {titleKey} from './TitleKey';
 
 export const SONG_SORTS = ['newest', 'title', 'level'] as const;
@@ -21,11 +23,8 @@ const addTo = <Key>(piles: Map<Key, Song[]>, key: Key, song: Song): void => {
   }
 };
 
-const compare = (one: string, other: string): number =>
-  one < other ? -1 : one > other ? 1 : 0;
-
 const compareTitles = (one: Song, other: Song): number =>
-  compare(titleKey(one), titleKey(other)) || compare(one.id, other.id);
+  compareText(titleKey(one), titleKey(other)) || compareText(one.id, other.id);
 
 /** Sorts by dealing into piles, which can stop for a frame where `sort` cannot. */
 export const orderSongs = async (
@@ -59,10 +58,7 @@ export const orderSongs = async (
 };
 
 /** Hardest first, by the charts that count. Songs of one level keep their order. */
-export const byLevel = (
-  songs: readonly Song[],
-  counts?: (chart: Chart) => boolean,
-): Song[] => {
+export const byLevel = (songs: readonly Song[], counts?: ChartTest): Song[] => {
   const piles = new Map<number, Song[]>();
   songs.forEach(song => {
     let hardest = -1;

@@ -1,4 +1,5 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
+import {compareText} from '../text/Compare';
 import {fold} from '../text/Fold';
 import {createTextIndex} from '../text/TextIndex';
 import {middleOf} from './Geography';
@@ -35,9 +36,6 @@ interface Region {
 
 // Folding leaves no line break, so no query matches across one.
 const APART = '\n';
-
-const compareText = (one: string, other: string): number =>
-  one < other ? -1 : one > other ? 1 : 0;
 
 /** The largest first. */
 const groupRegions = (all: readonly Listing[]): Region[] => {

@@ -11,6 +11,7 @@ import PushedHeader from './PushedHeader';
 import ScreenshotFrame, {SCREENSHOT_CLEARANCE} from './ScreenshotFrame';
 
 const WASH_HEIGHT = 300;
+const LONG_TITLE = 60;
 
 interface DetailPageProps {
   /** Of the wash; the accent if left out. */
@@ -59,7 +60,10 @@ const DetailPage = ({
                 {category}
               </Label>
             </View>
-            <Label variant="pageTitle" role="heading" selectable>
+            <Label
+              variant={title.length > LONG_TITLE ? 'barTitle' : 'pageTitle'}
+              role="heading"
+              selectable>
               {title}
             </Label>
             {!!byline && (

@@ -1,5 +1,6 @@
 export default {
   search: 'Search titles and artists',
+  catalogue: 'Catalogue',
   count_one: '{{count, number}} song',
   count_other: '{{count, number}} songs',
   untitled: '(blank title)',

@@ -36,7 +36,9 @@ const SongsHeader = ({hidden, count, sortable}: SongsHeaderProps) => {
   ) : (
     <TabHeader
       title={t('tabs.Songs')}
-      eyebrow={count === undefined ? undefined : t('songs.count', {count})}>
+      eyebrow={
+        count === undefined ? t('songs.catalogue') : t('songs.count', {count})
+      }>
       {sortable && (
         <RoundButton
           large
