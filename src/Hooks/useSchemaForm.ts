@@ -5,6 +5,7 @@ import {
   type FormikErrors,
   type FormikValues,
 } from 'formik';
+import {useState} from 'react';
 import type {AnySchema, InferType} from 'yup';
 import type {Message} from '../../core/messages/Message';
 import {validate} from '../../core/validation/Validate';
@@ -41,6 +42,7 @@ const useSchemaForm = <Values extends FormikValues, Schema extends AnySchema>({
   onSubmit,
 }: SchemaFormOptions<Values, Schema>): SchemaForm<Values> => {
   const say = useSay();
+  const [tried, setTried] = useState(false);
 
   const toErrors = (
     faults: Record<string, string | Message>,
@@ -52,6 +54,7 @@ const useSchemaForm = <Values extends FormikValues, Schema extends AnySchema>({
 
   const form = useFormik<Values>({
     initialValues,
+    validateOnChange: tried,
     validate: values => {
       const checked = validate(schema, values);
       return checked.ok ? {} : toErrors(checked.faults);
@@ -66,6 +69,9 @@ const useSchemaForm = <Values extends FormikValues, Schema extends AnySchema>({
       }
     },
   });
+  if (form.submitCount > 0 && !tried) {
+    setTried(true);
+  }
 
   const errorAt = (path: string): string | undefined => {
     const error: unknown = getIn(form.errors, path);
