@@ -203,3 +203,12 @@ test('a workbook that unpacks to over 20 times the limit is refused', async () =
     readGrids({name: 'songs.xlsx', bytes, maxBytes: 1000}),
   ).rejects.toThrow('unpacksTooLarge');
 });
+
+test('so is one with a stray cell in its far corner', async () => {
+  const sheet = Buffer.from(
+    '<row r="99999"><c r="XFD99999"><v>1</v></c></row>',
+  );
+  await expect(
+    songs(zipSync({'xl/worksheets/sheet1.xml': sheet})),
+  ).rejects.toThrow('strayCells');
+});

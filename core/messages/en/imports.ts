@@ -4,6 +4,8 @@ export default {
       'The file is too large: the limit is {{max, number}} MB. Split it.',
     unpacksTooLarge:
       'The workbook is too large: it unpacks to over {{max, number}} MB. Save it as CSV.',
+    strayCells:
+      'The workbook spans too many cells. Delete the rows and columns outside its table.',
     tooLong: 'The file has over {{max, number}} rows. Split it.',
     encoding:
       'The file is not {{encoding}} text. Save it as “CSV UTF-8” or XLSX, or name its encoding.',

@@ -5,11 +5,13 @@ import type {
   ImportProgress,
   ImportSummary,
 } from '../../../../core/imports/Import';
+import {message} from '../../../../core/messages/Message';
 import {
   inSnapshot,
   type Database,
   type Transaction,
 } from '../../database/Database';
+import {Refusal} from '../../http/Refusal';
 import {readRecords} from '../catalogue/CatalogueReader';
 import {deletions} from '../catalogue/CatalogueTables';
 import {editCatalogue, type CatalogueEdit} from '../catalogue/CatalogueWriter';
@@ -40,6 +42,14 @@ interface Listeners {
 // About how far through its time an import is when each stage starts.
 const CHECKING_FROM = 10;
 const WRITING_FROM = 35;
+
+const LOCK_TIMEOUT = '55P03';
+
+const refuseIfBusy = (error: {cause?: {code?: string}}): never => {
+  throw error.cause?.code === LOCK_TIMEOUT
+    ? new Refusal(503, message('imports.busy'))
+    : error;
+};
 
 const readDeletedIds = async (
   tx: Transaction,
@@ -109,5 +119,5 @@ export const importFile = async <Kind extends FeedKind>(
 
   return options.dryRun
     ? inSnapshot(db, run)
-    : editCatalogue(db, ({tx, write}) => run(tx, write));
+    : editCatalogue(db, ({tx, write}) => run(tx, write)).catch(refuseIfBusy);
 };

@@ -1,7 +1,7 @@
 import type {FeedKind} from '../../../../../core/catalogue/Feed';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
-import type {Findings} from '../Findings';
+import {excerpt, type Findings} from '../Findings';
 import {LAYOUTS, type Column, type Row, type Table} from './Columns';
 import type {Cell, Grid} from './Grid';
 import {findHeader} from './Header';
@@ -10,6 +10,7 @@ import {readTextFile} from './TextFile';
 import {readWorkbook} from './Workbook';
 
 const MAX_ROWS = 2_000_000;
+const MAX_CELL_LENGTH = 20_000;
 const UNPACKED_FACTOR = 20;
 const ZIP_START = Buffer.from('PK\x03\x04');
 const DATE_COLUMNS: Column[] = ['added_at', 'song_added_at'];
@@ -70,14 +71,24 @@ export const readTable = (
       return;
     }
     const row = {...blank, line} as Row;
+    const above = rows.at(-1) ?? row;
     for (const [column, at] of used) {
-      row[column] =
+      const text =
         textOf(cells[at]) || (column === 'title' ? rawText(cells[at]) : '');
+      // Most cells repeat the one above; sharing its string saves memory.
+      row[column] = text === above[column] ? above[column] : text;
     }
     for (const [column, at] of used) {
       // A bpm like that is merely unreadable, which stops no row.
       if (isRewritten(cells[at], column) && column !== 'bpm') {
         findings.fault(row, column, message('imports.faults.rewritten'));
+      } else if (row[column].length > MAX_CELL_LENGTH) {
+        row[column] = excerpt(row[column]);
+        findings.fault(
+          row,
+          column,
+          message('fields.tooLong', {max: MAX_CELL_LENGTH}),
+        );
       }
     }
     if (cells.slice(names.length).some(textOf)) {

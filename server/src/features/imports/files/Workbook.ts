@@ -1,4 +1,5 @@
 import {unzipSync} from 'fflate';
+import sumBy from 'lodash/sumBy';
 // Unlike the Node entry, this one unpacks no more than the sizes checked below.
 import readExcelFile from 'read-excel-file/universal';
 import writeExcelFile from 'write-excel-file/universal';
@@ -7,6 +8,9 @@ import {MEGABYTE} from '../../../../../core/imports/Import';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
 import {TOP_ROWS, type Cell, type ExportGrid, type Grid} from './Grid';
+
+const MAX_CELLS = 50_000_000;
+const ROW_OR_CELL = /<(?:\w+:)?(?:c|row) [^<>]*?\br=["']([A-Z]*)(\d+)[^<>]*>/g;
 
 const unpackedSize = (bytes: Uint8Array): number => {
   let size = 0;
@@ -19,6 +23,31 @@ const unpackedSize = (bytes: Uint8Array): number => {
   return size;
 };
 
+/** The reader fills in every cell up to the farthest, however small the file. */
+const areaOf = (sheetXml: Uint8Array): number => {
+  let [rows, columns] = [0, 26];
+  const xml = Buffer.from(sheetXml).toString('latin1');
+  for (const [tag, letters, row] of xml.matchAll(ROW_OR_CELL)) {
+    rows = Math.max(rows, Number(row));
+    if (letters.length > 1 && !tag.endsWith('/>')) {
+      const column = [...letters].reduce(
+        (sum, letter) => sum * 26 + letter.charCodeAt(0) - 64,
+        0,
+      );
+      columns = Math.max(columns, column);
+    }
+  }
+  return rows * columns;
+};
+
+const cellCount = (bytes: Uint8Array): number =>
+  sumBy(
+    Object.values(
+      unzipSync(bytes, {filter: ({name}) => name.endsWith('.xml')}),
+    ),
+    areaOf,
+  );
+
 export const readWorkbook = async (
   bytes: Uint8Array,
   maxUnpacked: number,
@@ -29,6 +58,9 @@ export const readWorkbook = async (
         413,
         message('imports.file.unpacksTooLarge', {max: maxUnpacked / MEGABYTE}),
       );
+    }
+    if (cellCount(bytes) > MAX_CELLS) {
+      throw new Refusal(413, message('imports.file.strayCells'));
     }
     const sheets = await readExcelFile(bytes, {trim: false});
     return sheets.map(({sheet, data}) => {

@@ -1,5 +1,4 @@
 // The entry point of the process that runs one import for a server.
-import {message} from '../../../../../core/messages/Message';
 import {openDatabase} from '../../../database/Database';
 import {Refusal} from '../../../http/Refusal';
 import {importFile, type ImportRequest} from '../Importer';
@@ -12,8 +11,6 @@ export interface JobOrder {
 }
 
 type Failure = Error & {cause?: {code?: string}};
-
-const LOCK_TIMEOUT = '55P03';
 
 const run = async ({id, databaseUrl, request}: JobOrder): Promise<void> => {
   const db = openDatabase(databaseUrl);
@@ -31,13 +28,10 @@ const run = async ({id, databaseUrl, request}: JobOrder): Promise<void> => {
     });
     await finishJob(db, id, result);
   } catch (error) {
-    if (error instanceof Refusal) {
-      await failJob(db, id, error.reason);
-    } else if ((error as Failure).cause?.code === LOCK_TIMEOUT) {
-      await failJob(db, id, message('imports.busy'));
-    } else {
+    if (!(error instanceof Refusal)) {
       throw error;
     }
+    await failJob(db, id, error.reason);
   }
 };
 

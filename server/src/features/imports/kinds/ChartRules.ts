@@ -5,7 +5,7 @@ import {chartSchema, MAX_CHARTS} from '../../../../../core/songs/SongSchema';
 import type {ChartDraft, SongDraft} from '../../catalogue/Drafts';
 import {fromSchema, type CellReader} from '../plan/CellReaders';
 import type {PartRules, PlanInput} from '../plan/Rules';
-import {gameNamed} from './GameRows';
+import {gameFinder} from './GameRows';
 import {looseName} from './Names';
 
 const NEW_CHART: ChartDraft = {
@@ -30,10 +30,7 @@ const difficultyCell = ({
 }: PlanInput<SongDraft>): CellReader<ChartDraft> => {
   const read = fromSchema<ChartDraft>(chartSchema, 'difficulty');
   const loose = memoize(looseName);
-  const namesOf = memoize((gameName: string) => {
-    const game = gameNamed(games, gameName);
-    return game && namesIn(game);
-  });
+  const findGame = gameFinder(games);
   const namesIn = memoize(({id, difficultyNames}: Game) => {
     const inUse = stored
       .filter(song => song.gameId === id)
@@ -46,11 +43,11 @@ const difficultyCell = ({
   });
   return (row, findings) => {
     const typed = read(row, findings)?.difficulty;
-    const names = namesOf(row.game);
-    if (!typed || !names) {
+    const game = findGame(row.game);
+    if (!typed || !game) {
       return undefined;
     }
-    const {values, spellings} = names;
+    const {values, spellings} = namesIn(game);
     // An exported chart may date from before its game's list was changed.
     if (!spellings.has(loose(typed)) && (!values || row.revision)) {
       spellings.set(loose(typed), typed);
@@ -75,11 +72,9 @@ const repeatedDifficulties = (
       .filter((name, index, all) => all.indexOf(name) < index)
       .forEach(name => repeated.add(name));
   }
-  const isOfGame = memoize(
-    (name: string) => gameNamed(games, name)?.id === gameId,
-  );
+  const findGame = gameFinder(games);
   const charts = new Map<string, string>();
-  for (const row of rows.filter(one => isOfGame(one.game))) {
+  for (const row of rows.filter(one => findGame(one.game)?.id === gameId)) {
     const difficulty = looseName(row.difficulty);
     const key = `${row.title}\0${row.artist}\0${difficulty}`;
     const chart = [row.level, row.constant, row.notes, row.added_at].join('\0');

@@ -23,19 +23,27 @@ const NEW_GAME: GameDraft = {
   ratingFormula: null,
 };
 
-export const gameNamed = (games: Game[], name: string): Game | undefined =>
-  games.find(game => game.name === name) ??
-  games.find(game => looseName(game.name) === looseName(name));
+export const gameFinder = (
+  games: Game[],
+): ((name: string) => Game | undefined) => {
+  const byName = new Map([
+    ...games.map(game => [looseName(game.name), game] as const),
+    ...games.map(game => [game.name, game] as const),
+  ]);
+  return name => byName.get(name) ?? byName.get(looseName(name));
+};
 
-export const gameCell = (games: Game[]): CellReader<{gameId: string}> =>
-  fromCells(['game'], name => {
-    const game = gameNamed(games, name);
+export const gameCell = (games: Game[]): CellReader<{gameId: string}> => {
+  const findGame = gameFinder(games);
+  const faults = {game: message('imports.faults.unknownGame')};
+  return fromCells(['game'], name => {
+    const game = findGame(name);
     if (game) {
       return {ok: true, value: {gameId: game.id}};
     }
-    const faults = {game: message('imports.faults.unknownGame')};
     return name ? {ok: false, faults} : NOTHING;
   });
+};
 
 /** `Japan=https://…`, `Japan: https://…`, or an address, named by its host. */
 const readPortal = (text: string): Portal => {
