@@ -17,19 +17,27 @@ const useAboveKeyboard = (): AboveKeyboard => {
   const ref = useRef<ScrollView>(null);
   const input = useRef<TextInput>(null);
   const field = useRef({y: 0, height: 0});
+  const room = useRef(Infinity);
 
-  const onLayout: OnLayout = ({nativeEvent: {layout}}) => {
+  const reveal = (): void => {
     const {y, height} = field.current;
-    const covered = y + height + SPACE.section - layout.height;
+    const covered = y + height + SPACE.section - room.current;
     if (covered > 0 && input.current?.isFocused()) {
       ref.current?.scrollTo({y: Math.min(y, covered)});
     }
   };
 
   return {
-    scroll: {ref, onLayout},
+    scroll: {
+      ref,
+      onLayout: event => {
+        room.current = event.nativeEvent.layout.height;
+        reveal();
+      },
+    },
     onFieldLayout: event => {
       field.current = event.nativeEvent.layout;
+      reveal();
     },
     input,
   };

@@ -54,7 +54,7 @@ const useReportForm = (start: Draft, onSent: () => void): ReportForm => {
       }
     },
   });
-  const {values, setFormikState, validateForm} = form;
+  const {values, submitCount, setFormikState, validateForm} = form;
 
   const edit = useCallback(
     (change: Change): void => {
@@ -93,8 +93,14 @@ const useReportForm = (start: Draft, onSent: () => void): ReportForm => {
 
   useEffect(() => {
     dispatch(draftEdited({...values, ownerId: start.ownerId}));
-    validateForm(values);
-  }, [dispatch, start.ownerId, validateForm, values]);
+  }, [dispatch, start.ownerId, values]);
+
+  // Errors show only after a try to send, so earlier keystrokes skip the check.
+  useEffect(() => {
+    if (submitCount) {
+      validateForm(values);
+    }
+  }, [submitCount, validateForm, values]);
 
   return {...form, edit, progress};
 };

@@ -42,7 +42,7 @@ const ProfileCard = ({user}: ProfileCardProps) => {
       <Divider bold />
       <View style={styles.address}>
         <Icon name="email-outline" size={18} />
-        <Label variant="meta" muted>
+        <Label variant="meta" muted style={styles.texts}>
           {user.authId}
         </Label>
       </View>
@@ -56,7 +56,7 @@ const ProfileCard = ({user}: ProfileCardProps) => {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.between},
   address: {flexDirection: 'row', gap: 8},
-  texts: {flex: 1},
+  texts: {flex: 1, minWidth: 0},
 });
 
 export default ProfileCard;

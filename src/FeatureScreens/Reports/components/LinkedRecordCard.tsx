@@ -17,9 +17,10 @@ const LinkedRecordCard = ({
 }: LinkedRecordCardProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {venue, song} = useAppSelector(state =>
+  const {venue, machine, song} = useAppSelector(state =>
     selectLinkedRecord(state, targetId),
   );
+  const kind = machine ? 'machine' : venue ? 'venue' : song && 'song';
   const handlePress = venue
     ? () => navigation.navigate('VenueDetail', {venueId: venue.id})
     : song && (() => navigation.navigate('SongDetail', {songId: song.id}));
@@ -27,7 +28,7 @@ const LinkedRecordCard = ({
   return (
     <Card flush>
       <SettingRow
-        icon={CATEGORY_ICONS[category]}
+        icon={CATEGORY_ICONS[kind ?? category]}
         tone={handlePress ? 'accent' : 'neutral'}
         title={targetName?.trim() || t(`reports.categories.${category}`)}
         line={venue?.address ?? song?.artist}

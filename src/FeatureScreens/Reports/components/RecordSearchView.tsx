@@ -12,7 +12,6 @@ import {
 } from '../../../../features/catalogue/CatalogueSelectors';
 import type {LinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {selectOrigin} from '../../../../features/venues/OriginSlice';
-import {selectSavedPlaceSearch} from '../../../../features/venues/VenueSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
 import useSongSearch from '../../../Hooks/useSongSearch';
 import Card from '../../../UIElements/Card';
@@ -21,28 +20,28 @@ import SearchBox from '../../../UIElements/SearchBox';
 import SettingRow from '../../../UIElements/SettingRow';
 import Skeleton from '../../../UIElements/Skeleton';
 import useSongWords from '../../Songs/useSongWords';
+import usePlaceSuggestions from '../../Venues/usePlaceSuggestions';
 import {CATEGORY_ICONS} from '../ReportLooks';
 
 const MOST_SONGS = 15;
 
-/** The venues that the query names; the nearest ones until something is typed. */
-const useFoundVenues = (query: string, wanted: boolean): Venue[] => {
+/** The nearest venues until something is typed; undefined while that is looked up. */
+const useFoundVenues = (
+  query: string,
+  wanted: boolean,
+): Venue[] | undefined => {
   const venues = useAppSelector(selectVenues);
   const venuesById = useAppSelector(selectVenuesById);
   const origin = useAppSelector(selectOrigin);
-  const search = useAppSelector(state =>
-    wanted && query.trim() ? selectSavedPlaceSearch(state) : null,
+  const asked = wanted ? query.trim() : '';
+  const {places, error} = usePlaceSuggestions(asked);
+  const nearest = useMemo(
+    () => (wanted && origin ? nearestVenues(venues, origin, []) : []),
+    [origin, venues, wanted],
   );
-  return useMemo(() => {
-    if (search) {
-      return search(query).flatMap(
-        ({venueId = ''}) => venuesById.get(venueId) ?? [],
-      );
-    }
-    return wanted && origin
-      ? nearestVenues(venues, origin, []).map(({venue}) => venue)
-      : [];
-  }, [origin, query, search, venues, venuesById, wanted]);
+  return asked && !error
+    ? places?.flatMap(({venueId = ''}) => venuesById.get(venueId) ?? [])
+    : nearest.map(({venue}) => venue);
 };
 
 interface RecordSearchViewProps {
@@ -63,14 +62,14 @@ const RecordSearchView = ({category, onChoose}: RecordSearchViewProps) => {
     <>
       <SearchBox
         label={t(`reports.form.searchLink.${category}`)}
-        autoFocus={!venues.length}
+        autoFocus={!venues?.length}
         value={query}
         onChangeText={setQuery}
       />
       <ScrollView keyboardShouldPersistTaps="handled">
-        {venues.length || songs?.length ? (
+        {venues?.length || songs?.length ? (
           <Card flush>
-            {venues.map(venue => (
+            {venues?.map(venue => (
               <SettingRow
                 key={venue.id}
                 icon={CATEGORY_ICONS.venue}
@@ -89,7 +88,7 @@ const RecordSearchView = ({category, onChoose}: RecordSearchViewProps) => {
               />
             ))}
           </Card>
-        ) : songs ? (
+        ) : venues && songs ? (
           <Label muted centered>
             {t(query.trim() ? 'common.noMatch' : 'reports.form.typeName')}
           </Label>
