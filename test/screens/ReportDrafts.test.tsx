@@ -158,6 +158,8 @@ test('a link is chosen, follows the category, and can be removed', async () => {
   await press('Machine', 'radio');
   await press('Choose a machine');
   await type('Search for its venue', 'orbit');
+  await settle();
+  await settle();
   await press(/Game Orbit/);
   await press(/CHUNITHM/);
   await press('Venue', 'radio');
