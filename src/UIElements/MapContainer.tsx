@@ -129,8 +129,9 @@ const useStyles = themedStyles(theme => ({
   ground: {flexGrow: 1, overflow: 'hidden', backgroundColor: theme.inset},
   notice: {
     position: 'absolute',
-    left: SPACE.gutter,
-    right: SPACE.gutter,
+    // Clear of a floating button.
+    left: SPACE.section + SPACE.touch,
+    right: SPACE.section + SPACE.touch,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,

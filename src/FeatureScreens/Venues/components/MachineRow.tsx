@@ -49,39 +49,58 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
 
   return (
     <View testID="machine-row" style={styles.row}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('venues.machineCount', {count})}
-        style={[
-          styles.count,
-          {backgroundColor: trio.fill, borderColor: trio.border},
-        ]}>
-        <Label variant="cardTitle" color={trio.text}>
-          {t('venues.detail.times', {number: count})}
-        </Label>
+      <View style={styles.line}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('venues.machineCount', {count})}
+          style={[
+            styles.count,
+            {backgroundColor: trio.fill, borderColor: trio.border},
+          ]}>
+          <Label variant="cardTitle" color={trio.text}>
+            {t('venues.detail.times', {number: count})}
+          </Label>
+        </View>
+        <View style={styles.names}>
+          <Label variant="chip">{title}</Label>
+          {!!subline && (
+            <Label variant="meta" muted>
+              {subline}
+            </Label>
+          )}
+        </View>
+        <RoundButton
+          look="bare"
+          icon="flag-outline"
+          label={t('venues.detail.reportMachine', named)}
+          onPress={() =>
+            navigation.navigate('ReportForm', {
+              category: 'machine',
+              targetId: id,
+            })
+          }
+        />
       </View>
-      <View style={styles.texts}>
-        <View style={styles.heading}>
-          <View style={styles.names}>
-            <Label variant="cardTitle">{title}</Label>
-            {!!subline && (
-              <Label variant="meta" muted>
-                {subline}
-              </Label>
-            )}
+      {(tagged || editable) && (
+        <View style={styles.line}>
+          <View style={styles.tags}>
+            <TagRow>
+              {queueMode !== 'unknown' && (
+                <Tag
+                  icon={QUEUE_ICONS[queueMode]}
+                  label={t(`venues.queueModes.${queueMode}`)}
+                />
+              )}
+              {!!price && <Tag label={price} />}
+              {condition !== 'unknown' && (
+                <Tag
+                  tone={CONDITION_TONES[condition]}
+                  label={t(`venues.conditions.${condition}`)}
+                />
+              )}
+            </TagRow>
           </View>
-          <RoundButton
-            look="bare"
-            icon="flag-outline"
-            label={t('venues.detail.reportMachine', named)}
-            onPress={() =>
-              navigation.navigate('ReportForm', {
-                category: 'machine',
-                targetId: id,
-              })
-            }
-          />
           {editable && (
             <RoundButton
               look="bare"
@@ -93,40 +112,24 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
             />
           )}
         </View>
-        {tagged && (
-          <TagRow>
-            {queueMode !== 'unknown' && (
-              <Tag
-                icon={QUEUE_ICONS[queueMode]}
-                label={t(`venues.queueModes.${queueMode}`)}
-              />
-            )}
-            {!!price && <Tag label={price} />}
-            {condition !== 'unknown' && (
-              <Tag
-                tone={CONDITION_TONES[condition]}
-                label={t(`venues.conditions.${condition}`)}
-              />
-            )}
-          </TagRow>
-        )}
-        {!!note && (
-          <Label variant="meta" muted selectable>
-            {note}
-          </Label>
-        )}
-      </View>
+      )}
+      {!!note && (
+        <Label variant="meta" muted selectable>
+          {note}
+        </Label>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    paddingHorizontal: 14,
+    gap: 8,
+    paddingLeft: 14,
+    paddingRight: 4,
     paddingVertical: SPACE.between,
   },
+  line: {flexDirection: 'row', alignItems: 'center'},
   count: {
     minWidth: SPACE.touch,
     minHeight: SPACE.touch,
@@ -136,9 +139,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
     borderWidth: 1,
   },
-  texts: {flex: 1, gap: 4, marginLeft: SPACE.between},
-  heading: {flexDirection: 'row', alignItems: 'center', marginRight: -10},
-  names: {flex: 1},
+  names: {flex: 1, marginLeft: SPACE.between},
+  tags: {flex: 1},
 });
 
 export default MachineRow;

@@ -11,14 +11,11 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Place} from '../../../../core/venues/Venue';
-import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
-import Fade from '../../../UIElements/Fade';
 import SearchBox from '../../../UIElements/SearchBox';
 import PlaceSuggestions from './PlaceSuggestions';
 
-const FADE_HEIGHT = 170;
 const BLANK = {text: '', submitted: false};
 
 interface PlaceSearchProps {
@@ -31,7 +28,6 @@ interface PlaceSearchProps {
 
 const PlaceSearch = ({onPick, onLayout, children}: PlaceSearchProps) => {
   const {t} = useTranslation();
-  const theme = useTheme();
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const [{text, submitted}, setEntry] = useState(BLANK);
@@ -63,7 +59,6 @@ const PlaceSearch = ({onPick, onLayout, children}: PlaceSearchProps) => {
         StyleSheet.absoluteFill,
         searching ? styles.covering : styles.floating,
       ]}>
-      <Fade color={theme.page} height={top + FADE_HEIGHT} />
       <View
         onLayout={event => searching || onLayout(event)}
         style={[styles.floating, {paddingTop: top + SPACE.between}]}>

@@ -13,7 +13,9 @@ import {
 } from '../../../../features/catalogue/CatalogueSelectors';
 import {selectPosition} from '../../../../features/venues/OriginSlice';
 import {useAppSelector} from '../../../../redux/hooks';
+import useTheme from '../../../Hooks/useTheme';
 import type {MapPin} from '../../../styles/MapPins';
+import Fade from '../../../UIElements/Fade';
 import MapContainer from '../../../UIElements/MapContainer';
 import type {MapLayout} from '../useMapLayout';
 import type {VenueFilter} from '../useVenueFilter';
@@ -50,6 +52,7 @@ const VenueMap = ({
   onZoomIn,
   onOpen,
 }: VenueMapProps) => {
+  const theme = useTheme();
   const all = useAppSelector(selectVenues);
   const position = useAppSelector(selectPosition);
   const games = useAppSelector(selectGamesById);
@@ -103,6 +106,7 @@ const VenueMap = ({
         onMove={onMove}
         onPress={handlePress}
       />
+      <Fade color={theme.page} height={1.5 * inset.top} />
       {shared && (
         <SharedSpotSheet
           venues={shared.venues}
