@@ -69,16 +69,15 @@ const useVenueWords = (): VenueWords => {
     const {kind, until, minutesLeft} = state;
     const verb = kind === 'open' ? 'closes' : 'opens';
     const openTone = minutesLeft < CLOSING_SOON_MINUTES ? 'warning' : 'success';
+    const soon = minutesLeft < DAY_MINUTES;
+    const tonight = soon && kind === 'open' && until.time === '00:00';
     return {
       now,
       tone: kind === 'open' ? openTone : 'danger',
-      next: t(
-        `venues.hours.${verb}${minutesLeft < DAY_MINUTES ? 'At' : 'On'}`,
-        {
-          time: until.time,
-          day: formats.shortDays[until.weekday],
-        },
-      ),
+      next: t(`venues.hours.${verb}${soon ? 'At' : 'On'}`, {
+        time: tonight ? '24:00' : until.time,
+        day: formats.shortDays[until.weekday],
+      }),
     };
   };
 
