@@ -1,7 +1,12 @@
 import 'intl-pluralrules';
-import {createInstance, type i18n} from 'i18next';
+import type {i18n} from 'i18next';
 import type {Language} from '../../core/messages/Language';
+import {buildTranslator} from '../../core/messages/Translator';
 import en from './en';
+import ja from './ja';
+import ko from './ko';
+import zhHans from './zh-Hans';
+import zhHant from './zh-Hant';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -9,14 +14,5 @@ declare module 'i18next' {
   }
 }
 
-export const createTranslator = (lng: Language): i18n => {
-  const translator = createInstance();
-  translator.init({
-    lng,
-    resources: {en: {translation: en}},
-    fallbackLng: 'en',
-    initAsync: false,
-    interpolation: {escapeValue: false},
-  });
-  return translator;
-};
+export const createTranslator = (lng: Language): i18n =>
+  buildTranslator({en, ja, 'zh-Hant': zhHant, 'zh-Hans': zhHans, ko}, lng);

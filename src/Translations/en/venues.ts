@@ -60,6 +60,7 @@ export default {
     title: 'Opening hours',
     today: 'Today',
     allDay: '24 hours',
+    dayOff: 'Closed',
     period: '{{open}} – {{close}}',
     overnight: '{{open}} – {{close}} next day',
     byDevice: 'By your device’s clock',

@@ -39,7 +39,7 @@ const WeekHours = ({venue: {hours, hoursNote}, now}: WeekHoursProps) => {
           {today && ` · ${t('venues.hours.today')}`}
         </Label>
         <Label variant="chip" muted={!periods} style={styles.periods}>
-          {periods || t('venues.hours.closed')}
+          {periods || t('venues.hours.dayOff')}
         </Label>
       </View>
     );
