@@ -10,6 +10,10 @@ html {
 * {
   scrollbar-width: none;
 }
+/* As Label asks of iOS. */
+:lang(ko) {
+  word-break: keep-all;
+}
 #phone {
   display: flex;
   height: 100%;

@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from 'react-native-reanimated';
+import {displayName} from '../../app.json';
 import GameEditorScreen from '../FeatureScreens/Maintain/GameEditorScreen';
 import HistoryEntryScreen from '../FeatureScreens/Maintain/HistoryEntryScreen';
 import HistoryScreen from '../FeatureScreens/Maintain/HistoryScreen';
@@ -42,7 +43,9 @@ const RootStack = () => {
   return (
     <NavigationContainer
       theme={toNavigationTheme(theme)}
-      documentTitle={{enabled: false}}
+      documentTitle={{
+        formatter: (_options, route) => `${displayName} · ${route?.name}`,
+      }}
       onReady={splash.hide}>
       <Stack.Navigator
         screenOptions={{

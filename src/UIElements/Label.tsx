@@ -30,6 +30,7 @@ const Label = ({
         1,
         Math.min(2, LARGEST_SCALED_SIZE / type.fontSize),
       )}
+      lineBreakStrategyIOS="hangul-word"
       {...rest}
       style={[
         styles.text,
