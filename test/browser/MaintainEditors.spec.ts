@@ -139,12 +139,11 @@ test('a venue’s form shows its errors, takes hours and points, and warns of a 
   await hands.confirm('Discard');
   await phone.tap('Back');
   await phone.tap('Regions 1');
-  const synced = page.waitForResponse(/venues\?updatedSince/);
   await phone.tap(/Tokyo/);
-  await synced;
   await hands.fill({Name: '北京市', 'Other names': 'Peking'});
-  await hands.send('PUT', '/regions/Tokyo', {aliases: ['Beijing', '베이징']});
-  await phone.tap('Save');
+  await hands.saveUnawareOf(() =>
+    hands.send('PUT', '/regions/Tokyo', {aliases: ['Beijing', '베이징']}),
+  );
   await hands.confirm('Use theirs');
   await hands.saveTo('Regions');
   await expect(page.getByText('1 venue · Beijing · 베이징')).toBeVisible();
@@ -165,16 +164,15 @@ test('the second of two maintainers is told, and loses nothing', async ({
 
   const hands = await openMaintain(server, phone);
   await phone.tap('Songs 1');
-  const synced = page.waitForResponse(/songs\?updatedSince/);
   await phone.tap(/Link/);
-  await synced;
   await hands.fill({Artist: 'Mine', 'Level of MASTER': '14'});
-  await otherSaves({
-    artist: 'Other',
-    bpm: 180,
-    charts: [{...song.charts[0], notes: 900}],
-  });
-  await phone.tap('Save');
+  await hands.saveUnawareOf(() =>
+    otherSaves({
+      artist: 'Other',
+      bpm: 180,
+      charts: [{...song.charts[0], notes: 900}],
+    }),
+  );
   await expect(page.getByTestId('change')).toHaveText([
     /Artist.*Old.*Theirs.*Other.*Yours.*Mine/,
     /BPM.*100.*180$/,
@@ -225,11 +223,13 @@ test('History shows an edit made from a venue’s page, and restores the deleted
   await phone.tap('Edit venue');
   await hands.fill({Name: 'New Hall'});
   // Another's change to the machines is no conflict for the venue's own fields.
-  await hands.send('POST', `/venues/${venue.id}/machines`, {
-    gameId: game.id,
-    count: 5,
-  });
-  await hands.saveTo('New Hall');
+  await hands.saveUnawareOf(() =>
+    hands.send('POST', `/venues/${venue.id}/machines`, {
+      gameId: game.id,
+      count: 5,
+    }),
+  );
+  await expect(hands.heading('New Hall')).toBeVisible();
   await phone.tap('Edit venue');
   await phone.tap('Delete');
   await hands.confirm('Delete');

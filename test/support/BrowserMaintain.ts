@@ -23,6 +23,17 @@ export const openMaintain = async (server, phone, settings = {}) => {
     },
     choose: name => page.getByRole('radio', {name}).click(),
     confirm: name => sheet.getByRole('button', {name, exact: true}).click(),
+    /** Saves after a change that no sync was let to bring in. */
+    saveUnawareOf: async change => {
+      let release;
+      const released = new Promise(resolve => (release = resolve));
+      await page.route(/updatedSince/, route =>
+        released.then(() => route.continue()),
+      );
+      await change();
+      await phone.tap('Save');
+      release();
+    },
     /** Saves, and waits for the screen that follows. */
     saveTo: async title => {
       await phone.tap('Save');
