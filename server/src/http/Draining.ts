@@ -1,4 +1,3 @@
-import {clearInterval, setInterval} from 'node:timers';
 import type {FastifyInstance} from 'fastify';
 
 /**
@@ -6,9 +5,9 @@ import type {FastifyInstance} from 'fastify';
  * close. One that was mid-call would then hold it open for its keep-alive time.
  */
 export const closeConnectionsOnceAnswered = (app: FastifyInstance): void => {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
   app.addHook('preClose', async () => {
-    timer = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    timer = setInterval(() => app.server.closeIdleConnections(), 100);
   });
   app.addHook('onClose', async () => clearInterval(timer));
 };

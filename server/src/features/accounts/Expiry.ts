@@ -1,4 +1,3 @@
-import {clearInterval, setInterval} from 'node:timers';
 import {lt} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import type {Database} from '../../database/Database';
@@ -19,9 +18,12 @@ export const keepDeletingExpired = (
   app: FastifyInstance,
   db: Database,
 ): void => {
-  const timer = setInterval(
-    () => deleteExpired(db).catch(() => app.log.warn('expiry sweep failed')),
-    SWEEP_EVERY_MS,
-  ).unref();
+  let timer: ReturnType<typeof setInterval> | undefined;
+  app.addHook('onListen', async () => {
+    timer = setInterval(
+      () => deleteExpired(db).catch(() => app.log.warn('expiry sweep failed')),
+      SWEEP_EVERY_MS,
+    );
+  });
   app.addHook('onClose', async () => clearInterval(timer));
 };
