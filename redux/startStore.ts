@@ -1,6 +1,6 @@
 import {openFeed} from '../features/catalogue/CatalogueThunks';
 import {readLanguage} from '../features/device/DeviceThunks';
-import {erasePortalSessions} from '../features/portals/PortalThunks';
+import {eraseLeftoverSessions} from '../features/portals/PortalThunks';
 import {restoreSession} from '../features/session/RestoreSession';
 import {refreshAccount} from '../features/session/SessionThunks';
 import {keepSongLibrary} from '../features/songs/KeepSongLibrary';
@@ -18,6 +18,6 @@ export const startStore = async (services: Services): Promise<AppStore> => {
   store.dispatch(openFeed('venues'));
   await restoreSession(store, services.token);
   store.dispatch(refreshAccount());
-  store.dispatch(erasePortalSessions());
+  store.dispatch(eraseLeftoverSessions());
   return store;
 };

@@ -1,15 +1,20 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import uniq from 'lodash/uniq';
-import {array, object, string, type InferType} from 'yup';
+import {array, boolean, object, string, type InferType} from 'yup';
 
 const RECENT_PORTALS = 3;
 
 export const portalsSchema = object({
   /** Keys of the portals last chosen, newest first. Never a visited page. */
   recent: array(string().required()).required(),
+  /** No page has loaded since site data was last erased. */
+  erased: boolean().required(),
 });
 
-const initialState: InferType<typeof portalsSchema> = {recent: []};
+const initialState: InferType<typeof portalsSchema> = {
+  recent: [],
+  erased: false,
+};
 
 export const portalsSlice = createSlice({
   name: 'portals',
@@ -18,7 +23,14 @@ export const portalsSlice = createSlice({
     portalChosen: (state, {payload}: PayloadAction<string>) => {
       state.recent = uniq([payload, ...state.recent]).slice(0, RECENT_PORTALS);
     },
+    siteDataErased: state => {
+      state.erased = true;
+    },
+    browsingBegan: state => {
+      state.erased = false;
+    },
   },
 });
 
-export const {portalChosen} = portalsSlice.actions;
+export const {portalChosen, siteDataErased, browsingBegan} =
+  portalsSlice.actions;

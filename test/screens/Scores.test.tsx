@@ -48,6 +48,26 @@ test('site data is erased at start, before opening and after closing, and never 
   expect(eraseSiteData).toHaveBeenCalledTimes(4);
 });
 
+test('a start erases only when the app ended with the browser open', async () => {
+  const services = await openScores();
+  const {eraseSiteData} = services.webView;
+  const erasesAtRestart = async () => {
+    // A killed app does not get to erase.
+    eraseSiteData.mockReturnValue(new Promise(() => {}));
+    screen.unmount();
+    eraseSiteData.mockReset().mockResolvedValue();
+    await renderApp(services);
+    return eraseSiteData.mock.calls.length > 0;
+  };
+
+  await press(/Main site/);
+  expect(await erasesAtRestart()).toBe(true);
+  await press('Scores', 'tab');
+  await press(/Main site/);
+  await press('Close and sign out');
+  expect(await erasesAtRestart()).toBe(false);
+});
+
 test('only https loads, and the back button retraces it before closing', async () => {
   const handlers = new Set();
   jest

@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
 import {message} from '../../../core/messages/Message';
 import {erasePortalSessions} from '../../../features/portals/PortalThunks';
-import {useAppDispatch} from '../../../redux/hooks';
+import {browsingBegan} from '../../../features/portals/PortalsSlice';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import useToast from '../../Hooks/useToast';
 
 type Phase = 'erasing' | 'clean' | 'failed';
@@ -11,6 +12,14 @@ const useCleanSession = (): [Phase, retry: () => void] => {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [phase, setPhase] = useState<Phase>('erasing');
+  const markedErased = useAppSelector(state => state.portals.erased);
+
+  // Whichever erasing ends while the browser is open, a crash must not skip the next.
+  useEffect(() => {
+    if (markedErased) {
+      dispatch(browsingBegan());
+    }
+  }, [dispatch, markedErased]);
 
   useEffect(() => {
     if (phase === 'erasing') {
