@@ -7,6 +7,9 @@ import NativeSiteData from './specs/NativeSiteData';
 // An address outside the list would go to another app without asking us.
 const EVERY_ORIGIN = ['*'];
 
+// Android has no error page for these, which Wi-Fi that wants a sign-in causes.
+const BAD_CERTIFICATE = /^SSL error/;
+
 const renderNothing = () => <></>;
 
 const PhoneWebView = ({
@@ -20,14 +23,23 @@ const PhoneWebView = ({
   const [source, setSource] = useState<{uri: string; method?: 'GET'}>({
     uri: startUrl,
   });
-  const [crashes, setCrashes] = useState(0);
+  const [restarts, setRestarts] = useState(0);
   const [failure, setFailure] = useState<string | null>(null);
-  // They differ after a failed load on iOS, which stays on the page before.
+  // They differ after a covered failure, where the view stays on the page before.
   const asked = useRef(startUrl);
   const held = useRef('');
+  const lastStarted = useRef('');
+
+  const restart = (uri: string): void => {
+    setSource({uri});
+    setRestarts(count => count + 1);
+  };
 
   const load = (uri: string): void => {
-    if (uri === held.current) {
+    if (failure !== null && !lastStarted.current) {
+      // Android skips a source equal to the address that it failed to open.
+      restart(uri);
+    } else if (uri === held.current) {
       engine.current?.reload();
     } else {
       // Only a changed source loads, and GET is the same whether named or not.
@@ -51,7 +63,7 @@ const PhoneWebView = ({
   return (
     <View style={styles.frame}>
       <WebView
-        key={crashes}
+        key={restarts}
         ref={engine}
         source={source}
         incognito
@@ -66,7 +78,7 @@ const PhoneWebView = ({
           onRequest({url, topFrame: isTopFrame})
         }
         onLoadStart={({nativeEvent: {url}}) => {
-          asked.current = url;
+          asked.current = lastStarted.current = url;
           setFailure(null);
         }}
         onNavigationStateChange={({url, canGoBack}) => {
@@ -84,22 +96,25 @@ const PhoneWebView = ({
         onError={event => {
           // Keeps the library's English panel off Android's own error page.
           event.preventDefault();
+          const {url, canGoBack, description} = event.nativeEvent;
           if (Platform.OS === 'ios') {
-            const {url, canGoBack, description} = event.nativeEvent;
             held.current = url;
-            setFailure(description);
-            onPageChange({
-              url: asked.current,
-              canGoBack: canGoBack || coversEarlierPage(),
-              progress: 1,
-            });
+          } else if (BAD_CERTIFICATE.test(description)) {
+            // Android tells of a start only once the page has arrived.
+            held.current = lastStarted.current;
+            asked.current = url;
+          } else {
+            return;
           }
+          setFailure(description);
+          onPageChange({
+            url: asked.current,
+            canGoBack: canGoBack || coversEarlierPage(),
+            progress: 1,
+          });
         }}
         onContentProcessDidTerminate={() => engine.current?.reload()}
-        onRenderProcessGone={() => {
-          setSource({uri: asked.current});
-          setCrashes(count => count + 1);
-        }}
+        onRenderProcessGone={() => restart(asked.current)}
       />
       {failure !== null && (
         <View style={StyleSheet.absoluteFill}>{renderFailure(failure)}</View>

@@ -129,6 +129,29 @@ test('Android shows its own error page, and comes back from a lost renderer', ()
   expect(engine().props.source).toEqual({uri: RECORDS});
 });
 
+test('Android, which stays blank on a bad certificate, is covered and can try again', () => {
+  const {ref} = open('android');
+  const description = 'SSL error: Hostname mismatch';
+  const refuse = url => {
+    act(() => engine().props.onNavigationStateChange({url}));
+    emit('onError', {url, description});
+    expect(screen.getByText(description)).toBeOnTheScreen();
+  };
+  const blank = engine().instance;
+  refuse(HOME);
+  act(() => ref.current.reload());
+  const {instance} = engine();
+  expect(instance).not.toBe(blank);
+  emit('onLoadStart', {url: HOME});
+  expect(screen.queryByText(description)).toBeNull();
+
+  // A new view would sign the player out.
+  refuse(RECORDS);
+  act(() => ref.current.reload());
+  expect(engine().props.source.uri).toBe(RECORDS);
+  expect(engine().instance).toBe(instance);
+});
+
 test('iOS covers a failed load, and a reload tries that page and not the one before', () => {
   const {ref, onPageChange} = open('ios');
   emit('onLoadStart', {url: RECORDS});
