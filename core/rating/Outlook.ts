@@ -7,6 +7,11 @@ import type {Formula} from './Shapes';
 const PLOTTED_RANKS = 8;
 const PLOT_SAMPLES = 200;
 
+export interface PlotPoint {
+  x: number;
+  result: Result;
+}
+
 /** What better plays of one chart would give. A rating never falls as a play improves. */
 export interface Outlook {
   best: Result;
@@ -16,7 +21,9 @@ export interface Outlook {
   above(play: Result | null): Result[];
   /** Plays from left (0) to right (1), and where the given one stands if it is among them. */
   plot(play: Result | null): {
-    curve: {x: number; result: Result}[];
+    curve: PlotPoint[];
+    /** Where each rank begins, best first. */
+    marks: PlotPoint[];
     playX: number | null;
   };
 }
@@ -80,7 +87,11 @@ export const outlookOf = (
           low = middle + 1;
         }
       }
-      return at(low);
+      const least = at(low);
+      // The top score brings its own lamp, so a lower one may do with a better lamp too.
+      return least.lamp === formula.topLamp?.lamp && least.lamp !== lamp
+        ? outlookOf(formula, constant, least.lamp).leastFor(target)
+        : least;
     },
     above: play => marks.filter(mark => !play || mark > rungOf(play)).map(at),
     plot: play => {
@@ -93,11 +104,13 @@ export const outlookOf = (
       const rungs = range(PLOT_SAMPLES + 1).map(
         sample => from + Math.round((span * sample) / PLOT_SAMPLES),
       );
+      const pointAt = (each: number): PlotPoint => ({
+        x: (each - from) / span,
+        result: at(each),
+      });
       return {
-        curve: sortedUniq(rungs).map(each => ({
-          x: (each - from) / span,
-          result: at(each),
-        })),
+        curve: sortedUniq(rungs).map(pointAt),
+        marks: marks.filter(mark => mark >= from).map(pointAt),
         playX:
           rung >= 0 && at(rung).lamp === play?.lamp
             ? (rung - from) / span

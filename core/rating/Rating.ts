@@ -89,13 +89,15 @@ export const lampFor = (
   );
 };
 
-const readScore = ({score}: Formula, text: string): number | null => {
-  if (!score) {
-    return 0;
-  }
-  const sign = {points: '', percent: /[%％]\s*$/, stars: /[★☆]/}[score.unit];
-  return readFixed(text.replace(sign, ''), score);
+const SCORE_MARKS = {
+  // Points have no fraction, so `1007,000` and `100,7000` are grouped too.
+  points: /[.,．，。、](?=[\d０-９]{3})/g,
+  percent: /[%％]\s*$/,
+  stars: /[★☆]/,
 };
+
+const readScore = ({score}: Formula, text: string): number | null =>
+  score ? readFixed(text.replace(SCORE_MARKS[score.unit], ''), score) : 0;
 
 export interface Reading {
   constant: number | null;

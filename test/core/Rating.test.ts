@@ -36,6 +36,8 @@ test.each([
   ['chunithm', ' １３．７ ', '１，００７，５００', '15.70'],
   ['chunithm', '１３。７', '1 007 500', '15.70'],
   ['chunithm', '13.', '975,000,', '13.00'],
+  ['chunithm', '13', '1000,000', '14.00'],
+  ['chunithm', '13', '１００，７５００', '15.00'],
   ['maimai-dx', '13.70', '100.5%', '308'],
   ['maimai-dx', '13.7', '１００，５００％', '308'],
   ['maimai-dx', '13.7', '101', '309'],
@@ -51,6 +53,7 @@ test.each([
   ['chunithm', '13.75', '1000000', '', /constant/],
   ['chunithm', '13', '1010001', '', /score/],
   ['chunithm', '13', '100%', '', /score/],
+  ['chunithm', '13', '100.75', '', /score/],
   ['chunithm', '13', '-1', '', /score/],
   ['chunithm', '13', '1000000', 'AP', /lamp/],
   ['maimai-dx', '13', '99.9999', 'AP', /lamp/],
@@ -120,15 +123,15 @@ test('the score for a target is the least that reaches it', () => {
     );
   fc.assert(
     fc.property(plays, ({formula, constant, lamp, score, beyond, share}) => {
-      const ratingAt = at =>
+      const ratingAt = (at, wanted = lamp) =>
         resultOf(formula, {
           constant,
           score: at,
-          lamp: lampFor(formula, at, lamp),
+          lamp: lampFor(formula, at, wanted),
         }).rating;
       const outlook = outlookOf(formula, constant, lamp);
       const target = Math.min(ratingAt(score) + beyond, outlook.best.rating);
-      const least = outlook.leastFor(target).score;
+      const {score: least, lamp: named} = outlook.leastFor(target);
       const lower = [
         least - 1,
         score,
@@ -136,12 +139,30 @@ test('the score for a target is the least that reaches it', () => {
         ...formula.ranks.flatMap(([from]) => [from, from - 1]),
       ].filter(at => at >= 0 && at < least);
 
-      expect(ratingAt(least)).toBeGreaterThanOrEqual(target);
-      expect(lower.filter(at => ratingAt(at) >= target)).toEqual([]);
+      expect(ratingAt(least, named)).toBeGreaterThanOrEqual(target);
+      expect(
+        lower.filter(
+          at => Math.max(ratingAt(at), ratingAt(at, named)) >= target,
+        ),
+      ).toEqual([]);
     }),
     {seed: 6, numRuns: 3000},
   );
 });
+
+test.each([
+  ['maimai-dx', 137, 'NONE', 308, 100_5000, 'NONE'],
+  ['maimai-dx', 137, 'NONE', 309, 100_5000, 'AP'],
+  ['sdvx-exceed-gear', 20, 'FAILED', 388, 9_700_000, 'CLEAR'],
+  ['sdvx-exceed-gear', 20, 'UC', 462, 10_000_000, 'PUC'],
+])(
+  '%s %i after %s reaches %i with %i %s',
+  (id, constant, had, target, score, lamp) => {
+    expect(
+      outlookOf(FORMULAS[id], constant, had).leastFor(target),
+    ).toMatchObject({score, lamp});
+  },
+);
 
 test('each higher rank is listed once, from where it begins', () => {
   const {result} = read('maimai-dx', '13.7', '99.2');

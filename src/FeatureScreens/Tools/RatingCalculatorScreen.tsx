@@ -32,16 +32,17 @@ const RatingCalculatorScreen = ({route}: ScreenProps<'RatingCalculator'>) => {
 
   return (
     <ToolPage title={t('tools.rating.title')}>
-      <RatingHero
-        formula={formula}
-        result={reading.result}
-        chartName={chartName}
-      />
       <SelectField
         label={t('tools.rating.game')}
         options={GAMES}
         value={entry.formula}
         onChange={chosen => handleChange({formula: chosen})}
+      />
+      {/* Next to the fields, so that both show above a keyboard. */}
+      <RatingHero
+        formula={formula}
+        result={reading.result}
+        chartName={chartName}
       />
       <PlayFields entry={entry} reading={reading} onChange={handleChange} />
       {!!chartName && !entry.constant && (

@@ -8,6 +8,7 @@ import useTheme from '../../../Hooks/useTheme';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
 import useToolWords from '../useToolWords';
+import RankMarks, {RANK_NAMES_HEIGHT} from './RankMarks';
 
 const HEIGHT = 140;
 // Keeps the play's dot inside the drawing, and the axis labels level with their lines.
@@ -26,7 +27,7 @@ const RatingPlot = ({formula, outlook, result, target}: RatingPlotProps) => {
   const {accent, success, card, softBorder} = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
-  const {curve, playX} = outlook.plot(result);
+  const {curve, marks, playX} = outlook.plot(result);
   const [first, last] = [curve[0].result, outlook.best];
   const ends = {
     low: rating(formula, first),
@@ -63,7 +64,7 @@ const RatingPlot = ({formula, outlook, result, target}: RatingPlotProps) => {
         <View
           style={styles.drawing}
           onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-          <Svg width={width} height={HEIGHT}>
+          <Svg width={width} height={HEIGHT + RANK_NAMES_HEIGHT}>
             <Defs>
               <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
                 <Stop offset="0" stopColor={accent.solid} stopOpacity={0.35} />
@@ -73,6 +74,15 @@ const RatingPlot = ({formula, outlook, result, target}: RatingPlotProps) => {
             <Path
               d={level(first.rating) + level(last.rating)}
               stroke={softBorder}
+            />
+            <RankMarks
+              marks={marks.map(({x, result: {rank, lamp}}) => ({
+                x: across(x),
+                name: formula.score ? (rank ?? '') : lamp,
+              }))}
+              width={width}
+              top={MARGIN}
+              bottom={HEIGHT - MARGIN}
             />
             <Path
               d={`${trace}V${down(first.rating)}Z`}
