@@ -1,45 +1,64 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import {readFixed, type Scale} from '../text/FixedPoint';
-import {readWholeNumber} from '../text/TypedNumber';
+import {readDecimal, readWholeNumber} from '../text/TypedNumber';
 
 export const TOKENS = 'tokens';
 
-/** Tokens, then ISO 4217 codes, those of most arcades first. None is finer than a hundredth. */
+/** Tokens, then ISO 4217 codes, those of most arcades first. */
 export const UNITS = [
   TOKENS,
-  ...'JPY USD TWD CNY KRW HKD EUR GBP AED ARS AUD BND BRL CAD CHF CLP COP CZK DKK HUF IDR INR MMK MOP MXN MYR NOK NZD PEN PHP PLN RUB SAR SEK SGD THB TRY VND ZAR'.split(
-    ' ',
-  ),
+  ...`JPY USD TWD CNY KRW HKD EUR GBP AED ARS AUD BDT BHD BND BOB BRL CAD CHF CLP
+  COP CRC CZK DKK DOP EGP GTQ HNL HUF IDR ILS INR ISK JOD KHR KWD KZT LAK LKR
+  MAD MMK MNT MOP MXN MYR NIO NOK NZD OMR PEN PHP PKR PLN PYG QAR RON RSD RUB
+  SAR SEK SGD THB TND TRY UAH UYU VES VND ZAR`.split(/\s+/),
 ];
 
-export const PRICE_SCALE: Scale = {min: 0, max: 999_999_99, decimals: 2};
+// ISO 4217's decimals, where they are not two.
+const WHOLE = ['CLP', 'ISK', 'JPY', 'KRW', 'PYG', 'VND'];
+const IN_THOUSANDTHS = ['BHD', 'JOD', 'KWD', 'OMR', 'TND'];
+
+/** Under a million, and no finer than the unit divides. */
+export const priceScale = (unit: string): Scale => {
+  const finest = IN_THOUSANDTHS.includes(unit) ? 3 : 2;
+  const decimals = WHOLE.includes(unit) ? 0 : finest;
+  return {min: 0, max: 10 ** (6 + decimals) - 1, decimals};
+};
 
 export interface Amount {
   unit: string;
   /** Always whole, so that sums are exact. */
-  hundredths: number;
+  thousandths: number;
 }
+
+/** How many decimals to show: none for a whole sum. */
+export const decimalsOf = ({unit, thousandths}: Amount): number =>
+  thousandths % 1000 ? priceScale(unit).decimals : 0;
 
 /** Credits played one after another at one price. */
 export interface CreditRun extends Amount {
   count: number;
 }
 
-/** A price in hundredths. No price has three decimals, so `1,000` and `1.000` are a thousand. */
-export const readPrice = (text: string): number | null =>
-  readFixed(
+/** `1,000` and `1.000` are a thousand, except in a currency that has three decimals. */
+export const readPrice = (text: string, unit: string): Amount | null => {
+  const scale = priceScale(unit);
+  const units = readFixed(
     text.replace(/^\s*[A-Z]{0,2}\p{Sc}|[\p{Sc}円元원]\s*$/u, ''),
-    PRICE_SCALE,
-    readWholeNumber,
+    scale,
+    scale.decimals === 3 ? readDecimal : readWholeNumber,
   );
+  return units === null
+    ? null
+    : {unit, thousandths: units * 10 ** (3 - scale.decimals)};
+};
 
 export const addCredit = (
   runs: readonly CreditRun[],
   price: Amount,
 ): CreditRun[] => {
   const last = runs.at(-1);
-  return last?.unit === price.unit && last.hundredths === price.hundredths
+  return last?.unit === price.unit && last.thousandths === price.thousandths
     ? [...runs.slice(0, -1), {...last, count: last.count + 1}]
     : [...runs, {...price, count: 1}];
 };
@@ -58,5 +77,5 @@ export const countCredits = (runs: readonly CreditRun[]): number =>
 export const totalsOf = (runs: readonly CreditRun[]): Amount[] =>
   Object.entries(groupBy(runs, run => run.unit)).map(([unit, inUnit]) => ({
     unit,
-    hundredths: sumBy(inUnit, run => run.count * run.hundredths),
+    thousandths: sumBy(inUnit, run => run.count * run.thousandths),
   }));

@@ -6,6 +6,14 @@ export interface Draw {
   drawn: string[];
 }
 
+export const notYetDrawn = (
+  pool: readonly string[],
+  drawn: readonly string[],
+): string[] => {
+  const gone = new Set(drawn);
+  return pool.filter(id => !gone.has(id));
+};
+
 /**
  * Draws evenly from the ids not yet drawn. When they run out the pool is
  * refilled, and one draw still never holds an id twice.
@@ -18,7 +26,7 @@ export const drawFrom = (
 ): Draw => {
   const drawn = new Set(drawnBefore);
   const picks: string[] = [];
-  let left = pool.filter(id => !drawn.has(id));
+  let left = notYetDrawn(pool, drawnBefore);
 
   while (picks.length < Math.min(size, pool.length)) {
     if (!left.length) {

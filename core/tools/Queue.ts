@@ -20,7 +20,7 @@ export const queueSchema = object({
   ahead: setting('ahead'),
   minutes: setting('minutes'),
   cabinets: setting('cabinets'),
-  /** `ahead` as the player last set it, which a reset brings back. */
+  /** `ahead` as the player set it before starting, which a reset brings back. */
   joinedBehind: setting('ahead'),
   /** `turn` ends the wait, and `over` the player's own credit. */
   phase: string()
@@ -108,7 +108,10 @@ export const resetQueue = (queue: Queue): Queue => ({
   ahead: queue.joinedBehind,
 });
 
-/** A new credit length keeps the time that the current credit has already run. */
+/**
+ * A new credit length keeps the time that the current credit has already run.
+ * A change that frees a cabinet ends the wait.
+ */
 export const setQueue = (
   queue: Queue,
   name: QueueSetting,
@@ -116,10 +119,13 @@ export const setQueue = (
 ): Queue => {
   const changed = {...queue, [name]: value};
   const longerMs = creditMs(changed) - creditMs(queue);
+  const freed = creditsToWait(queue) > 0 && creditsToWait(changed) === 0;
+  const goingOn = freed ? 'turn' : queue.phase;
   return {
     ...changed,
-    joinedBehind: name === 'ahead' ? value : queue.joinedBehind,
-    phase: isUnderWay(queue) ? queue.phase : 'ready',
+    joinedBehind:
+      name === 'ahead' && !isUnderWay(queue) ? value : queue.joinedBehind,
+    phase: isUnderWay(queue) ? goingOn : 'ready',
     deadline: queue.deadline + longerMs,
     pausedMs: queue.pausedMs + longerMs,
   };

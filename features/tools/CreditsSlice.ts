@@ -23,7 +23,7 @@ export const creditsSchema = object({
   unit: knownUnit,
   prices: object(Object.fromEntries(UNITS.map(unit => [unit, string()]))),
   runs: array(
-    object({unit: knownUnit, hundredths: whole, count: whole}),
+    object({unit: knownUnit, thousandths: whole, count: whole}),
   ).required(),
 });
 
@@ -45,9 +45,9 @@ export const creditsSlice = createSlice({
     },
     creditAdded: state => {
       const {unit, prices, runs} = state;
-      const hundredths = readPrice(prices[unit] ?? '');
-      if (hundredths !== null) {
-        state.runs = addCredit(runs, {unit, hundredths});
+      const price = readPrice(prices[unit] ?? '', unit);
+      if (price) {
+        state.runs = addCredit(runs, price);
       }
     },
     creditUndone: state => {

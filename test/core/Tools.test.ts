@@ -57,30 +57,47 @@ describe('the queue', () => {
       24 * MINUTE,
     );
   });
+
+  test('ends the wait when the last player ahead leaves, or a cabinet opens', () => {
+    const waiting = startQueue(behind(1, 1), 0);
+    const alone = setQueue(waiting, 'ahead', 0);
+    expect(alone.phase).toBe('turn');
+    expect(setQueue(waiting, 'cabinets', 2).phase).toBe('turn');
+    expect(resetQueue(alone).ahead).toBe(1);
+
+    const playing = startQueue(alone, 4 * MINUTE);
+    expect(leftMs(playing, 4 * MINUTE)).toBe(10 * MINUTE);
+    expect(setQueue(playing, 'cabinets', 2).phase).toBe('running');
+  });
 });
 
 describe('credits', () => {
   test.each([
-    ['1.15', 115],
-    ['1,5 €', 150],
-    ['1,000', 100000],
-    ['15.000', 1500000],
-    ['１００円', 10000],
-    ['NT$30', 3000],
-    ['0', 0],
-    ['0.125', null],
-    ['1$5', null],
-    ['-1', null],
-    ['', null],
-  ])('the price %j is %j hundredths', (text, hundredths) => {
-    expect(readPrice(text)).toBe(hundredths);
+    ['1.15', 'USD', 1150],
+    ['1,5 €', 'EUR', 1500],
+    ['1,000', 'KRW', 1000000],
+    ['15.000', 'IDR', 15000000],
+    ['１００円', 'JPY', 100000],
+    ['NT$30', 'TWD', 30000],
+    ['7.5', 'tokens', 7500],
+    ['0.125', 'KWD', 125],
+    ['1.250', 'KWD', 1250],
+    ['1,250', 'TND', 1250],
+    ['0', 'USD', 0],
+    ['0.125', 'USD', undefined],
+    ['100.5', 'JPY', undefined],
+    ['1$5', 'USD', undefined],
+    ['-1', 'USD', undefined],
+    ['', 'USD', undefined],
+  ])('the price %j in %s is %j thousandths', (text, unit, thousandths) => {
+    expect(readPrice(text, unit)?.thousandths).toBe(thousandths);
   });
 
   test('each keeps its price and unit, and undo takes back the latest', () => {
-    const dime = {unit: 'USD', hundredths: 10};
-    const yen = {unit: 'JPY', hundredths: 10000};
+    const dime = {unit: 'USD', thousandths: 100};
+    const yen = {unit: 'JPY', thousandths: 100000};
     const runs = [dime, dime, yen, dime].reduce(addCredit, []);
-    expect(totalsOf(runs)).toEqual([{unit: 'USD', hundredths: 30}, yen]);
+    expect(totalsOf(runs)).toEqual([{unit: 'USD', thousandths: 300}, yen]);
     expect(totalsOf(undoCredit(undoCredit(undoCredit(runs))))).toEqual([dime]);
   });
 });
@@ -115,6 +132,14 @@ describe('a draw', () => {
       ),
       {seed: 6},
     );
+  });
+
+  test('remembers across a change of filter, and refills only the spent pool', () => {
+    const first = () => 0;
+    const wide = drawFrom([...'abcde'], [], 3, first);
+    const narrow = drawFrom([...'cd'], wide.drawn, 2, first);
+    expect([wide.picks, narrow.picks]).toEqual([[...'abc'], [...'dc']]);
+    expect(drawFrom([...'abe'], narrow.drawn, 1, first).picks).toEqual(['e']);
   });
 
   test('gives every song that is left the same share', () => {

@@ -3,7 +3,7 @@ import {StyleSheet, View, type TextInput} from 'react-native';
 import {describeScale} from '../../../core/text/FixedPoint';
 import {
   countCredits,
-  PRICE_SCALE,
+  priceScale,
   readPrice,
   TOKENS,
   totalsOf,
@@ -41,13 +41,14 @@ const CreditCounterScreen = () => {
   const [refused, setRefused] = useState(false);
   const [resetting, setResetting] = useState(false);
   const typed = prices[unit] ?? '';
-  const hundredths = readPrice(typed);
-  const wrong = hundredths === null && (refused || !!typed);
+  const scale = priceScale(unit);
+  const price = readPrice(typed, unit);
+  const wrong = !price && (refused || !!typed);
 
   const handleAdd = (): void => {
     dispatch(creditAdded());
-    setRefused(hundredths === null);
-    if (hundredths === null) {
+    setRefused(!price);
+    if (!price) {
       priceBox.current?.focus();
     }
   };
@@ -89,7 +90,7 @@ const CreditCounterScreen = () => {
         }}
         right={{
           label: t('tools.credits.next'),
-          value: hundredths === null ? NO_FIGURE : amount({unit, hundredths}),
+          value: price ? amount(price) : NO_FIGURE,
         }}
       />
       <View style={styles.price}>
@@ -97,9 +98,9 @@ const CreditCounterScreen = () => {
           <FigureField
             ref={priceBox}
             label={t('tools.credits.price')}
-            decimals={PRICE_SCALE.decimals}
+            decimals={scale.decimals}
             value={typed}
-            error={wrong ? say(describeScale(PRICE_SCALE)) : undefined}
+            error={wrong ? say(describeScale(scale)) : undefined}
             onChangeText={text => dispatch(priceTyped(text))}
           />
           <SelectField

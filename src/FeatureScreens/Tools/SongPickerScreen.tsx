@@ -1,12 +1,11 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import difference from 'lodash/difference';
 import sample from 'lodash/sample';
 import times from 'lodash/times';
 import {useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Song} from '../../../core/songs/Song';
-import {DRAW_SIZE, drawFrom} from '../../../core/tools/Draw';
+import {DRAW_SIZE, drawFrom, notYetDrawn} from '../../../core/tools/Draw';
 import {
   drawSizeChosen,
   songsDrawn,
@@ -25,6 +24,7 @@ import SongCard from '../Songs/components/SongCard';
 import SongFilterBar from '../Songs/components/SongFilterBar';
 import useSongWords from '../Songs/useSongWords';
 import EmptyPoolView from './components/EmptyPoolView';
+import PickHero from './components/PickHero';
 import ShuffleReel, {REEL_TITLES, SHUFFLE_MS} from './components/ShuffleReel';
 import Stepper from './components/Stepper';
 import ToolPage from './components/ToolPage';
@@ -38,7 +38,7 @@ const SongPickerScreen = () => {
   const {size, picks, drawn} = useAppSelector(state => state.picker);
   const [reel, setReel] = useState<string[] | null>(null);
   const pool = useMemo(() => songs.map(song => song.id), [songs]);
-  const left = useMemo(() => difference(pool, drawn).length, [pool, drawn]);
+  const left = useMemo(() => notYetDrawn(pool, drawn).length, [pool, drawn]);
 
   /** Less those that a later change of filter has ruled out. */
   const songsOf = (ids: string[]): Song[] =>
@@ -65,15 +65,12 @@ const SongPickerScreen = () => {
 
   const renderPicks = () => {
     const shown = songsOf(picks);
+    const Pick = shown.length === 1 ? PickHero : SongCard;
     return shown.length ? (
       <View aria-live="polite" style={styles.picks}>
         {shown.map((song, index) => (
           <Entering key={song.id} index={index}>
-            <SongCard
-              song={song}
-              keepsChart={keepsChart}
-              onPress={handleOpen}
-            />
+            <Pick song={song} keepsChart={keepsChart} onPress={handleOpen} />
           </Entering>
         ))}
       </View>

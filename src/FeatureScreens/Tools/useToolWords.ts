@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {lampName, type Result} from '../../../core/rating/Rating';
 import type {Formula} from '../../../core/rating/Shapes';
 import {writeFixed} from '../../../core/text/FixedPoint';
-import {TOKENS, type Amount} from '../../../core/tools/Credits';
+import {decimalsOf, TOKENS, type Amount} from '../../../core/tools/Credits';
 
 /** Stands where there is no figure yet. */
 export const NO_FIGURE = '–';
@@ -12,27 +12,20 @@ export const NO_FIGURE = '–';
 const SCORE_SIGNS = {points: '', percent: '%', stars: '★'};
 
 // Making a formatter is slow on a phone.
-const formatsFor = memoize((language: string) => {
-  const money = (digits: number) =>
-    memoize(
-      (currency: string) =>
-        new Intl.NumberFormat(language, {
-          style: 'currency',
-          currency,
-          minimumFractionDigits: digits,
-          maximumFractionDigits: digits,
-        }),
-    );
-  return {
-    number: new Intl.NumberFormat(language, {maximumFractionDigits: 4}),
-    time: new Intl.DateTimeFormat(language, {
-      hour: 'numeric',
-      minute: '2-digit',
-    }),
-    wholeMoney: money(0),
-    fineMoney: money(2),
-  };
-});
+const formatsFor = memoize((language: string) => ({
+  number: new Intl.NumberFormat(language, {maximumFractionDigits: 4}),
+  time: new Intl.DateTimeFormat(language, {hour: 'numeric', minute: '2-digit'}),
+  money: memoize(
+    (currency: string, decimals: number) =>
+      new Intl.NumberFormat(language, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+      }),
+    (currency, decimals) => currency + decimals,
+  ),
+}));
 
 interface ToolWords {
   t: TFunction;
@@ -48,17 +41,15 @@ interface ToolWords {
 /** How the tools' figures read in the app's language. */
 const useToolWords = (): ToolWords => {
   const {t, i18n} = useTranslation();
-  const {number, time, wholeMoney, fineMoney} = formatsFor(i18n.language);
+  const {number, time, money} = formatsFor(i18n.language);
   return {
     t,
     number: value => number.format(value),
     time: instant => time.format(instant),
-    amount: ({unit, hundredths}) =>
-      unit === TOKENS
-        ? t('tools.credits.tokens', {count: hundredths / 100})
-        : (hundredths % 100 ? fineMoney : wholeMoney)(unit).format(
-            hundredths / 100,
-          ),
+    amount: sum =>
+      sum.unit === TOKENS
+        ? t('tools.credits.tokens', {count: sum.thousandths / 1000})
+        : money(sum.unit, decimalsOf(sum)).format(sum.thousandths / 1000),
     play: ({score: scale}, {score, lamp}) =>
       scale
         ? number.format(score / 10 ** scale.decimals) + SCORE_SIGNS[scale.unit]

@@ -1,4 +1,8 @@
-import {totalsOf, type CreditRun} from '../../../../core/tools/Credits';
+import {
+  decimalsOf,
+  totalsOf,
+  type CreditRun,
+} from '../../../../core/tools/Credits';
 import CountingFigure from '../../../UIElements/CountingFigure';
 import HeroCard from '../../../UIElements/HeroCard';
 import Label from '../../../UIElements/Label';
@@ -15,18 +19,18 @@ interface CreditTotalsProps {
 
 const CreditTotals = ({runs, unit}: CreditTotalsProps) => {
   const {t, amount} = useToolWords();
-  const [first = {unit, hundredths: 0}, ...others] = totalsOf(runs);
+  const [first = {unit, thousandths: 0}, ...others] = totalsOf(runs);
   // Counting up to a whole sum passes through whole sums only.
-  const step = first.hundredths % 100 ? 1 : 100;
+  const step = 10 ** (3 - decimalsOf(first));
 
   return (
     <HeroCard eyebrow={t('tools.credits.total')}>
       <CountingFigure
         key={first.unit}
         variant={amount(first).length > LARGE_FIGURE ? 'figure' : 'heroFigure'}
-        value={first.hundredths}
+        value={first.thousandths}
         format={passing =>
-          amount({...first, hundredths: Math.round(passing / step) * step})
+          amount({...first, thousandths: Math.round(passing / step) * step})
         }
       />
       {others.map(total => (
