@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 import round from 'lodash/round';
 import {string} from 'yup';
 import {message} from '../../../core/messages/Message';
@@ -87,6 +88,11 @@ export const venueForm: RecordForm<Venue, VenueValues, VenueInput> = {
       const [lat, lon] = values.position;
       return {...values, lat, lon, ...pointOf(values.position)};
     }),
+  // As in a file, a closed day is left out; an empty one would count as an edit.
+  toBody: venue => ({
+    ...venue,
+    hours: pickBy(venue.hours, periods => periods?.length),
+  }),
   toValues: venue => ({
     name: venue.name,
     address: venue.address,
