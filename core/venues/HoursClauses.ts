@@ -1,11 +1,6 @@
+import {spanOf, type Clock, type Span} from './HoursSpan';
 import {DAY_MINUTES, type TimeToken, type Token} from './HoursTokens';
 import {WEEKDAYS, type Weekday} from './Venue';
-
-/** Minutes from the day's start; `close` runs past 24:00 overnight. */
-export interface Span {
-  open: number;
-  close: number;
-}
 
 export interface Clause {
   /** Empty where the clause is only about holidays. */
@@ -19,16 +14,17 @@ const LETTERS: Record<Token['type'], string> = {
   day: 'd',
   weekdays: 'g',
   weekend: 'g',
-  holiday: 'g',
+  holiday: 'h',
   time: 't',
   allDay: 'a',
   closed: 'x',
   to: '-',
   and: '&',
   comma: ',',
-  filler: ' ',
+  everyDay: '',
+  filler: '',
 };
-const DAYS = '(?:d-d|d|g)(?:[,&]*(?:d-d|d|g))*';
+const DAYS = '(?:d-d|[dgh])(?:[,&]*(?:d-d|[dgh]))*';
 const TIMES = '(?:t-t(?:[,&]*t-t)*|a|x)';
 const LONE_TIMES = '(?:t-t|a|x)';
 const PHRASE = new RegExp(`(${DAYS})|${TIMES}`, 'g');
@@ -39,7 +35,9 @@ const DAYS_FIRST = new RegExp(
 // `10-22 Mon-Fri, 9-24 Sat`
 const TIMES_FIRST = new RegExp(`^(?:,*${TIMES},*${DAYS})+,*$`);
 // `10-22 Mon-Fri, Sat 9-24`: the first days could belong to either side.
-const TORN = new RegExp(`^[^dg]*${LONE_TIMES}[dg][dg&-]*,+[dg]`);
+const TORN = new RegExp(
+  `^[^dgh]*${LONE_TIMES}(?:[dgh][dgh&-]*,+[dgh]|,*(?:d-d|g),*[dg])`,
+);
 
 const daysOf = (tokens: Token[]): Weekday[] =>
   tokens.flatMap((token, index): Weekday[] => {
@@ -57,20 +55,7 @@ const daysOf = (tokens: Token[]): Weekday[] =>
     return Array.from({length}, (_, step) => WEEKDAYS[(token.day + step) % 7]);
   });
 
-const spanOf = (from: TimeToken, to: TimeToken): Span | null => {
-  const open = from.minutes;
-  const close = to.minutes + (to.minutes <= open ? DAY_MINUTES : 0);
-  // `5-9pm` and `9-5` leave a half of the day to be guessed.
-  const unclear =
-    (from.needsHalf && to.hasHalf) ||
-    (to.needsHalf && (from.hasHalf || to.bare)) ||
-    (from.needsHalf && from.bare && to.minutes <= open);
-  return unclear || open >= DAY_MINUTES || close - open > DAY_MINUTES
-    ? null
-    : {open, close};
-};
-
-const spansOf = (tokens: Token[]): Span[] | null => {
+const spansOf = (tokens: Token[], clock: Clock): Span[] | null => {
   const spans: Span[] =
     tokens[0].type === 'allDay' ? [{open: 0, close: DAY_MINUTES}] : [];
   for (const [index, token] of tokens.entries()) {
@@ -78,6 +63,7 @@ const spansOf = (tokens: Token[]): Span[] | null => {
       const span = spanOf(
         tokens[index - 1] as TimeToken,
         tokens[index + 1] as TimeToken,
+        clock,
       );
       // Unless joined by "and", overlapping ranges are for different things.
       const joined = tokens[index - 2]?.type === 'and';
@@ -91,7 +77,8 @@ const spansOf = (tokens: Token[]): Span[] | null => {
 };
 
 /** Pairs days with their times, or gives null if that takes a guess. */
-export const readClauses = (tokens: Token[]): Clause[] | null => {
+export const readClauses = (all: Token[], clock: Clock): Clause[] | null => {
+  const tokens = all.filter(({type}) => LETTERS[type]);
   const shape = tokens.map(({type}) => LETTERS[type]).join('');
   const timesFirst = TIMES_FIRST.test(shape);
   if (!timesFirst && (!DAYS_FIRST.test(shape) || TORN.test(shape))) {
@@ -101,7 +88,7 @@ export const readClauses = (tokens: Token[]): Clause[] | null => {
   const spanLists: Span[][] = [];
   for (const {0: phrase, 1: days, index} of shape.matchAll(PHRASE)) {
     const words = tokens.slice(index, index + phrase.length);
-    const spans = days ? null : spansOf(words);
+    const spans = days ? null : spansOf(words, clock);
     if (days) {
       dayLists.push(daysOf(words));
     } else if (spans) {

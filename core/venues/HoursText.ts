@@ -1,5 +1,6 @@
 import {readClauses, type Clause} from './HoursClauses';
-import {DAY_MINUTES, DAY_NAMES, tokenize, type Token} from './HoursTokens';
+import {clockOf} from './HoursSpan';
+import {DAY_MINUTES, DAY_NAMES, tokenize} from './HoursTokens';
 import {
   MONDAY_FIRST,
   WEEKDAYS,
@@ -39,11 +40,17 @@ export const readTime = (text: string): string | null => {
     : null;
 };
 
-/** A later clause may make an exception to an earlier one, but not undo it. */
+/** A later clause may make a narrower exception to an earlier one, no more. */
 const contradicts = (clauses: Clause[]): boolean =>
   clauses.some(({days}, index) => {
-    const later = clauses.slice(index + 1).flatMap(clause => clause.days);
-    return days.length > 0 && days.every(day => later.includes(day));
+    const later = clauses
+      .slice(index + 1)
+      .map(clause => clause.days)
+      .filter(others => others.some(day => days.includes(day)));
+    return (
+      later.some(others => others.length >= days.length) ||
+      (later.length > 0 && days.every(day => later.flat().includes(day)))
+    );
   });
 
 /** Opening hours as people write them in English or Japanese. Never guesses. */
@@ -53,22 +60,24 @@ export const readHours = (typed: string): HoursReading => {
   if (text.length > LONGEST) {
     return unknown;
   }
-  const words = new Set<Token['type']>();
+  const sentences = text.split(/[;；]/).map(tokenize);
+  const tokens = sentences.flatMap(sentence => sentence ?? []);
+  const words = new Set(tokens.map(({type}) => type));
   const clauses: Clause[] = [];
-  for (const sentence of text.split(/[;；]/)) {
-    const tokens = tokenize(sentence);
-    const read = tokens && readClauses(tokens);
-    if (!tokens || !read) {
+  for (const sentence of sentences) {
+    const read = sentence && readClauses(sentence, clockOf(tokens));
+    if (!read) {
       return unknown;
     }
-    tokens.forEach(({type}) => words.add(type));
     clauses.push(...read);
   }
   const week = new Map(
     clauses.flatMap(({days, spans}) => days.map(day => [day, spans] as const)),
   );
-  // 平日 also means "the other days", so a day left out may not be closed.
-  const vague = words.has('weekdays') && clauses.length > 1 && week.size < 7;
+  // `平日10-22`, `土日無休` and `Sat 24 hours` do not close the days left out.
+  const vague =
+    week.size < 7 &&
+    (words.has('weekdays') || words.has('everyDay') || !words.has('time'));
   const hours: Hours = {};
   for (const day of WEEKDAYS) {
     const spans = week.get(day);
@@ -89,6 +98,12 @@ const writePeriods = (periods: Period[] = []): string =>
     .map(({open, close}) => `${open}-${close === '00:00' ? '24:00' : close}`)
     .join(' & ') || 'closed';
 
+/** Times from 10:00 to 12:59 alone do not show that the clock has 24 hours. */
+const showClock = (line: string): string =>
+  /\b(?!1[0-2])\d\d:/.test(line)
+    ? line
+    : line.replace(/1[01]:\d\d/g, '$&am').replace(/12:\d\d/g, '$&pm');
+
 /** One line that `readHours` reads back exactly; empty for unknown hours. */
 export const writeHours = (hours: Hours): string => {
   const runs: {first: Weekday; last: Weekday; times: string}[] = [];
@@ -102,12 +117,13 @@ export const writeHours = (hours: Hours): string => {
     }
   }
   if (runs.length === 1) {
-    return hours[0]?.length ? runs[0].times : '';
+    return hours[0]?.length ? showClock(runs[0].times) : '';
   }
-  return runs
+  const line = runs
     .map(
       ({first, last, times}) =>
         `${DAY_NAMES[first]}${first === last ? '' : `-${DAY_NAMES[last]}`} ${times}`,
     )
     .join('; ');
+  return showClock(line);
 };

@@ -24,6 +24,7 @@ export type Token =
         | 'weekdays'
         | 'weekend'
         | 'holiday'
+        | 'everyDay'
         | 'allDay'
         | 'closed'
         | 'to'
@@ -33,40 +34,39 @@ export type Token =
     };
 
 const timeToken = (match: RegExpExecArray): TimeToken | null => {
-  const [whole, before = '', hourText, colonMinutes, kanjiMinutes, after] =
+  const [whole, night, before, hourText, colonMinutes, kanjiMinutes, after] =
     match;
   const hour = Number(hourText);
   const minute =
     kanjiMinutes === '半' ? 30 : Number(colonMinutes ?? kanjiMinutes ?? 0);
-  const hasHalf = !!after || before.includes('午');
+  const hasHalf = !!(before ?? after);
   if (minute > 59 || (hasHalf && hour > 12)) {
     return null;
   }
   // Japanese counts on through twelve, so 午前12時 is noon to some and midnight to others.
-  if (before.includes('午') && hour === 12) {
+  if ((before && hour === 12) || (before === '夜' && hour < 5)) {
     return null;
   }
-  const afternoon = after === 'p' || before.includes('午後');
-  const lateNight = before.startsWith('深夜');
+  const afternoon = /[p後夜]/.test(before ?? after ?? '');
   let hours = hasHalf ? (hour % 12) + (afternoon ? 12 : 0) : hour;
-  if (lateNight && hour <= 12) {
+  if (night === '深夜' && hours <= 12) {
     hours += hour < 7 ? 24 : 12;
-  } else if (before.startsWith('翌') && hours < 24) {
+  } else if (night?.startsWith('翌') && hours < 24) {
     hours += 24;
   }
   return {
     type: 'time',
     minutes: hours * 60 + minute,
     hasHalf,
-    needsHalf: !hasHalf && !before && hour <= 12 && hourText[0] !== '0',
+    needsHalf: !hasHalf && !night && hour <= 12 && hourText[0] !== '0',
     bare: whole === hourText,
   };
 };
 
-const namedTime = (minutes: number, hasHalf: boolean): TimeToken => ({
+const namedTime = (minutes: number): TimeToken => ({
   type: 'time',
   minutes,
-  hasHalf,
+  hasHalf: true,
   needsHalf: false,
   bare: false,
 });
@@ -84,23 +84,28 @@ const WORDS: Word[] = [
     /24 ?[/x] ?7(?![\d:])|24 ?(hours?|hrs?|h)\b|all day|24時間(営業)?/y,
     {type: 'allDay'},
   ],
-  [/(12 ?)?(noon|midday)/y, namedTime(12 * 60, true)],
-  [/(12 ?)?midnight/y, namedTime(0, false)],
+  // A date, not an hour before Monday or Sunday.
+  [/\d\d?[月日]/y, () => null],
+  [/(12 ?)?(noon|midday)|正午/y, namedTime(12 * 60)],
+  [/(12 ?)?midnight/y, namedTime(0)],
   [
-    /((?:翌[日朝]?|深夜)?(?:午[前後])?)(\d\d?)(?:[:.](\d\d)(?::00)?|時(?:(\d\d?|半)分?)?)?(?!\d)(?: ?([ap])\.?m\b\.?)?/y,
+    /(翌[日朝]?|深夜)?(?:(午[前後]|[朝夜]|[ap]m) ?)?(\d\d?)(?:[:.](\d\d)(?::00)?|時(?:(\d\d?|半)分?)?)?(?!\d)(?: ?([ap])\.?m\b\.?)?/y,
     timeToken,
   ],
+  // By itself, 休日 could also mean a closing day.
+  [/土(?=・?休日)/y, {type: 'weekend'}],
   [
-    /[祝休]前日?|祝日前日?|祝祭日|[祝祭]日?|[春夏冬]休み|年末年始|((public|school|bank) )?holidays?( eves?)?|ph\b/y,
+    /(?<=土・?)休日|[祝休]前日?|祝日前日?|祝祭日|[祝祭]日?|[春夏冬]休み|年末年始|((public|school|bank) )?holidays?( eves?)?|ph\b/y,
     {type: 'holiday'},
   ],
   [/平日|weekdays?/y, {type: 'weekdays'}],
   [/週末|weekends?/y, {type: 'weekend'}],
-  [/定休日?|休[業館]日?|休み|closed|off\b/y, {type: 'closed'}],
   [
-    /毎日|全日|(年中)?無休|営業(時間)?|まで|daily|every ?day|(open|from|on)\b|[ :.([【]/y,
-    {type: 'filler'},
+    /毎日|全日|(年中)?無休|定休日[ :]*(なし|無し)|daily|every ?day|7 days( a week)?/y,
+    {type: 'everyDay'},
   ],
+  [/定休日?|休[業館]日?|休み|closed|off\b/y, {type: 'closed'}],
+  [/営業(時間)?|まで|は|(open|from|on)\b|[ :.([<【]/y, {type: 'filler'}],
   [
     /([日月火水木金土])(曜日?)?/y,
     ([, day]) => dayToken(DAY_KANJI.indexOf(day)),
@@ -114,9 +119,9 @@ const WORDS: Word[] = [
         ),
       ),
   ],
-  [/[-~〜‐–—―−ー]|から|(to|till|until|through|thru)\b/y, {type: 'to'}],
+  [/[-~〜‐–—―−ー→]|から|(to|till|until|through|thru)\b/y, {type: 'to'}],
   [/[&+・·]|及び|と|and\b/y, {type: 'and'}],
-  [/[,、。/|\n)\]】]/y, {type: 'comma'}],
+  [/[,、。/|\n)\]>】]/y, {type: 'comma'}],
 ];
 
 /** The words of a line of opening hours, or null if any of it is not one. */
@@ -140,9 +145,7 @@ export const tokenize = (typed: string): Token[] | null => {
     if (!token) {
       return null;
     }
-    if (token.type !== 'filler') {
-      tokens.push(token);
-    }
+    tokens.push(token);
   }
-  return tokens;
+  return tokens.filter(({type}) => type !== 'filler');
 };
