@@ -47,5 +47,4 @@ export const songSchema = object({
   charts: array(chartSchema).min(1).max(MAX_CHARTS).required(),
 });
 
-export type ChartInput = InferType<typeof chartSchema>;
 export type SongInput = InferType<typeof songSchema>;

@@ -48,9 +48,8 @@ export interface Change<Kind extends FeedKind> {
   onProgress?: (done: number) => void;
 }
 
+/** Where every count is 0, no revision was made. */
 export interface Written<Kind extends FeedKind> {
-  /** The history entry; null when all was already so, and nothing was written. */
-  entryId: string | null;
   /** Each of `save` as it is now stored. */
   records: FeedRecords[Kind][];
   added: number;
@@ -133,7 +132,7 @@ const applyChange = async <Kind extends FeedKind>(
   }
 
   if (!counts.added && !counts.updated && !counts.deleted) {
-    return {entryId: null, records, ...counts};
+    return {records, ...counts};
   }
   await tx.update(revisionCounter).set({revision});
   await tx.insert(historyEntries).values({
@@ -145,7 +144,7 @@ const applyChange = async <Kind extends FeedKind>(
     ...stamp,
     ...counts,
   });
-  return {entryId: stamp.id, records, ...counts};
+  return {records, ...counts};
 };
 
 /** Waits for the writer before this one, and gives the revision that it left. */

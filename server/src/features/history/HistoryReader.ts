@@ -12,7 +12,7 @@ import {readRecordsById} from '../catalogue/CatalogueReader';
 import {sameContent} from '../catalogue/Drafts';
 import {historyEntries, historyRecords} from './HistoryTables';
 
-export type EntryRow = typeof historyEntries.$inferSelect;
+type EntryRow = typeof historyEntries.$inferSelect;
 
 const later = alias(historyRecords, 'later');
 
