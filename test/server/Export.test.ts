@@ -53,6 +53,10 @@ const CATALOGUE = {
       "'=1",
       '010',
       '5-10',
+      'True',
+      '3月9日',
+      '19,November',
+      '10,000',
       '\u3000',
       '\ufffd',
       'a_x0041_<\u0001',
@@ -118,8 +122,18 @@ test.each(['csv', 'tsv', 'xlsx'])(
 
 test('text that a spreadsheet would run or rewrite is marked as text', async () => {
   const songs = await exported('songs');
-  for (const cell of ['=∴NOMADE∵OTION=', "'=1", '010', '5-10', '7.20']) {
-    expect(songs).toContain(`,'${cell},`);
+  for (const cell of [
+    '=∴NOMADE∵OTION=',
+    "'=1",
+    '010',
+    '5-10',
+    '7.20',
+    'True',
+    '3月9日',
+    '19,November',
+    '10,000',
+  ]) {
+    expect(songs.replaceAll('"', '')).toContain(`,'${cell},`);
   }
   expect(await exported('venues')).toContain(',-37.812');
 });
@@ -165,6 +179,50 @@ test('a copied row must lose its id, and a game cannot take the name of another'
   });
 });
 
+test('a mistyped difficulty is a fault in an export too', async () => {
+  const songs = (await exported('songs')).replace('MASTER', 'MASTR');
+  expect((await bringIn(server.db, 'songs', songs)).faults).toEqual([
+    '2 difficulty unknownDifficulty',
+  ]);
+});
+
+test("an export's points are converted only where they were typed over", async () => {
+  const options = {datum: 'gcj02'};
+  await bringIn(
+    server.db,
+    'venues',
+    'name,address,lat,lon\nA,1,39.915,116.404',
+  );
+  const text = await exported('venues');
+  expect(
+    (await bringIn(server.db, 'venues', text, options)).records.updated,
+  ).toBe(0);
+  await bringIn(
+    server.db,
+    'venues',
+    text.replace('39.915,116.404', '31.23,121.47'),
+    options,
+  );
+  expect((await contentOf(server.db, 'venues'))[0].lon).toBeCloseTo(
+    121.4655,
+    3,
+  );
+});
+
+test('machines keep their exported ids, unless another could have the same', async () => {
+  const file = `name,address,lat,lon,game,version,id,revision,machine_id
+A,1,1,1,CHUNITHM,SUN,a,1,a-0
+A,1,1,1,CHUNITHM,AIR,a,1,a-b-0
+A,1,1,1,CHUNITHM,NEW,a,1,
+AB,2,1,1,CHUNITHM,SUN,a-b,1,a-b-0
+AB,2,1,1,CHUNITHM,AIR,a-b,1,a-b-1/2`;
+  await bringIn(server.db, 'venues', file);
+  const [a, b] = await contentOf(server.db, 'venues');
+  expect([...a.machines, ...b.machines].map(({id}) => id).join(' ')).toMatch(
+    /^a-0 a-\w{4}1 a-\w{4}2 a-b-0 a-b-\w{4}1$/,
+  );
+});
+
 test('an old export undoes neither an edit nor a deletion', async () => {
   const old = await exported('venues');
   const [machine] = (await contentOf(server.db, 'venues'))[1].machines;
@@ -192,18 +250,19 @@ test("another server's ids, and a list's own, double nothing", async () => {
 
 test('the command exports, imports, and fails with the cause', async () => {
   const folder = await mkdtemp(path.join(tmpdir(), 'beatroam-'));
+  const env = {...process.env, DATABASE_URL: server.url, INIT_CWD: folder};
   const admin = (...words) =>
     promisify(execFile)(
       process.execPath,
       ['--import', 'tsx', 'server/src/admin.ts', ...words],
-      {
-        env: {...process.env, DATABASE_URL: server.url, INIT_CWD: folder},
-      },
+      {env},
     );
   try {
     await admin('export', 'venues', 'all.xlsx');
+    // As npm passes on a --dry-run that was typed without the `--`.
+    env.npm_config_dry_run = 'true';
     expect((await admin('import', 'venues', 'all.xlsx')).stdout).toContain(
-      'Venues: 0 added, 0 updated, 2 unchanged, 0 skipped',
+      'would give:\nVenues: 0 added, 0 updated, 2 unchanged, 0 skipped',
     );
 
     await writeFile(

@@ -1,4 +1,4 @@
-import {zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import writeExcelFile from 'write-excel-file/universal';
 import {readGrids} from '../../server/src/features/imports/files/Table';
 import {
@@ -120,6 +120,37 @@ test('a workbook gives it too, and what was left out is named', async () => {
   await expectCleanResult();
 });
 
+test.each([
+  ['in a Japanese era', 46241, '[$-411]ggge/m/d', '0'],
+  ['from 1904, by Excel', 44779, 'yyyymmdd', '1'],
+  ['from 1904, by LibreOffice', 44779, 'dd.mm.yy', 'true'],
+])("so do a formula's number and a date %s", async (_, value, format, flag) => {
+  const row = GRID[1].with(2, {value, format}).with(5, 13.700000000000001);
+  const parts = unzipSync(
+    new Uint8Array(await workbook({Songs: GRID.with(1, row)})),
+  );
+  parts['xl/workbook.xml'] = strToU8(
+    strFromU8(parts['xl/workbook.xml']).replace(
+      '<workbookPr',
+      `$& date1904="${flag}"`,
+    ),
+  );
+  await songs(zipSync(parts));
+  await expectCleanResult();
+});
+
+test('a failed formula, and a level saved as a date, are faults', async () => {
+  const file = `game;title;artist;difficulty;level
+GITADORA;A;#N/A;DRUM;7
+GITADORA;B;#BEZUG!;DRUM;07. Feb
+GITADORA;3月9日;#1;DRUM;7,20`;
+  expect((await songs(file)).faults).toEqual([
+    '2 artist errorValue',
+    '3 artist errorValue',
+    '3 level rewritten',
+  ]);
+});
+
 test('coordinates are found under their other names', async () => {
   await bringIn(
     server.db,
@@ -186,10 +217,41 @@ test.each([
   });
 });
 
-test('a list of venues is not taken for games', async () => {
-  await expect(
-    bringIn(server.db, 'games', 'name,address,lat,lon\nA,1 Road,1,1'),
-  ).rejects.toThrow('otherKind');
+test.each(['name,address\nA,1 Road', CLEAN])(
+  'a list of venues or songs is not taken for games',
+  async content => {
+    await expect(bringIn(server.db, 'games', content)).rejects.toThrow(
+      'otherKind',
+    );
+  },
+);
+
+test('a line under a list of games does not become a game unnoticed', async () => {
+  const footers = [
+    'Total: 3',
+    '※2026年8月現在',
+    'Stand 07.08.2026',
+    '---',
+    'Ask Ann about new games.',
+  ];
+  const {faults, assumed} = await bringIn(
+    server.db,
+    'games',
+    [
+      'Game;Difficulties',
+      'A;EASY, HARD',
+      'B;EASY｜HARD',
+      'Total Beat: Encore',
+      ...footers,
+    ].join('\n'),
+    {skipInvalid: true},
+  );
+  expect(faults).toEqual(footers.map((_, at) => `${at + 5} null footer`));
+  expect(assumed.bareGames).toBe('Total Beat: Encore');
+  expect((await contentOf(server.db, 'games')).slice(0, 2)).toMatchObject([
+    {difficultyNames: ['EASY', 'HARD']},
+    {difficultyNames: ['EASY', 'HARD']},
+  ]);
 });
 
 test('faults give the line in the file, past a cell of several lines', async () => {

@@ -121,6 +121,26 @@ test('hours that say more are kept as a note, until other hours outdate it', asy
   expect(await hoursAfter('10am-2am')).toEqual(['10:00-02:00', null]);
 });
 
+test("new hours keep a maintainer's own note, and an address its venue in any width", async () => {
+  await bringIn(
+    server.db,
+    'venues',
+    `name,address,lat,lon,hours,hours_note\n${AT},10-22 祝9-22,Side door`,
+  );
+  for (const [text, hoursNote] of [
+    ['10-22 祝9-22', '10-22 祝9-22\nSide door'],
+    ['10-23 祝9-23', '10-23 祝9-23\nSide door'],
+    ['10:30～', '10:30～\nSide door'],
+    ['10-22 祝8-22', '10-22 祝8-22\nSide door'],
+    ['24/7', 'Side door'],
+  ]) {
+    await venues([`${AT.replace('1 ', '１\u3000')},,,,,${text}`]);
+    expect(await stored('venues')).toMatchObject([
+      {address: '1 Road', hoursNote},
+    ]);
+  }
+});
+
 test('points from Chinese maps are converted, in China only', async () => {
   await venues(['Beijing,1,39.91640428,116.41024450', 'Osaka,2,34.7,135.5'], {
     datum: 'gcj02',
@@ -157,8 +177,26 @@ test('a song is told by its game, title and artist, and takes its first filled v
     'game,title,difficulty,level\nCHUNITHM,LINK,MASTER,11+\nCHUNITHM,Link,MASTR,1';
   expect(await bringIn(server.db, 'songs', levels)).toMatchObject({
     records: {added: 0, updated: 1},
-    faults: ['3 id severalRecords', '3 difficulty oneOf'],
+    faults: ['3 artist severalSongs', '3 difficulty unknownDifficulty'],
   });
+});
+
+test('a song is not doubled because a row, a file or the stored song lacks its artist', async () => {
+  await songs([
+    'CHUNITHM,A,Ann,EXPERT,9',
+    'CHUNITHM,A,,MASTER,12',
+    'CHUNITHM,B,,MASTER,7',
+  ]);
+  expect(
+    await songs([
+      'CHUNITHM,A,,MASTER,12,900',
+      'CHUNITHM,B,Bo,MASTER,7,,,200-130',
+    ]),
+  ).toMatchObject({records: {added: 0, updated: 2}, assumed: {byTitle: 2}});
+  expect(await stored('songs')).toMatchObject([
+    {artist: 'Ann', charts: [{level: '9'}, {notes: 900}]},
+    {artist: 'Bo', bpm: 200, bpmMin: 130},
+  ]);
 });
 
 test('a new level changes its chart, unless the game repeats that difficulty', async () => {

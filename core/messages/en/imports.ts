@@ -25,6 +25,11 @@ export default {
       'This row has more cells than the header. Put text that holds a comma in quotation marks.',
     rewritten:
       'The spreadsheet took this for a date or a formula. Format the column as text and type it again.',
+    errorValue: 'A formula failed here. Mend it, or empty the cell.',
+    footer:
+      'This looks like a note, not a game. Remove the row, or give the game a colour.',
+    unknownDifficulty:
+      'The game has no such difficulty. Add it to the game first, or use one of: {{values}}.',
     unknownGame: 'There is no game of this name. Add or import the game first.',
     nameTaken: 'Another game has this name.',
     newVersion:
@@ -33,6 +38,7 @@ export default {
       'This could replace several machines. Change the version in an export.',
     severalRecords:
       'Several records match this row. Edit an export, which has their ids.',
+    severalSongs: 'Several songs have this title. Name the artist.',
     idTwice: 'Line {{line}} has this id too. Leave it empty in a new row.',
     tooManyRows: 'One venue or song can have at most {{max}} rows.',
     stale:
@@ -43,6 +49,7 @@ export default {
   assumed: {
     unknownColumns: 'Unknown columns, ignored: {{names}}',
     otherSheets: 'Other sheets, ignored: {{names}}',
+    bareGames: 'New games with only a name: {{names}}',
     foreignIds: 'Rows with an unknown id, matched by name: {{count, number}}',
     repeated:
       'Repeated rows, counted once: {{count, number}} (first on line {{line}})',
@@ -58,6 +65,8 @@ export default {
       'Hours that name holidays, also kept as a note: {{count, number}}',
     unreadHours:
       'Hours not understood, kept only as a note: {{count, number}} (first on line {{line}})',
+    byTitle:
+      'Songs matched by title, as an artist was missing: {{count, number}} (first on line {{line}})',
     undated: 'New songs without a date: {{count, number}}',
     bpmRange: 'BPM ranges, read as lowest and highest: {{count, number}}',
     unreadBpm:

@@ -27,6 +27,12 @@ export default {
       'この行は見出しよりセルが多くなっています。カンマを含む文字列は引用符で囲んでください。',
     rewritten:
       '表計算ソフトが日付か数式に変換しています。列の書式を文字列にして入力し直してください。',
+    errorValue:
+      '数式がエラーになっています。修正するか、セルを空欄にしてください。',
+    footer:
+      'ゲーム名ではなく注記のようです。行を削除するか、ゲームのカラーを入力してください。',
+    unknownDifficulty:
+      'このゲームにはない難易度です。先にゲームに追加するか、次から選んでください：{{values}}',
     unknownGame:
       'この名前のゲームはありません。先にゲームを追加するか取り込んでください。',
     nameTaken: '同じ名前のゲームがすでにあります。',
@@ -36,6 +42,8 @@ export default {
       '置き換え先の筐体が複数あります。書き出したファイルでバージョンを変更してください。',
     severalRecords:
       'この行に一致するデータが複数あります。IDの入った書き出しファイルを編集してください。',
+    severalSongs:
+      'この曲名の楽曲が複数あります。アーティストを入力してください。',
     idTwice:
       '{{line}}行目にも同じIDがあります。新しい行では空欄にしてください。',
     tooManyRows: '1つの店舗・楽曲につき{{max}}行までです。',
@@ -47,6 +55,7 @@ export default {
   assumed: {
     unknownColumns: '無視した不明な列：{{names}}',
     otherSheets: '無視したシート：{{names}}',
+    bareGames: '名前しかない新しいゲーム：{{names}}',
     foreignIds: 'IDが不明なため名前で照合した行：{{count, number}}',
     repeated:
       '重複のため1件とみなした行：{{count, number}}（最初は{{line}}行目）',
@@ -61,6 +70,8 @@ export default {
     holidayHours: '祝日を含むため補足にも残した営業時間：{{count, number}}',
     unreadHours:
       '読み取れず補足にのみ残した営業時間：{{count, number}}（最初は{{line}}行目）',
+    byTitle:
+      'アーティストがないため曲名で照合した楽曲：{{count, number}}（最初は{{line}}行目）',
     undated: '追加日のない新しい楽曲：{{count, number}}',
     bpmRange: '最低値と最高値として読んだBPMの範囲：{{count, number}}',
     unreadBpm: '読み取れず省いたBPM：{{count, number}}（最初は{{line}}行目）',

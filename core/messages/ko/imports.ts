@@ -26,6 +26,11 @@ export default {
       '이 행은 머리글보다 셀이 많아요. 쉼표가 든 텍스트는 따옴표로 묶어 주세요.',
     rewritten:
       '스프레드시트가 날짜나 수식으로 바꿨어요. 열 서식을 텍스트로 바꾸고 다시 입력해 주세요.',
+    errorValue: '수식에 오류가 있어요. 고치거나 셀을 비워 주세요.',
+    footer:
+      '게임이 아니라 메모 같아요. 행을 지우거나 게임의 색상을 입력해 주세요.',
+    unknownDifficulty:
+      '이 게임에 없는 난이도예요. 게임에 먼저 추가하거나 다음 중에서 골라 주세요: {{values}}',
     unknownGame:
       '이 이름의 게임이 없어요. 게임을 먼저 추가하거나 가져와 주세요.',
     nameTaken: '같은 이름의 게임이 이미 있어요.',
@@ -35,6 +40,7 @@ export default {
       '교체 대상 기체가 여러 개예요. 내보낸 파일에서 버전을 바꿔 주세요.',
     severalRecords:
       '이 행과 일치하는 항목이 여러 개예요. ID가 들어 있는 내보낸 파일을 편집해 주세요.',
+    severalSongs: '이 제목의 곡이 여러 개예요. 아티스트를 입력해 주세요.',
     idTwice: '{{line}}행에도 같은 ID가 있어요. 새 행에서는 비워 두세요.',
     tooManyRows: '오락실이나 곡 하나에 최대 {{max}}행까지 쓸 수 있어요.',
     stale:
@@ -45,6 +51,7 @@ export default {
   assumed: {
     unknownColumns: '알 수 없어 무시한 열: {{names}}',
     otherSheets: '무시한 다른 시트: {{names}}',
+    bareGames: '이름만 있는 새 게임: {{names}}',
     foreignIds: 'ID를 몰라 이름으로 찾은 행: {{count, number}}',
     repeated: '중복이라 한 번만 센 행: {{count, number}}(처음은 {{line}}행)',
     disagreed:
@@ -59,6 +66,8 @@ export default {
       '공휴일이 있어 참고 사항에도 남긴 영업시간: {{count, number}}',
     unreadHours:
       '읽지 못해 참고 사항으로만 남긴 영업시간: {{count, number}}(처음은 {{line}}행)',
+    byTitle:
+      '아티스트가 없어 제목으로 찾은 곡: {{count, number}}(처음은 {{line}}행)',
     undated: '날짜가 없는 새 곡: {{count, number}}',
     bpmRange: '최저와 최고로 읽은 BPM 범위: {{count, number}}',
     unreadBpm: '읽지 못해 뺀 BPM: {{count, number}}(처음은 {{line}}행)',

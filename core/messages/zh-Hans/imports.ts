@@ -21,11 +21,16 @@ export default {
     missing: '这是必填项，但单元格为空。',
     extraCells: '该行的单元格比表头多。含逗号的文本请加上引号。',
     rewritten: '表格软件把它当成了日期或公式。请将该列设为文本格式后重新输入。',
+    errorValue: '这里的公式出错了。请修正公式或清空单元格。',
+    footer: '这一行像是备注，而不是游戏。请删除该行，或填写游戏的颜色。',
+    unknownDifficulty:
+      '该游戏没有这个难度。请先在游戏中添加，或从以下选择：{{values}}',
     unknownGame: '没有该名称的游戏，请先添加或导入游戏。',
     nameTaken: '已有其他游戏使用该名称。',
     newVersion: '该机厅已有此游戏的其他版本。请选择新版本是替换还是新增。',
     severalMachines: '可能被替换的机台不止一个。请在导出的文件中修改版本。',
     severalRecords: '有多条记录与该行匹配。请编辑带有 ID 的导出文件。',
+    severalSongs: '有多首曲目使用该曲名，请填写曲师。',
     idTwice: '第 {{line}} 行也有这个 ID。新增的行请留空。',
     tooManyRows: '每家机厅或每首曲目最多 {{max}} 行。',
     stale: '该记录在导出后被编辑过。请重新导出，或清空 revision 以覆盖。',
@@ -34,6 +39,7 @@ export default {
   assumed: {
     unknownColumns: '已忽略未知的列：{{names}}',
     otherSheets: '已忽略其他工作表：{{names}}',
+    bareGames: '只有名称的新游戏：{{names}}',
     foreignIds: 'ID 未知、改按名称匹配的行：{{count, number}}',
     repeated: '重复而只计一次的行：{{count, number}}（首次在第 {{line}} 行）',
     disagreed:
@@ -47,6 +53,8 @@ export default {
     holidayHours: '提到节假日、同时保留为备注的营业时间：{{count, number}}',
     unreadHours:
       '无法识别、仅保留为备注的营业时间：{{count, number}}（首次在第 {{line}} 行）',
+    byTitle:
+      '缺少曲师、改按曲名匹配的曲目：{{count, number}}（首次在第 {{line}} 行）',
     undated: '没有日期的新曲目：{{count, number}}',
     bpmRange: '按最低和最高值读取的 BPM 范围：{{count, number}}',
     unreadBpm:

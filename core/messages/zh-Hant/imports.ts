@@ -21,11 +21,16 @@ export default {
     missing: '這是必填欄位，但儲存格是空的。',
     extraCells: '這一列的儲存格比標題列多。含逗號的文字請加上引號。',
     rewritten: '試算表把它當成了日期或公式。請將該欄設為文字格式後重新輸入。',
+    errorValue: '這裡的公式有錯誤。請修正公式或清空儲存格。',
+    footer: '這一列像是備註，而不是遊戲。請刪除該列，或填入遊戲的顏色。',
+    unknownDifficulty:
+      '這款遊戲沒有這個難度。請先在遊戲中新增，或從以下選擇：{{values}}',
     unknownGame: '沒有這個名稱的遊戲，請先新增或匯入遊戲。',
     nameTaken: '已有其他遊戲使用這個名稱。',
     newVersion: '這家店已有該遊戲的其他版本。請選擇新版本要取代還是新增。',
     severalMachines: '可能被取代的機台不只一個。請在匯出的檔案中修改版本。',
     severalRecords: '有多筆資料符合這一列。請編輯含有 ID 的匯出檔案。',
+    severalSongs: '有多首歌曲使用這個曲名，請填入曲師。',
     idTwice: '第 {{line}} 列也有這個 ID。新的資料列請留空。',
     tooManyRows: '每家店或每首歌最多 {{max}} 列。',
     stale: '這筆資料在匯出後被編輯過。請重新匯出，或清空 revision 以覆寫。',
@@ -35,6 +40,7 @@ export default {
   assumed: {
     unknownColumns: '已忽略不明的欄：{{names}}',
     otherSheets: '已忽略其他工作表：{{names}}',
+    bareGames: '只有名稱的新遊戲：{{names}}',
     foreignIds: 'ID 不明、改以名稱比對的列：{{count, number}}',
     repeated: '重複而只算一次的列：{{count, number}}（最早在第 {{line}} 列）',
     disagreed:
@@ -48,6 +54,8 @@ export default {
     holidayHours: '提到假日、同時保留為備註的營業時間：{{count, number}}',
     unreadHours:
       '無法解讀、只保留為備註的營業時間：{{count, number}}（最早在第 {{line}} 列）',
+    byTitle:
+      '缺少曲師、改以曲名比對的歌曲：{{count, number}}（最早在第 {{line}} 列）',
     undated: '沒有日期的新歌曲：{{count, number}}',
     bpmRange: '視為最低與最高值的 BPM 範圍：{{count, number}}',
     unreadBpm:

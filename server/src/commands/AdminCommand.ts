@@ -29,6 +29,9 @@ export const withDatabase = async <Result>(
 
 export const describeFailure = (error: Error): string => {
   if (error instanceof Refusal) {
+    if (error.reason.key === 'imports.file.encoding') {
+      return `${say(error.reason)}\nFor example: --encoding shift_jis, windows-1252 or utf-16.`;
+    }
     const faults = Object.entries(error.faults ?? {});
     return faults.length
       ? faults.map(([field, fault]) => `${field}: ${say(fault)}`).join('\n')

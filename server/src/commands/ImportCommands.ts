@@ -19,9 +19,13 @@ import {createProgressLine, printResult} from './ImportReport';
 const MAX_FILE_BYTES = 100 * MEGABYTE;
 
 export const openImportFile = async (location: string): Promise<ImportFile> => {
+  const found = await stat(location).catch(() => null);
+  if (!found || found.isDirectory()) {
+    throw new Error(`There is no file at ${location}.`);
+  }
   // A pipe has no size, so reading also stops one byte past the limit.
   const bytes =
-    (await stat(location)).size <= MAX_FILE_BYTES &&
+    found.size <= MAX_FILE_BYTES &&
     (await buffer(createReadStream(location, {end: MAX_FILE_BYTES})));
   if (!bytes || bytes.length > MAX_FILE_BYTES) {
     throw tooLarge(MAX_FILE_BYTES);
@@ -71,7 +75,12 @@ export const addImportCommands = (program: Command): void => {
     .description('add and update games, venues or songs from a file')
     .addArgument(kind)
     .argument('<file>', 'a CSV, TSV or XLSX file', locate)
-    .option('--dry-run', 'report what would change, and write nothing')
+    .option(
+      '--dry-run',
+      'report what would change, and write nothing',
+      // Typed without the `--` before it, npm keeps the flag for itself.
+      process.env.npm_config_dry_run === 'true',
+    )
     .option('--skip-invalid', 'bring in the valid rows despite invalid ones')
     .addOption(
       new Option(

@@ -17,7 +17,7 @@ export const excerpt = (text: string, length = 80): string =>
 export class Findings {
   private readonly faults: ImportFault[] = [];
   private readonly faultyRows = new Set<Row>();
-  private readonly leftOut: Message[] = [];
+  private readonly named: Message[] = [];
   private readonly assumed = new Map<
     Assumption,
     {count: number; line: number}
@@ -46,10 +46,13 @@ export class Findings {
     });
   }
 
-  leaveOut(what: 'unknownColumns' | 'otherSheets', all: string[]): void {
+  name(
+    what: 'unknownColumns' | 'otherSheets' | 'bareGames',
+    all: string[],
+  ): void {
     const names = excerpt(all.filter(Boolean).join(', '), 500);
     if (names) {
-      this.leftOut.push(message(`imports.assumed.${what}`, {names}));
+      this.named.push(message(`imports.assumed.${what}`, {names}));
     }
   }
 
@@ -61,7 +64,7 @@ export class Findings {
         ({cause}) => cause.key === 'imports.faults.newVersion',
       ),
       assumptions: [
-        ...this.leftOut,
+        ...this.named,
         ...[...this.assumed].map(([assumption, values]) =>
           message(`imports.assumed.${assumption}`, values),
         ),

@@ -73,7 +73,7 @@ export const importFile = async <Kind extends FeedKind>(
 ): Promise<ImportResult> => {
   onProgress?.({stage: 'reading', percent: 0});
   const findings = new Findings();
-  const table = readTable(
+  const rows = readTable(
     await readGrids(file, options.encoding),
     kind,
     findings,
@@ -85,7 +85,7 @@ export const importFile = async <Kind extends FeedKind>(
     write?: CatalogueEdit['write'],
   ): Promise<ImportResult> => {
     const {drafts, ...counts} = KINDS[kind].plan({
-      ...table,
+      rows,
       stored: await readRecords(tx, kind),
       deletedIds: await readDeletedIds(tx, kind),
       games: await readRecords(tx, 'games'),

@@ -23,12 +23,6 @@ export type Column = (typeof COLUMNS)[FeedKind][number];
 /** A file's row: the trimmed text of its kind's columns, `''` where empty. */
 export type Row = Record<Column, string> & {line: number};
 
-export interface Table {
-  /** Those that the file has. */
-  columns: Column[];
-  rows: Row[];
-}
-
 export type ExportRow = Partial<Record<Column, string | number | null>>;
 
 interface Layout {
@@ -52,8 +46,16 @@ export const LAYOUTS: Record<FeedKind, Layout> = {
   },
 };
 
-/** Heeded where a file lacks the column's own name; the first found wins. */
-export const OTHER_NAMES: Partial<Record<Column, string[]>> = {
+const GAME_NAMES = [
+  'game name',
+  'game title',
+  'ゲーム',
+  'ゲーム名',
+  '機種',
+  '機種名',
+];
+
+const OTHER_NAMES: Partial<Record<Column, string[]>> = {
   name: [
     'venue',
     'venue name',
@@ -67,21 +69,29 @@ export const OTHER_NAMES: Partial<Record<Column, string[]>> = {
   portal_url: ['portal'],
   difficulties: ['difficulty names'],
   rating_formula: ['formula'],
-  address: ['street address', '住所'],
+  address: ['street address', '住所', '所在地'],
   region: ['prefecture', 'area', '都道府県', '地域'],
   lat: ['latitude', '緯度'],
   lon: ['longitude', 'lng', 'long', '経度'],
   aliases: ['alias', '別名'],
   hours: ['opening hours', 'business hours', '営業時間'],
   time_zone: ['tz'],
-  game: ['game name', 'game title', 'ゲーム', '機種'],
+  game: GAME_NAMES,
   version: ['バージョン'],
   count: ['machine count', 'quantity', 'qty', 'cabinets', '台数'],
   queue_mode: ['queue'],
   price: ['料金'],
   note: ['notes', 'comment', '備考'],
-  title: ['song title', 'song name', 'song', 'name', '曲名', 'タイトル'],
-  artist: ['artist name', 'アーティスト'],
+  title: [
+    'song title',
+    'song name',
+    'song',
+    'name',
+    '曲名',
+    '楽曲名',
+    'タイトル',
+  ],
+  artist: ['artist name', 'アーティスト', 'アーティスト名'],
   genre: ['category', 'ジャンル'],
   reading: ['読み'],
   added_at: ['added', 'date added', 'release date', 'date', '追加日', '配信日'],
@@ -91,3 +101,9 @@ export const OTHER_NAMES: Partial<Record<Column, string[]>> = {
   constant: ['chart constant', 'const', 'internal level', '譜面定数', '定数'],
   notes: ['note count', 'ノーツ数'],
 };
+
+/** The headers that a column goes by; the first that a file has wins. */
+export const headersOf = (column: Column, kind: FeedKind): string[] =>
+  kind === 'games' && column === 'name'
+    ? [column, 'game', ...GAME_NAMES, '名前']
+    : [column, ...(OTHER_NAMES[column] ?? [])];

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import type {FeedKind} from '../../../../../core/catalogue/Feed';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
-import {LAYOUTS, OTHER_NAMES, type Column} from './Columns';
+import {headersOf, LAYOUTS, type Column} from './Columns';
 import type {Cell, Grid} from './Grid';
 
 export interface Header {
@@ -23,7 +23,7 @@ const positionsIn = (cells: Cell[], kind: FeedKind): Map<Column, number> => {
   const names = cells.map(plainName);
   return new Map(
     LAYOUTS[kind].columns.flatMap(column =>
-      [column, ...(OTHER_NAMES[column] ?? [])]
+      headersOf(column, kind)
         .map(name => [column, names.indexOf(plainName(name))] as const)
         .filter(([, position]) => position >= 0)
         .slice(0, 1),
@@ -36,11 +36,12 @@ const missingFrom = (cells: Cell[], kind: FeedKind): Column[] => {
   return LAYOUTS[kind].required.filter(column => !positions.has(column));
 };
 
-/** Games come last: all they need is a name, which a list of venues has too. */
-const kindOf = (cells: Cell[]): FeedKind | undefined =>
-  (['venues', 'songs', 'games'] as const).find(
-    kind => !missingFrom(cells, kind).length,
-  );
+/** All that games need is a name, which any list of venues or songs has too. */
+const fits = (cells: Cell[], kind: FeedKind): boolean =>
+  !missingFrom(cells, kind).length &&
+  (kind !== 'games' ||
+    (missingFrom(cells, 'venues').length > 2 &&
+      missingFrom(cells, 'songs').length > 1));
 
 const widest = (headers: Header[]): Header | undefined =>
   maxBy(headers, ({positions}) => positions.size);
@@ -57,7 +58,7 @@ export const findHeader = (grids: Grid[], kind: FeedKind): Header => {
       })),
     )
     .filter(({positions}) => positions.size);
-  const header = widest(candidates.filter(({cells}) => kindOf(cells) === kind));
+  const header = widest(candidates.filter(({cells}) => fits(cells, kind)));
   if (!header) {
     const missing = missingFrom(widest(candidates)?.cells ?? [], kind);
     throw new Refusal(

@@ -2,8 +2,9 @@ import type {FeedKind} from '../../../../../core/catalogue/Feed';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
 import {excerpt, type Findings} from '../Findings';
-import {LAYOUTS, type Column, type Row, type Table} from './Columns';
-import type {Cell, Grid} from './Grid';
+import {damageTo, textIn, textOf} from './Cells';
+import {LAYOUTS, type Row} from './Columns';
+import type {Grid} from './Grid';
 import {findHeader} from './Header';
 import type {ImportFile} from './ImportFile';
 import {readTextFile} from './TextFile';
@@ -13,22 +14,6 @@ const MAX_ROWS = 2_000_000;
 const MAX_CELL_LENGTH = 20_000;
 const UNPACKED_FACTOR = 20;
 const ZIP_START = Buffer.from('PK\x03\x04');
-const DATE_COLUMNS: Column[] = ['added_at', 'song_added_at'];
-
-/** Text that a spreadsheet took for a date (`5-10`) or a formula (`-65℃`). */
-const isRewritten = (cell: Cell | undefined, column: Column): boolean =>
-  cell instanceof Date ? !DATE_COLUMNS.includes(column) : cell === '#NAME?';
-
-const rawText = (cell: Cell | undefined): string => {
-  if (typeof cell === 'string') {
-    return cell;
-  }
-  return cell instanceof Date
-    ? String(cell.toJSON()).slice(0, 10)
-    : String(cell ?? '').toUpperCase();
-};
-
-const textOf = (cell: Cell | undefined): string => rawText(cell).trim();
 
 export const readGrids = async (
   {name, bytes, maxBytes}: ImportFile,
@@ -43,17 +28,17 @@ export const readTable = (
   grids: Grid[],
   kind: FeedKind,
   findings: Findings,
-): Table => {
+): Row[] => {
   const {grid, index, cells: names, positions} = findHeader(grids, kind);
   const used = [...positions];
   const blank = Object.fromEntries(
     ['line', ...LAYOUTS[kind].columns].map(column => [column, '']),
   );
-  findings.leaveOut(
+  findings.name(
     'unknownColumns',
     names.filter((_, at) => !used.some(([, own]) => own === at)).map(textOf),
   );
-  findings.leaveOut(
+  findings.name(
     'otherSheets',
     grids.map(
       other => (other !== grid && other.top.length && other.sheet) || '',
@@ -73,15 +58,14 @@ export const readTable = (
     const row = {...blank, line} as Row;
     const above = rows.at(-1) ?? row;
     for (const [column, at] of used) {
-      const text =
-        textOf(cells[at]) || (column === 'title' ? rawText(cells[at]) : '');
+      const text = textIn(cells[at], column, grid);
       // Most cells repeat the one above; sharing its string saves memory.
       row[column] = text === above[column] ? above[column] : text;
     }
     for (const [column, at] of used) {
-      // A bpm like that is merely unreadable, which stops no row.
-      if (isRewritten(cells[at], column) && column !== 'bpm') {
-        findings.fault(row, column, message('imports.faults.rewritten'));
+      const damage = damageTo(cells[at], column);
+      if (damage) {
+        findings.fault(row, column, damage);
       } else if (row[column].length > MAX_CELL_LENGTH) {
         row[column] = excerpt(row[column]);
         findings.fault(
@@ -98,5 +82,5 @@ export const readTable = (
       throw new Refusal(413, message('imports.file.tooLong', {max: MAX_ROWS}));
     }
   });
-  return {columns: [...positions.keys()], rows};
+  return rows;
 };

@@ -2,21 +2,13 @@ import Papa from 'papaparse';
 import {message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
 import {TOP_ROWS, type ExportGrid, type Grid} from './Grid';
+import {wouldBeRewritten} from './Spreadsheets';
 
 const DELIMITERS = [',', ';', '\t'];
 const TOP_LENGTH = 100_000;
 
-const FORMULA = /^[=+\-@＝＋－＠]/;
-const NUMBER_OR_DATE = /^([\d.]+%?|\d\d?([-/:]\d+){1,2}|\d+e\d+)$/i;
-
-/** A spreadsheet would run this, or rewrite it as it does `010` and `5-10`. */
-const needsApostrophe = (text: string): boolean => {
-  const bare = text.replace(/^'+/, '');
-  return (
-    FORMULA.test(bare) ||
-    (NUMBER_OR_DATE.test(bare) && String(Number(bare)) !== bare)
-  );
-};
+const needsApostrophe = (text: string): boolean =>
+  wouldBeRewritten(text.replace(/^'+/, ''));
 
 const withoutApostrophe = (cell: string): string =>
   cell[0] === "'" && needsApostrophe(cell) ? cell.slice(1) : cell;

@@ -10,6 +10,8 @@ import {Refusal} from '../../../http/Refusal';
 import {TOP_ROWS, type Cell, type ExportGrid, type Grid} from './Grid';
 
 const MAX_CELLS = 50_000_000;
+const ZERO_1900 = Date.UTC(1899, 11, 30);
+const ZERO_1904 = Date.UTC(1904, 0, 1);
 const ROW_OR_CELL = /<(?:\w+:)?(?:c|row) [^<>]*?\br=["']([A-Z]*)(\d+)[^<>]*>/g;
 
 const unpackedSize = (bytes: Uint8Array): number => {
@@ -40,12 +42,18 @@ const areaOf = (sheetXml: Uint8Array): number => {
   return rows * columns;
 };
 
-const cellCount = (bytes: Uint8Array): number =>
-  sumBy(
-    Object.values(
-      unzipSync(bytes, {filter: ({name}) => name.endsWith('.xml')}),
-    ),
-    areaOf,
+const survey = (bytes: Uint8Array): {cellCount: number; from1904?: string} => {
+  const parts = unzipSync(bytes, {filter: ({name}) => name.endsWith('.xml')});
+  const settings = Buffer.from(parts['xl/workbook.xml'] ?? []).toString();
+  return {
+    cellCount: sumBy(Object.values(parts), areaOf),
+    from1904: /\bdate1904="(1|true)"/.exec(settings)?.[1],
+  };
+};
+
+const movedTo1904 = (cells: Cell[]): Cell[] =>
+  cells.map(cell =>
+    cell instanceof Date ? new Date(+cell + ZERO_1904 - ZERO_1900) : cell,
   );
 
 export const readWorkbook = async (
@@ -59,14 +67,18 @@ export const readWorkbook = async (
         message('imports.file.unpacksTooLarge', {max: maxUnpacked / MEGABYTE}),
       );
     }
-    if (cellCount(bytes) > MAX_CELLS) {
+    const {cellCount, from1904} = survey(bytes);
+    if (cellCount > MAX_CELLS) {
       throw new Refusal(413, message('imports.file.strayCells'));
     }
     const sheets = await readExcelFile(bytes, {trim: false});
     return sheets.map(({sheet, data}) => {
-      const rows = data as Cell[][];
+      const read = data as Cell[][];
+      // The reader heeds Excel's date1904="1", but not LibreOffice's "true".
+      const rows = from1904 === 'true' ? read.map(movedTo1904) : read;
       return {
         sheet,
+        dayZero: from1904 ? ZERO_1904 : ZERO_1900,
         top: rows.slice(0, TOP_ROWS),
         forEachRow: visit =>
           rows.forEach((cells, index) => visit(cells, index + 1)),

@@ -41,6 +41,7 @@ const difficultyCell = ({
       spellings: new Map(all.map(name => [loose(name), name])),
     };
   });
+  const storedIds = new Set(stored.map(({id}) => id));
   return (row, findings) => {
     const typed = read(row, findings)?.difficulty;
     const game = findGame(row.game);
@@ -48,13 +49,18 @@ const difficultyCell = ({
       return undefined;
     }
     const {values, spellings} = namesIn(game);
-    // An exported chart may date from before its game's list was changed.
-    if (!spellings.has(loose(typed)) && (!values || row.revision)) {
+    // Another server's chart may date from before its game's list was changed.
+    const foreign = row.revision && !storedIds.has(row.id);
+    if (!spellings.has(loose(typed)) && (!values || foreign)) {
       spellings.set(loose(typed), typed);
     }
     const difficulty = spellings.get(loose(typed));
     if (!difficulty) {
-      findings.fault(row, 'difficulty', message('fields.oneOf', {values}));
+      findings.fault(
+        row,
+        'difficulty',
+        message('imports.faults.unknownDifficulty', {values}),
+      );
     }
     return {difficulty: difficulty ?? typed};
   };

@@ -2,7 +2,7 @@ import type {Game, Portal} from '../../../../../core/games/Game';
 import {gameSchema} from '../../../../../core/games/GameSchema';
 import {message} from '../../../../../core/messages/Message';
 import type {GameDraft} from '../../catalogue/Drafts';
-import type {ExportRow} from '../files/Columns';
+import {LAYOUTS, type ExportRow, type Row} from '../files/Columns';
 import {readList, writeList} from '../files/ListCell';
 import {
   fromCells,
@@ -53,18 +53,59 @@ const readPortal = (text: string): Portal => {
   return {label: label || (url.split('/')[2] ?? url), url};
 };
 
-export const planGames = (input: PlanInput<GameDraft>): Plan<GameDraft> =>
-  planRecords<GameDraft, GameDraft, never>(
+// A total, a source, a date, a sentence or a ruled line.
+const FOOTER =
+  /^[^\p{L}]*$|^(※|\* |# |\/\/|©)|^((grand )?total|sum|source|notes?|summe|gesamt|stand|quelle|[合総小]?計|注|備考|出典|以上)( ?[:：]| ?\d|$)|\d ?(games|rows|spiele|件|機種)$|\d{4}[-/年]\d|\d[/.]\d{4}|https?:|( \S+){3}\.$|。$/iu;
+
+const isBare = (row: Row): boolean =>
+  LAYOUTS.games.columns.every(column => column === 'name' || !row[column]);
+
+/** A game needs only a name, so any line under the table would make one. */
+const footerCheck = (games: Game[]): CellReader<GameDraft> => {
+  const findGame = gameFinder(games);
+  return (row, findings) => {
+    if (
+      findings.isValid(row) &&
+      isBare(row) &&
+      FOOTER.test(row.name) &&
+      !findGame(row.name)
+    ) {
+      findings.fault(row, null, message('imports.faults.footer'));
+    }
+    return undefined;
+  };
+};
+
+/** Without a bar, `BASIC, EXPERT` is still a list. */
+const COMMAS = /[,，、]/;
+
+const readDifficulties = (text: string): string[] =>
+  /[|｜]/.test(text) ? readList(text) : text.split(COMMAS);
+
+const writeDifficulties = (names: string[]): string =>
+  writeList(
+    names.length === 1 && COMMAS.test(names[0]) ? [...names, ''] : names,
+  );
+
+export const planGames = (input: PlanInput<GameDraft>): Plan<GameDraft> => {
+  const bareNames: string[] = [];
+  const plan = planRecords<GameDraft, GameDraft, never>(
     'games',
     {
       readers: [
         fromSchema(gameSchema, 'name'),
+        footerCheck(input.games),
         fromSchema(gameSchema, 'color'),
         fromSchema(gameSchema, 'portalUrl'),
         fromSchema(gameSchema, 'extraPortals', text =>
           readList(text).map(readPortal),
         ),
-        fromSchema(gameSchema, 'difficultyNames', readList, 'difficulties'),
+        fromSchema(
+          gameSchema,
+          'difficultyNames',
+          readDifficulties,
+          'difficulties',
+        ),
         fromSchema(gameSchema, 'ratingFormula', looseName),
       ],
       keyFields: ['name'],
@@ -75,11 +116,17 @@ export const planGames = (input: PlanInput<GameDraft>): Plan<GameDraft> =>
         if (!stored && !fields.color) {
           input.findings.assume('colour', row);
         }
+        if (!stored && isBare(row)) {
+          bareNames.push(row.name);
+        }
         return draft;
       },
     },
     input,
   );
+  input.findings.name('bareGames', bareNames);
+  return plan;
+};
 
 export const gameRows = (game: Game): ExportRow[] => [
   {
@@ -89,7 +136,7 @@ export const gameRows = (game: Game): ExportRow[] => [
     extra_portals: writeList(
       game.extraPortals.map(({label, url}) => `${label}=${url}`),
     ),
-    difficulties: writeList(game.difficultyNames),
+    difficulties: writeDifficulties(game.difficultyNames),
     rating_formula: game.ratingFormula,
     id: game.id,
     revision: game.revision,

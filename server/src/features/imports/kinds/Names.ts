@@ -6,6 +6,9 @@ export const visibleName = (name: string): string =>
     .replace(/[\u00ad\u200b\ufeff]/g, '')
     .replaceAll('’', "'");
 
-/** A game's or difficulty's name, also without its case, width and spacing. */
-export const looseName = (name = ''): string =>
-  visibleName(name).normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+/** A venue's name or address, also without its width and spacing. */
+export const anyWidth = (name: string): string =>
+  visibleName(name).normalize('NFKC').replace(/\s+/g, ' ');
+
+/** A game's or difficulty's name, also without its case. */
+export const looseName = (name = ''): string => anyWidth(name).toLowerCase();

@@ -1,7 +1,9 @@
 import min from 'lodash/min';
+import orderBy from 'lodash/orderBy';
 import type {Song} from '../../../../../core/songs/Song';
 import {songSchema} from '../../../../../core/songs/SongSchema';
 import {dayOrderOf, readDate} from '../../../../../core/text/TypedDate';
+import {readDecimal} from '../../../../../core/text/TypedNumber';
 import {validate} from '../../../../../core/validation/Validate';
 import type {ChartDraft, SongDraft} from '../../catalogue/Drafts';
 import type {ExportRow} from '../files/Columns';
@@ -16,7 +18,7 @@ import {planRecords, type Plan} from '../plan/Plan';
 import type {PlanInput} from '../plan/Rules';
 import {chartRules} from './ChartRules';
 import {gameCell} from './GameRows';
-import {visibleName} from './Names';
+import {songKeys} from './SongKeys';
 
 type SongFields = SongDraft & {unreadBpm: boolean};
 
@@ -45,7 +47,8 @@ const bpmCell = (): CellReader<SongFields> =>
     if (!text) {
       return NOTHING;
     }
-    const [, bpmMin = null, bpm = text] = BPM_RANGE.exec(text) ?? [];
+    const ends = BPM_RANGE.exec(text)?.slice(1) ?? [text];
+    const [bpm, bpmMin = null] = orderBy(ends, readDecimal, 'desc');
     const tempo = validate(tempoSchema, {bpm, bpmMin});
     return tempo.ok ? tempo : {ok: true, value: {unreadBpm: true}};
   });
@@ -74,13 +77,12 @@ const withOwnDates = (charts: ChartDraft[], stored = NEW_SONG): ChartDraft[] =>
   );
 
 export const planSongs = (input: PlanInput<SongDraft>): Plan<SongDraft> => {
-  const {rows, columns, findings} = input;
+  const {rows, findings} = input;
   const order = dayOrderOf(
     new Set(rows.flatMap(row => [row.added_at, row.song_added_at])),
   );
   const toDate = (text: string): string => readDate(text, order) ?? text;
-  // A list of new levels often has no artists, and must not double each song.
-  const byArtist = columns.includes('artist');
+  const {keyOf, check} = songKeys(input);
   return planRecords<SongDraft, SongFields, ChartDraft>(
     'songs',
     {
@@ -93,10 +95,10 @@ export const planSongs = (input: PlanInput<SongDraft>): Plan<SongDraft> => {
         fromSchema(songSchema, 'aliases', readList),
         fromSchema(songSchema, 'addedAt', toDate, 'song_added_at'),
         bpmCell(),
+        check,
       ],
       keyFields: ['gameId', 'title', 'artist'],
-      keyOf: ({gameId, title, artist = ''}) =>
-        visibleName(`${gameId}\0${title}\0${byArtist ? artist : ''}`),
+      keyOf,
       apply: ({unreadBpm: _unread, ...fields}, stored = NEW_SONG) => ({
         ...stored,
         ...fields,
@@ -105,6 +107,9 @@ export const planSongs = (input: PlanInput<SongDraft>): Plan<SongDraft> => {
       finish: (draft, {row, fields}, charts, stored) => {
         const addedAt = fields.addedAt ?? dateOf(charts, stored);
         const moved = !fields.addedAt && addedAt !== stored?.addedAt;
+        if (stored && stored.id !== row.id && !stored.artist !== !row.artist) {
+          findings.assume('byTitle', row);
+        }
         if (!stored && !addedAt) {
           findings.assume('undated', row);
         }

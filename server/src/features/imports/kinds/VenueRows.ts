@@ -1,29 +1,18 @@
-import lookUpZone from '@photostructure/tz-lookup';
-import isEqual from 'lodash/isEqual';
-import {validate} from '../../../../../core/validation/Validate';
-import {toWgs84, type Datum} from '../../../../../core/venues/Datum';
-import {
-  readHours,
-  writeHours,
-  type HoursReading,
-} from '../../../../../core/venues/HoursText';
 import type {Venue} from '../../../../../core/venues/Venue';
+import {writeHours} from '../../../../../core/venues/HoursText';
 import {venueSchema} from '../../../../../core/venues/VenueSchema';
 import type {MachineDraft, VenueDraft} from '../../catalogue/Drafts';
 import type {ExportRow} from '../files/Columns';
 import {readList, writeList} from '../files/ListCell';
-import {
-  fromCells,
-  fromSchema,
-  NOTHING,
-  type CellReader,
-} from '../plan/CellReaders';
+import {fromSchema} from '../plan/CellReaders';
 import {planRecords, type Plan} from '../plan/Plan';
 import type {PlanInput} from '../plan/Rules';
 import {machineRules} from './MachineRules';
-import {visibleName} from './Names';
+import {anyWidth} from './Names';
+import {hoursAfter, hoursCells, type HoursFields} from './VenueHours';
+import {pointReader, unlessNear, type PointFields} from './VenuePoints';
 
-type VenueFields = VenueDraft & {reading: HoursReading; converted: boolean};
+type VenueFields = VenueDraft & HoursFields & PointFields;
 
 const NEW_VENUE: VenueDraft = {
   name: '',
@@ -37,61 +26,6 @@ const NEW_VENUE: VenueDraft = {
   hoursNote: null,
   machines: [],
 };
-
-// Chinese maps shift nothing abroad, but the converter's box takes in Osaka.
-const SHIFTED_ZONE = /^Asia\/(Shanghai|Urumqi|Hong_Kong|Macau|Taipei)$/;
-
-const pointSchema = venueSchema.pick(['lat', 'lon']);
-const noteSchema = venueSchema.pick(['hoursNote']);
-
-const pointCells = (datum: Datum = 'wgs84'): CellReader<VenueFields> =>
-  fromCells(['lat', 'lon'], (lat, lon) => {
-    if (!lat || !lon) {
-      return NOTHING;
-    }
-    const point = validate(pointSchema, {lat, lon});
-    return point.ok &&
-      datum !== 'wgs84' &&
-      SHIFTED_ZONE.test(lookUpZone(point.value.lat, point.value.lon))
-      ? {ok: true, value: {...toWgs84(point.value, datum), converted: true}}
-      : point;
-  });
-
-const joinNotes = (kept: string | null, written?: string | null): string =>
-  kept && !written?.includes(kept)
-    ? `${kept}\n${written ?? ''}`.trim()
-    : (written ?? '');
-
-const hoursCells = (): CellReader<VenueFields> =>
-  fromCells(['hours', 'hours_note'], (text, note) => {
-    if (!text) {
-      return NOTHING;
-    }
-    const reading = readHours(text);
-    const hoursNote = reading.note && joinNotes(reading.note, note);
-    const checked = validate(noteSchema, {hoursNote});
-    return checked.ok ? {ok: true, value: {reading}} : checked;
-  });
-
-const hoursAfter = (
-  reading: HoursReading,
-  note: string | null | undefined,
-  stored: VenueDraft,
-): Pick<VenueDraft, 'hours' | 'hoursNote'> => {
-  const same = writeHours(reading.hours) === writeHours(stored.hours);
-  // A note that spells out the old hours would contradict the new ones.
-  const old = readHours(same ? '' : (stored.hoursNote ?? ''));
-  const outdated = old.understood && isEqual(old.hours, stored.hours);
-  return {
-    hours: same ? stored.hours : reading.hours,
-    hoursNote:
-      joinNotes(reading.note, note) || (outdated ? null : stored.hoursNote),
-  };
-};
-
-/** Spreadsheets drop the last digits, and a centimetre is no move. */
-const unlessNear = (stored: number, given = stored): number =>
-  Math.abs(given - stored) < 1e-7 ? stored : given;
 
 const applyVenue = (
   {reading, converted: _converted, ...fields}: Partial<VenueFields>,
@@ -112,7 +46,7 @@ export const planVenues = (input: PlanInput<VenueDraft>): Plan<VenueDraft> =>
         fromSchema(venueSchema, 'name'),
         fromSchema(venueSchema, 'address'),
         fromSchema(venueSchema, 'region'),
-        pointCells(input.options.datum),
+        pointReader(input),
         fromSchema(venueSchema, 'aliases', readList),
         fromSchema(venueSchema, 'regionAliases', readList),
         hoursCells(),
@@ -120,7 +54,7 @@ export const planVenues = (input: PlanInput<VenueDraft>): Plan<VenueDraft> =>
         fromSchema(venueSchema, 'timeZone'),
       ],
       keyFields: ['name', 'address'],
-      keyOf: ({name, address}) => visibleName(`${name}\0${address}`),
+      keyOf: ({name, address}) => anyWidth(`${name}\0${address}`),
       apply: applyVenue,
       parts: machineRules(input),
       finish: (draft, {row, fields: {reading, converted}}, machines) => {

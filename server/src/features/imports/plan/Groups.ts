@@ -70,7 +70,8 @@ export const groupEntries = <Draft, Fields, Part>(
     }
     // Only an id can rename: a looser spelling of the key changes nothing.
     for (const field of group.stored ? rules.keyFields : []) {
-      if (fields[field] !== (group.stored?.[field] as unknown)) {
+      const kept: unknown = group.stored?.[field];
+      if (kept && fields[field] !== kept) {
         delete fields[field];
       }
     }

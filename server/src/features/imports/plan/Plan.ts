@@ -60,6 +60,10 @@ const staleRows = <Draft, Fields, Part>(
   return new Set(changing.map(({row}) => row));
 };
 
+/** An exported id is kept only in a form that no other record's part can have. */
+const isPartId = (id = '', ownerId?: string): boolean =>
+  !!ownerId && /^(.+)-\w{1,20}$/.exec(id)?.[1] === ownerId;
+
 /** A record's parts after the import: the stored ones, then the new. */
 const applyParts = <Draft, Part extends Identified>(
   {id, stored: owner}: Group<Draft, unknown>,
@@ -69,8 +73,6 @@ const applyParts = <Draft, Part extends Identified>(
   findings: Findings,
 ): Part[] => {
   const parts = owner ? [...rules.of(owner)] : [];
-  // All or none, since a kept id could be the one made for a new part.
-  const keepIds = !owner && slots.every(slot => slot.id?.startsWith(`${id}-`));
   for (const slot of slots) {
     const valid = slot.entries.filter(({row}) => findings.isValid(row));
     if (!slot.stored && parts.length >= rules.max) {
@@ -90,7 +92,9 @@ const applyParts = <Draft, Part extends Identified>(
     const part = rules.apply(given.fields, slot.stored, owner);
     if (!slot.stored) {
       counts.added++;
-      parts.push(keepIds ? {...part, id: slot.id} : part);
+      parts.push(
+        !owner && isPartId(slot.id, id) ? {...part, id: slot.id} : part,
+      );
       rules.onAdded?.(given);
     } else if (isEqual(part, slot.stored)) {
       counts.unchanged++;

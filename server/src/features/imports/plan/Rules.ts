@@ -1,6 +1,6 @@
 import type {Game} from '../../../../../core/games/Game';
 import type {ImportOptions} from '../../../../../core/imports/Import';
-import type {Row, Table} from '../files/Columns';
+import type {Row} from '../files/Columns';
 import type {Findings} from '../Findings';
 import type {CellReader} from './CellReaders';
 
@@ -11,7 +11,8 @@ export interface Identified {
 export type Stored<Draft> = Draft & {id: string; revision: number};
 
 /** A file's rows, and the catalogue that they are held against. */
-export interface PlanInput<Draft> extends Table {
+export interface PlanInput<Draft> {
+  rows: Row[];
   stored: Stored<Draft>[];
   deletedIds: ReadonlySet<string>;
   games: Game[];
