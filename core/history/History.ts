@@ -44,6 +44,9 @@ export interface RestoreResult {
   skipped: number;
 }
 
+/** While it is `running`, the call is sent again with its `Idempotency-Key`. */
+export type RestoreAnswer = RestoreResult | {running: true};
+
 export const isRestorable = (
   action: HistoryAction,
   change: RecordChange,

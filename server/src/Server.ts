@@ -14,6 +14,7 @@ import {addReportRoutes} from './features/reports/ReportRoutes';
 import {addMachineRoutes} from './features/venues/MachineRoutes';
 import {addRegionRoutes} from './features/venues/RegionRoutes';
 import {closeConnectionsOnceAnswered} from './http/Draining';
+import {allowEmptyBody} from './http/EmptyBody';
 import {handleError} from './http/ErrorHandler';
 import {logAnswer, loggingOptions} from './http/Logging';
 import {guardPath} from './http/PathGuard';
@@ -50,6 +51,7 @@ export const buildServer = (context: ServerContext): FastifyInstance => {
   app.setNotFoundHandler(() => {
     throw new Refusal(404);
   });
+  app.addHook('onRequest', allowEmptyBody);
   app.addHook('onResponse', logAnswer);
   closeConnectionsOnceAnswered(app);
   app.register(helmet);

@@ -55,6 +55,45 @@ test('an edit keeps fields left out, and ignores read-only ones', async () => {
   expect(await venueNow(venue)).toEqual(saved);
 });
 
+test('a write repeated with its key is done once, and answered as at first', async () => {
+  const key = {'idempotency-key': 'one form'};
+  const twice = async (method, url, body) => {
+    const [first, second] = await Promise.all(
+      times(2, () => send(method, url, body, key)),
+    );
+    expect(second).toEqual(first);
+    return first;
+  };
+  const input = aVenue({name: 'Once'});
+  const venue = await twice('POST', '/venues', input);
+  const machine = await twice('POST', `/venues/${venue.id}/machines`, {
+    gameId: 'game',
+    count: 1,
+  });
+  const edited = await twice('PUT', `/machines/${machine.id}`, {
+    ...machine,
+    count: 2,
+  });
+  expect(await send('POST', '/venues', aVenue(), key)).toEqual(venue);
+  expect(await venueNow(venue)).toMatchObject({
+    name: 'Once',
+    machines: [edited],
+  });
+
+  const other = await actAsMaintainer(server, 'other@example.test');
+  expect((await other.send('POST', '/venues', input, key)).id).not.toBe(
+    venue.id,
+  );
+});
+
+test('a call without a body may still name a content type', async () => {
+  const venue = await addVenue();
+  await send('DELETE', `/venues/${venue.id}`, undefined, {
+    'content-type': 'application/json',
+  });
+  expect(await venueNow(venue)).toBeUndefined();
+});
+
 test('a refusal names each faulty field', async () => {
   const song = aSong({title: '', charts: [{}, {notes: -1}]});
   expect((await attempt('POST', '/songs', song)).json().fields).toEqual({
@@ -105,6 +144,10 @@ test("a song's charts keep their ids and order, and go with it", async () => {
     charts: [other.charts[0], kept, kept],
   });
   expect(saved.charts[1]).toEqual(kept);
+  const withoutIds = saved.charts.map(chart => ({...chart, id: undefined}));
+  expect(
+    await send('PUT', `/songs/${song.id}`, {...saved, charts: withoutIds}),
+  ).toEqual(saved);
   const stored = await storedRecords(server, 'songs');
   expect(stored).toEqual(expect.arrayContaining([saved, other]));
 

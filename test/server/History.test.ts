@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import {seedCatalogue} from '../../dev/server/Seed';
+import {editCatalogue} from '../../server/src/features/catalogue/CatalogueWriter';
 import {createFeedReader, storedRecords} from '../support/FeedReader';
 import {actAsMaintainer} from '../support/Maintainer';
 import {aGame, aSong, aVenue} from '../support/Records';
@@ -106,6 +107,29 @@ test('an import is one small entry, undone for the records not edited since', as
 
   expect(await restore(entry)).toEqual({restored: 600, skipped: 1});
   expect(await titles()).toEqual(['Old', 'Edited']);
+});
+
+test('a slow undo says that it is running, and a repeat gets its counts', async () => {
+  await seedCatalogue(server.db, {songs: times(3, () => aSong())});
+  const [entry] = await entries();
+  const [song] = await storedRecords(server, 'songs');
+  await send('PUT', `/songs/${song.id}`, {...song, title: 'Edited'});
+  const undo = () =>
+    attempt(
+      'POST',
+      `/history/${entry.id}/restore`,
+      {},
+      {'idempotency-key': 'a'},
+    );
+
+  let answer = await editCatalogue(server.db, undo);
+  expect([answer.statusCode, answer.json()]).toEqual([202, {running: true}]);
+  while (answer.statusCode === 202) {
+    answer = await undo();
+  }
+  expect(answer.json()).toEqual({restored: 2, skipped: 1});
+  expect((await undo()).json()).toEqual(answer.json());
+  expect(await titles()).toEqual(['Edited']);
 });
 
 test("undoing a region's new name brings back the old one with its aliases", async () => {

@@ -7,10 +7,10 @@ export const actAsMaintainer = async (
 ) => {
   const {token, user} = await signIn(server, email, 'maintainer');
   const headers = {authorization: `Bearer ${token}`};
-  const attempt = (method, url, body) =>
-    server.app.inject({method, url, body, headers});
-  const send = async (method, url, body) => {
-    const answer = await attempt(method, url, body);
+  const attempt = (method, url, body, more) =>
+    server.app.inject({method, url, body, headers: {...headers, ...more}});
+  const send = async (method, url, body, more) => {
+    const answer = await attempt(method, url, body, more);
     if (answer.statusCode >= 300) {
       throw new Error(`${method} ${url}: ${answer.statusCode} ${answer.body}`);
     }

@@ -42,6 +42,7 @@ export interface Change<Kind extends FeedKind> {
   label: string;
   /** Null for a command. */
   authorId: string | null;
+  callKey?: string;
   save?: readonly Drafts[Kind][];
   remove?: readonly string[];
   /** Told how many of `save` are done. */
@@ -140,6 +141,7 @@ const applyChange = async <Kind extends FeedKind>(
     label,
     // The account may have been deleted while a long import ran.
     authorId: sql`(select id from ${users} where id = ${authorId} for key share)`,
+    callKey: change.callKey,
     byCommand: authorId === null,
     ...stamp,
     ...counts,

@@ -3,11 +3,13 @@ import isPlainObject from 'lodash/isPlainObject';
 import {number, object} from 'yup';
 import type {FeedKind, FeedRecords} from '../../../../core/catalogue/Feed';
 import {message} from '../../../../core/messages/Message';
-import type {Queryable} from '../../database/Database';
+import type {Database, Queryable, Transaction} from '../../database/Database';
 import {callerOf} from '../../http/Access';
 import {parse, Refusal} from '../../http/Refusal';
+import {readChanges} from '../history/HistoryReader';
+import {callKeyOf, findEntryOf} from '../history/Repeats';
 import {readRecord} from './CatalogueReader';
-import type {CatalogueEdit} from './CatalogueWriter';
+import {editCatalogue} from './CatalogueWriter';
 import type {Drafts} from './Drafts';
 
 export interface ById {
@@ -62,19 +64,31 @@ export const refuseStaleDelete = (
 export const nameOf = (record: Drafts[FeedKind]): string =>
   'title' in record ? record.title : record.name;
 
-/** Writes one record in the caller's name, and gives it as stored. */
-export const saveRecord = async <Kind extends FeedKind>(
-  {write}: CatalogueEdit,
+/**
+ * Writes one record in the caller's name, and gives it as stored. A repeated
+ * call writes nothing, and gives the record as the first one left it.
+ */
+export const saveRecord = <Kind extends FeedKind>(
+  db: Database,
   request: FastifyRequest,
   kind: Kind,
-  draft: Drafts[Kind],
-): Promise<FeedRecords[Kind]> => {
-  const {records} = await write({
-    kind,
-    action: draft.id ? 'edit' : 'create',
-    label: nameOf(draft),
-    authorId: callerOf(request).id,
-    save: [draft],
+  makeDraft: (tx: Transaction) => Drafts[Kind] | Promise<Drafts[Kind]>,
+): Promise<FeedRecords[Kind]> =>
+  editCatalogue(db, async ({tx, write}) => {
+    const callKey = callKeyOf(request);
+    const earlier = await findEntryOf(tx, callKey);
+    if (earlier) {
+      const [{after}] = await readChanges(tx, earlier, '', 1);
+      return after as FeedRecords[Kind];
+    }
+    const draft = await makeDraft(tx);
+    const {records} = await write({
+      kind,
+      action: draft.id ? 'edit' : 'create',
+      label: nameOf(draft),
+      authorId: callerOf(request).id,
+      callKey,
+      save: [draft],
+    });
+    return records[0];
   });
-  return records[0];
-};

@@ -16,6 +16,7 @@ import type {Database} from '../../database/Database';
 import {callerOf, FOR_MAINTAINERS} from '../../http/Access';
 import {parse} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
+import {withOwnIds} from '../songs/SongRules';
 import {editCatalogue} from './CatalogueWriter';
 import type {Drafts} from './Drafts';
 import {
@@ -44,14 +45,7 @@ const PARSERS: {
       : parse(newVenueSchema, input),
   songs: (input, stored) => {
     const song = parse(songSchema, input);
-    // A chart with an id that is not this song's, or is repeated, is a new one.
-    const unclaimed = new Set(stored?.charts.map(chart => chart.id));
-    const charts = song.charts.map(chart =>
-      chart.id && unclaimed.delete(chart.id)
-        ? chart
-        : {...chart, id: undefined},
-    );
-    return {...song, charts};
+    return {...song, charts: withOwnIds(song.charts, stored?.charts ?? [])};
   },
 };
 
@@ -63,14 +57,14 @@ const addRoutesFor = <Kind extends FeedKind>(
   app.post(`/${kind}`, FOR_MAINTAINERS, async (request, reply) => {
     const draft = PARSERS[kind](request.body);
     reply.code(201);
-    return editCatalogue(db, edit => saveRecord(edit, request, kind, draft));
+    return saveRecord(db, request, kind, () => draft);
   });
 
   app.put<ById>(`/${kind}/:id`, FOR_MAINTAINERS, request =>
-    editCatalogue(db, async edit => {
-      const stored = await requireRecord(edit.tx, kind, request.params.id);
+    saveRecord(db, request, kind, async tx => {
+      const stored = await requireRecord(tx, kind, request.params.id);
       const draft = PARSERS[kind](revised(stored, request), stored);
-      return saveRecord(edit, request, kind, {...draft, id: stored.id});
+      return {...draft, id: stored.id};
     }),
   );
 

@@ -12,7 +12,7 @@ import {readRecordsById} from '../catalogue/CatalogueReader';
 import {sameContent} from '../catalogue/Drafts';
 import {historyEntries, historyRecords} from './HistoryTables';
 
-type EntryRow = typeof historyEntries.$inferSelect;
+export type EntryRow = typeof historyEntries.$inferSelect;
 
 const later = alias(historyRecords, 'later');
 

@@ -1,6 +1,11 @@
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {object} from 'yup';
 import type {Page} from '../../../../core/api/Envelope';
+import type {
+  RestoreAnswer,
+  RestoreResult,
+} from '../../../../core/history/History';
+import {atMost} from '../../../../core/time/Pause';
 import {textOrEmpty} from '../../../../core/validation/Fields';
 import {inSnapshot, type Transaction} from '../../database/Database';
 import {callerOf, FOR_MAINTAINERS} from '../../http/Access';
@@ -10,9 +15,11 @@ import type {ServerContext} from '../../ServerContext';
 import {editCatalogue} from '../catalogue/CatalogueWriter';
 import type {ById} from '../catalogue/Editing';
 import {readChanges, readEntries, requireEntry} from './HistoryReader';
+import {callKeyOf} from './Repeats';
 import {restoreEntry} from './Restore';
 
 const PAGE_SIZE = 30;
+const EARLY_ANSWER_MS = 2000;
 
 const querySchema = object({cursor: textOrEmpty(100)});
 
@@ -49,9 +56,30 @@ export const addHistoryRoutes = (
     ),
   );
 
-  app.post<ById>('/history/:id/restore', FOR_MAINTAINERS, request =>
-    editCatalogue(db, edit =>
-      restoreEntry(edit, request.params.id, callerOf(request).id),
-    ),
+  const restoring = new Map<string, Promise<RestoreResult>>();
+
+  // Undoing a large import can take longer than a phone waits. A call with a key
+  // is safe to repeat, so it is answered early, and its repeats join the work.
+  app.post<ById>(
+    '/history/:id/restore',
+    FOR_MAINTAINERS,
+    async (request, reply): Promise<RestoreAnswer> => {
+      const callKey = callKeyOf(request);
+      const caller = {authorId: callerOf(request).id, callKey};
+      const start = () =>
+        editCatalogue(db, edit =>
+          restoreEntry(edit, request.params.id, caller),
+        );
+      if (!callKey) {
+        return start();
+      }
+      const work =
+        restoring.get(callKey) ??
+        start().finally(() => restoring.delete(callKey));
+      restoring.set(callKey, work);
+      const result = await atMost(EARLY_ANSWER_MS, work);
+      reply.code(result ? 200 : 202);
+      return result || {running: true};
+    },
   );
 };

@@ -23,6 +23,8 @@ export const historyEntries = pgTable(
     label: text().notNull(),
     authorId: text().references(() => users.id, {onDelete: 'set null'}),
     byCommand: boolean().notNull(),
+    /** Tells a repeat of the call that made the entry; see `callKeyOf`. */
+    callKey: text().unique('history_entries_once'),
     createdAt: isoTimestamp().notNull(),
     added: integer().notNull(),
     updated: integer().notNull(),

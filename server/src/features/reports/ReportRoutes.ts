@@ -4,8 +4,8 @@ import pickBy from 'lodash/pickBy';
 import {number, object, string} from 'yup';
 import {REPORT_STATUSES} from '../../../../core/reports/Report';
 import {replySchema} from '../../../../core/reports/ReportSchema';
-import {storableText} from '../../../../core/validation/Text';
 import {callerOf, FOR_MAINTAINERS, FOR_MEMBERS} from '../../http/Access';
+import {idempotencyKeyOf} from '../../http/IdempotencyKey';
 import {parse} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {addReply, deleteReport, moveReport} from './ReportChanges';
@@ -24,16 +24,10 @@ const querySchema = object({
     .oneOf(['large', 'thumb'] as const)
     .default('large'),
 });
-const headerSchema = object({idempotencyKey: storableText(200)});
 
 /** An empty parameter counts as left out. */
 const queryOf = (request: FastifyRequest) =>
   parse(querySchema, pickBy(request.query as object));
-
-const idempotencyKeyOf = (request: FastifyRequest): string | undefined =>
-  parse(headerSchema, {
-    idempotencyKey: request.headers['idempotency-key'] || undefined,
-  }).idempotencyKey;
 
 export const addReportRoutes = (
   app: FastifyInstance,

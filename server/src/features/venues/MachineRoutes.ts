@@ -8,7 +8,6 @@ import {FOR_MAINTAINERS} from '../../http/Access';
 import {parse, Refusal} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {machines} from '../catalogue/CatalogueTables';
-import {editCatalogue} from '../catalogue/CatalogueWriter';
 import {
   refuseStaleDelete,
   requireRecord,
@@ -34,42 +33,43 @@ export const addMachineRoutes = (
   app: FastifyInstance,
   {db}: ServerContext,
 ): void => {
-  app.post<ById>('/venues/:id/machines', FOR_MAINTAINERS, (request, reply) =>
-    editCatalogue(db, async edit => {
-      const venue = await requireRecord(edit.tx, 'venues', request.params.id);
-      if (venue.machines.length >= MAX_MACHINES) {
-        throw new Refusal(422, message('fields.tooMany', {max: MAX_MACHINES}));
-      }
-      const saved = await saveRecord(edit, request, 'venues', {
-        ...venue,
-        machines: [...venue.machines, parse(machineSchema, request.body)],
+  app.post<ById>(
+    '/venues/:id/machines',
+    FOR_MAINTAINERS,
+    async (request, reply) => {
+      const saved = await saveRecord(db, request, 'venues', async tx => {
+        const venue = await requireRecord(tx, 'venues', request.params.id);
+        if (venue.machines.length >= MAX_MACHINES) {
+          throw new Refusal(
+            422,
+            message('fields.tooMany', {max: MAX_MACHINES}),
+          );
+        }
+        const added = parse(machineSchema, request.body);
+        return {...venue, machines: [...venue.machines, added]};
       });
-      reply.code(201);
-      return saved.machines.at(-1);
-    }),
+      return reply.code(201).send(saved.machines.at(-1));
+    },
   );
 
-  app.put<ById>('/machines/:id', FOR_MAINTAINERS, request =>
-    editCatalogue(db, async edit => {
-      const {venue, index} = await locateMachine(edit.tx, request.params.id);
+  app.put<ById>('/machines/:id', FOR_MAINTAINERS, async request => {
+    const saved = await saveRecord(db, request, 'venues', async tx => {
+      const {venue, index} = await locateMachine(tx, request.params.id);
       const stored = venue.machines[index];
       const input = parse(machineSchema, revised(stored, request));
-      const saved = await saveRecord(edit, request, 'venues', {
+      return {
         ...venue,
         machines: venue.machines.with(index, {...stored, ...input}),
-      });
-      return saved.machines[index];
-    }),
-  );
+      };
+    });
+    return saved.machines.find(({id}) => id === request.params.id);
+  });
 
   app.delete<ById>('/machines/:id', FOR_MAINTAINERS, async (request, reply) => {
-    await editCatalogue(db, async edit => {
-      const {venue, index} = await locateMachine(edit.tx, request.params.id);
+    await saveRecord(db, request, 'venues', async tx => {
+      const {venue, index} = await locateMachine(tx, request.params.id);
       refuseStaleDelete(venue.machines[index], request);
-      await saveRecord(edit, request, 'venues', {
-        ...venue,
-        machines: venue.machines.toSpliced(index, 1),
-      });
+      return {...venue, machines: venue.machines.toSpliced(index, 1)};
     });
     return reply.code(204).send();
   });
