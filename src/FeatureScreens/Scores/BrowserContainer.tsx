@@ -1,7 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   createLoadJudge,
   secureAddress,
@@ -9,6 +8,7 @@ import {
 } from '../../../core/portals/Address';
 import type {ScorePortal} from '../../../core/portals/ScorePortal';
 import type {WebPage, WebViewHandle} from '../../../services/WebViewService';
+import useAndroidBack from '../../Hooks/useAndroidBack';
 import useToast from '../../Hooks/useToast';
 import {useServices} from '../../Providers/ServicesProvider';
 import ScreenshotFrame from '../../UIElements/ScreenshotFrame';
@@ -41,21 +41,8 @@ const BrowserContainer = ({
     progress: 0,
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') {
-        return;
-      }
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (page.canGoBack) {
-          browser.current?.goBack();
-        } else {
-          onClose();
-        }
-        return true;
-      });
-      return () => back.remove();
-    }, [onClose, page.canGoBack]),
+  useAndroidBack(() =>
+    page.canGoBack ? browser.current?.goBack() : onClose(),
   );
 
   const handleRequest = (request: LoadRequest): boolean => {

@@ -1,8 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   StyleSheet,
@@ -11,6 +9,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Place} from '../../../../core/venues/Venue';
+import useAndroidBack from '../../../Hooks/useAndroidBack';
 import {SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import SearchBox from '../../../UIElements/SearchBox';
@@ -33,17 +32,7 @@ const PlaceSearch = ({onPick, onLayout, children}: PlaceSearchProps) => {
   const [{text, submitted}, setEntry] = useState(BLANK);
   const searching = text.trim() !== '';
 
-  useFocusEffect(
-    useCallback(() => {
-      if (searching) {
-        const back = BackHandler.addEventListener('hardwareBackPress', () => {
-          setEntry(BLANK);
-          return true;
-        });
-        return () => back.remove();
-      }
-    }, [searching]),
-  );
+  useAndroidBack(() => setEntry(BLANK), searching);
 
   const handlePick = (place: Place): void => {
     Keyboard.dismiss();
