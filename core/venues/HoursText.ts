@@ -104,11 +104,20 @@ const showClock = (line: string): string =>
     ? line
     : line.replace(/1[01]:\d\d/g, '$&am').replace(/12:\d\d/g, '$&pm');
 
-/** One line that `readHours` reads back exactly; empty for unknown hours. */
-export const writeHours = (hours: Hours): string => {
-  const runs: {first: Weekday; last: Weekday; times: string}[] = [];
+interface DayRun {
+  first: Weekday;
+  last: Weekday;
+  times: string;
+}
+
+/** The week from Monday, with neighbouring days of the same times joined. */
+export const dayRuns = (
+  hours: Hours,
+  write: (periods?: Period[]) => string,
+): DayRun[] => {
+  const runs: DayRun[] = [];
   for (const day of MONDAY_FIRST) {
-    const times = writePeriods(hours[day]);
+    const times = write(hours[day]);
     const run = runs[runs.length - 1];
     if (run?.times === times) {
       run.last = day;
@@ -116,6 +125,12 @@ export const writeHours = (hours: Hours): string => {
       runs.push({first: day, last: day, times});
     }
   }
+  return runs;
+};
+
+/** One line that `readHours` reads back exactly; empty for unknown hours. */
+export const writeHours = (hours: Hours): string => {
+  const runs = dayRuns(hours, writePeriods);
   if (runs.length === 1) {
     return hours[0]?.length ? showClock(runs[0].times) : '';
   }

@@ -58,6 +58,7 @@ const TabBar = ({state, navigation, insets}: BottomTabBarProps) => {
               variant="tag"
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
               style={styles.name}>
               {t(`tabs.${name}`)}
@@ -85,7 +86,7 @@ const useStyles = themedStyles(theme => ({
     justifyContent: 'center',
   },
   activeTile: {backgroundColor: theme.accent.fill},
-  name: {fontSize: 11, fontWeight: '700'},
+  name: {fontSize: 10.5, fontWeight: '700'},
 }));
 
 export default TabBar;

@@ -40,13 +40,13 @@ export const weekOf = (
 ): Week =>
   Object.fromEntries(WEEKDAYS.map(day => [day, periodsOn(day) ?? []])) as Week;
 
-/** The week as one line, with each typed time in its stored form. */
-export const lineOf = (week: Week): string =>
-  writeHours(
-    weekOf(day =>
-      week[day].map(period => mapValues(period, time => readTime(time) ?? '…')),
-    ),
+/** With each typed time in its stored form. */
+export const tidyWeek = (week: Week): Week =>
+  weekOf(day =>
+    week[day].map(period => mapValues(period, time => readTime(time) ?? '…')),
   );
+
+export const lineOf = (week: Week): string => writeHours(tidyWeek(week));
 
 /** Six decimals are about 10 cm. */
 export const positionAt = (

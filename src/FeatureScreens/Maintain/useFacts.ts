@@ -1,6 +1,5 @@
 import type {TFunction} from 'i18next';
 import unionBy from 'lodash/unionBy';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FeedKind, FeedRecords} from '../../../core/catalogue/Feed';
 import type {Game} from '../../../core/games/Game';
@@ -21,12 +20,14 @@ import {
   type SongValues,
 } from '../../../features/maintain/forms/SongForm';
 import {
-  lineOf,
+  tidyWeek,
   venueForm,
   type VenueValues,
+  type Week,
 } from '../../../features/maintain/forms/VenueForm';
 import {useAppSelector} from '../../../redux/hooks';
 import type words from '../../Translations/en/maintain';
+import useVenueWords from '../Venues/useVenueWords';
 
 /** One thing that a record says, in words. */
 export interface Fact {
@@ -70,6 +71,7 @@ const inLine = (parts: string[]): string => parts.filter(Boolean).join(' · ');
 const describers = (
   t: TFunction,
   games: ReadonlyMap<string, Game>,
+  wordWeek: (week: Week) => string[],
 ): Describers => {
   const gameName = (id: string): string =>
     games.get(id)?.name ?? t('venues.detail.unknownGame');
@@ -100,7 +102,7 @@ const describers = (
     return facts({
       ...plain,
       position: inLine([`${lat}, ${lon}`, datum === 'gcj02' ? 'GCJ-02' : '']),
-      hours: unreadHours || lineOf(hours).split('; '),
+      hours: unreadHours || wordWeek(tidyWeek(hours)),
       hoursNote,
       timeZone,
     });
@@ -160,7 +162,7 @@ const describers = (
 const useFacts = (): Describers => {
   const {t} = useTranslation();
   const games = useAppSelector(selectGamesById);
-  return useMemo(() => describers(t, games), [games, t]);
+  return describers(t, games, useVenueWords().week);
 };
 
 export default useFacts;

@@ -32,6 +32,8 @@ interface ToolWords {
   number(value: number): string;
   time(instant: number): string;
   amount(amount: Amount): string;
+  /** As the game writes it, which it does not for the want of one. */
+  lamp(lamp: string): string;
   /** The play's score, or its lamp where the formula has no score. */
   play(formula: Formula, play: Pick<Result, 'score' | 'lamp'>): string;
   /** Marked where it is an estimate. */
@@ -42,8 +44,12 @@ interface ToolWords {
 const useToolWords = (): ToolWords => {
   const {t, i18n} = useTranslation();
   const {number, time, money} = formatsFor(i18n.language);
+  const wordLamp = (lamp: string): string =>
+    lamp === 'NONE' ? t('tools.rating.noLamp') : lampName(lamp);
+
   return {
     t,
+    lamp: wordLamp,
     number: value => number.format(value),
     time: instant => time.format(instant),
     amount: sum =>
@@ -53,7 +59,7 @@ const useToolWords = (): ToolWords => {
     play: ({score: scale}, {score, lamp}) =>
       scale
         ? number.format(score / 10 ** scale.decimals) + SCORE_SIGNS[scale.unit]
-        : lampName(lamp),
+        : wordLamp(lamp),
     rating: ({decimals}, {rating, estimate}) =>
       (estimate ? '≈' : '') + writeFixed(rating, decimals),
   };

@@ -1,7 +1,17 @@
 import memoize from 'lodash/memoize';
 import {useTranslation} from 'react-i18next';
-import {DAY_MINUTES, type OpenState} from '../../../core/venues/OpeningHours';
-import {WEEKDAYS, type Period, type Weekday} from '../../../core/venues/Venue';
+import {dayRuns} from '../../../core/venues/HoursText';
+import {
+  DAY_MINUTES,
+  hasHours,
+  type OpenState,
+} from '../../../core/venues/OpeningHours';
+import {
+  WEEKDAYS,
+  type Hours,
+  type Period,
+  type Weekday,
+} from '../../../core/venues/Venue';
 import type {ToneName} from '../../styles/Theme';
 
 const MIDNIGHT = '00:00';
@@ -21,6 +31,8 @@ interface VenueWords {
   weekday(day: Weekday): string;
   date(instant: string): string;
   period(period: Period): string;
+  /** A line for each run of days; none for unknown hours. */
+  week(hours: Hours): string[];
   open(state: OpenState): OpenWords;
 }
 
@@ -61,6 +73,21 @@ const useVenueWords = (): VenueWords => {
       : t('venues.hours.period', {open, close: '24:00'});
   };
 
+  const week = (hours: Hours): string[] =>
+    hasHours(hours)
+      ? dayRuns(
+          hours,
+          periods =>
+            periods?.map(period).join(' · ') || t('venues.hours.dayOff'),
+        ).map(({first, last, times}) =>
+          t(`venues.hours.${first === last ? 'onDay' : 'onDays'}`, {
+            day: formats.shortDays[first],
+            last: formats.shortDays[last],
+            times,
+          }),
+        )
+      : [];
+
   const open = (state: OpenState): OpenWords => {
     const now = t(`venues.hours.${state.kind}`);
     if (!('until' in state)) {
@@ -86,6 +113,7 @@ const useVenueWords = (): VenueWords => {
     weekday: day => formats.days[day],
     date: instant => formats.date.format(new Date(instant)),
     period,
+    week,
     open,
   };
 };

@@ -17,6 +17,7 @@ export default {
     starsHint: '6 is the rainbow grade.',
     lamp: 'Lamp',
     flare: 'Flare',
+    noLamp: 'None',
     topLamp: 'The top score is always {{lamp}}.',
     upTo: '≤ {{max}}',
     prompt: 'Fill in the chart and your play.',

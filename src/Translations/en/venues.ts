@@ -61,6 +61,8 @@ export default {
     today: 'Today',
     allDay: '24 hours',
     dayOff: 'Closed',
+    onDay: '{{day}} {{times}}',
+    onDays: '{{day}}–{{last}} {{times}}',
     period: '{{open}} – {{close}}',
     overnight: '{{open}} – {{close}} next day',
     byDevice: 'By your device’s clock',

@@ -31,11 +31,7 @@ export default {
     title: '報告',
     emptyTitle: '該当する報告はありません',
     emptyLine: 'プレイヤーからの報告は「未対応」に届きます。',
-    move: {
-      in_review: '確認を始める',
-      fixed: '修正済みにする',
-      rejected: '見送る',
-    },
+    move: {in_review: '確認を始める', fixed: '修正完了', rejected: '見送る'},
     moved: {
       in_review: '「確認中」にしました。',
       fixed: '「修正済み」にしました。',

@@ -3,7 +3,7 @@ import type en from '../en/me';
 
 export default {
   guestTitle: 'ゲストで利用中',
-  guestLine: 'ログインすると、お気に入りの登録や誤りの報告ができます。',
+  guestLine: 'ログインしてお気に入りや報告を使いましょう。',
   roles: {player: 'プレイヤー', maintainer: '管理者'},
   rename: '名前を変更',
   name: '表示名',

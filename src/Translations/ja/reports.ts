@@ -65,7 +65,7 @@ export default {
     discardQuestion: 'この下書きを破棄しますか？',
     discardLine: '本文と添付画像が削除されます。',
     confirmDiscard: '破棄',
-    sent: '報告を送信しました。ありがとうございます！',
+    sent: 'ご報告ありがとうございます！',
   },
   list: {
     title: '自分の報告',
@@ -75,8 +75,7 @@ export default {
     updatedCount: '更新{{count, number}}件',
     replies_other: '返信{{count, number}}件',
     emptyTitle: '報告はまだありません',
-    emptyLine:
-      '営業時間の誤りや新しい筐体、未掲載の楽曲を見つけたら教えてください。',
+    emptyLine: '営業時間の誤りや新しい筐体、未掲載の楽曲を教えてください。',
   },
   thread: {
     title: '報告',

@@ -15,7 +15,7 @@ export default {
   codeTitle: 'メールを確認',
   codeLine: '{{email}} に{{length}}桁のコードを送信しました。',
   code: '認証コード',
-  codeHint: '{{minutes}}分間有効です。迷惑メールもご確認ください。',
+  codeHint: '{{minutes}}分間有効。迷惑メールもご確認ください。',
   resend: 'コードを再送信',
   resendIn: '再送信まで{{seconds}}秒',
   resent: '新しいコードを送信しました。',
@@ -23,5 +23,5 @@ export default {
   done: 'ログインしました。',
   lapsed: 'ログアウトされました。続けるには再度ログインしてください。',
   neededTitle: 'ログインが必要です',
-  neededLine: 'この内容はアカウントに保存されます。',
+  neededLine: 'アカウントに保存される内容です。',
 } satisfies Translated<typeof en>;

@@ -6,6 +6,6 @@ export default {
   Songs: '楽曲',
   Scores: 'スコア',
   Tools: 'ツール',
-  Me: 'マイ',
+  Me: 'マイページ',
   Maintain: '管理',
 } satisfies Translated<typeof en>;

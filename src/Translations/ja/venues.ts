@@ -9,7 +9,7 @@ export default {
   noMachines: '筐体の登録なし',
   km: 'km',
   map: {
-    absent: 'このビルドでは地図を表示できません。',
+    absent: 'このビルドは地図なしです。',
     failed: '地図を読み込めませんでした。',
     reload: '地図を再読み込み',
   },
@@ -22,7 +22,7 @@ export default {
   },
   location: {
     mine: '現在地',
-    prompt: '場所を検索すると近くの店舗を表示します',
+    prompt: '場所を検索して近くの店舗を表示',
     noFix: '現在地を取得できませんでした。場所を検索してください。',
     deniedTitle: '位置情報がオフです',
     deniedLine:
@@ -62,6 +62,8 @@ export default {
     today: '今日',
     allDay: '24時間',
     dayOff: '定休日',
+    onDay: '{{day}} {{times}}',
+    onDays: '{{day}}～{{last}} {{times}}',
     period: '{{open}}～{{close}}',
     overnight: '{{open}}～翌{{close}}',
     byDevice: '端末の時刻で判定',
@@ -87,10 +89,10 @@ export default {
     toMap: 'マップを開く',
   },
   queueModes: {
-    card: 'カードで順番待ち',
-    coin_line: 'コインで順番待ち',
+    card: 'カード置き',
+    coin_line: 'コイン置き',
     app_ticket: 'アプリ整理券',
-    free_line: '並んで順番待ち',
+    free_line: '列に並ぶ',
     unknown: '並び方不明',
   },
   conditions: {good: '良好', faulty: '不調あり', out_of_order: '故障中'},

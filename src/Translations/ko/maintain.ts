@@ -122,7 +122,7 @@ export default {
     url: '사이트 주소',
   },
   position: {
-    pin: '지도에서 선택',
+    pin: '지도에 표시',
     pinLine: '확대한 뒤 입구를 눌러 주세요.',
     usePin: '이 위치 사용',
     here: '현재 위치',

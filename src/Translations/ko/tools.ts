@@ -20,6 +20,7 @@ export default {
     starsHint: '무지개는 6이에요.',
     lamp: '램프',
     flare: '플레어',
+    noLamp: '없음',
     topLamp: '이론치의 램프는 항상 {{lamp}}입니다.',
     upTo: '≤ {{max}}',
     prompt: '채보와 플레이 결과를 입력하세요.',

@@ -61,6 +61,8 @@ export default {
     today: '오늘',
     allDay: '24시간',
     dayOff: '휴무',
+    onDay: '{{day}} {{times}}',
+    onDays: '{{day}}~{{last}} {{times}}',
     period: '{{open}} ~ {{close}}',
     overnight: '{{open}} ~ 다음 날 {{close}}',
     byDevice: '기기 시간 기준',

@@ -20,6 +20,7 @@ export default {
     starsHint: '彩星请填 6。',
     lamp: '通关灯',
     flare: 'Flare',
+    noLamp: '无',
     topLamp: '理论值必定是 {{lamp}}。',
     upTo: '≤ {{max}}',
     prompt: '请输入谱面和你的成绩。',

@@ -61,6 +61,8 @@ export default {
     today: '今天',
     allDay: '24 小时',
     dayOff: '不营业',
+    onDay: '{{day}} {{times}}',
+    onDays: '{{day}}至{{last}} {{times}}',
     period: '{{open}} – {{close}}',
     overnight: '{{open}} – 次日 {{close}}',
     byDevice: '按你设备的时间',

@@ -20,6 +20,7 @@ export default {
     starsHint: '彩星請填 6。',
     lamp: '通關燈',
     flare: 'Flare',
+    noLamp: '無',
     topLamp: '理論值一定是 {{lamp}}。',
     upTo: '≤ {{max}}',
     prompt: '請輸入譜面和你的成績。',

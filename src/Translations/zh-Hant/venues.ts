@@ -61,6 +61,8 @@ export default {
     today: '今天',
     allDay: '24 小時',
     dayOff: '公休',
+    onDay: '{{day}} {{times}}',
+    onDays: '{{day}}至{{last}} {{times}}',
     period: '{{open}} – {{close}}',
     overnight: '{{open}} – 隔天 {{close}}',
     byDevice: '依你裝置的時間',

@@ -2,7 +2,6 @@ import {StyleSheet, View} from 'react-native';
 import {
   FORMULAS,
   impliedLamp,
-  lampName,
   type Reading,
 } from '../../../../core/rating/Rating';
 import {writeFixed} from '../../../../core/text/FixedPoint';
@@ -22,7 +21,7 @@ interface PlayFieldsProps {
 
 /** The constant, score and lamp, as far as the formula has them. */
 const PlayFields = ({entry, reading, onChange}: PlayFieldsProps) => {
-  const {t, play} = useToolWords();
+  const {t, play, lamp: lampName} = useToolWords();
   const say = useSay();
   const formula = FORMULAS[entry.formula];
   const {constant, hiddenConstants, score, scoreName, lamps} = formula;

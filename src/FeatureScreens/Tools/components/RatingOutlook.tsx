@@ -1,11 +1,6 @@
 import {View} from 'react-native';
 import {outlookOf} from '../../../../core/rating/Outlook';
-import {
-  FORMULAS,
-  lampFor,
-  lampName,
-  type Result,
-} from '../../../../core/rating/Rating';
+import {FORMULAS, lampFor, type Result} from '../../../../core/rating/Rating';
 import {
   describeScale,
   readFixed,
@@ -43,7 +38,7 @@ const RatingOutlook = ({
   result,
   onTargetChange,
 }: RatingOutlookProps) => {
-  const {t, play, rating} = useToolWords();
+  const {t, play, rating, lamp} = useToolWords();
   const say = useSay();
   const {accent} = useTheme();
   const styles = useStyles();
@@ -59,7 +54,7 @@ const RatingOutlook = ({
   /** The lamp is named where it is not the one on show. */
   const describe = (other: Result): string =>
     score && other.lamp !== chosenLamp
-      ? `${play(formula, other)} ${lampName(other.lamp)}`
+      ? `${play(formula, other)} ${lamp(other.lamp)}`
       : play(formula, other);
 
   const gainOf = (other: Result): string | undefined =>
