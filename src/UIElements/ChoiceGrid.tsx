@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import {View} from 'react-native';
+import useLargeText from '../Hooks/useLargeText';
 import useTheme from '../Hooks/useTheme';
 import {RADIUS} from '../styles/Theme';
 import {themedStyles} from '../styles/ThemedStyles';
@@ -25,9 +26,10 @@ const ChoiceGrid = <Value extends string>({
 }: ChoiceGridProps<Value>) => {
   const theme = useTheme();
   const styles = useStyles();
+  const large = useLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {chunk(choices, columns).map(row => (
+      {chunk(choices, large ? 2 : columns).map(row => (
         <View key={row[0].value} style={styles.row}>
           {row.map(choice => {
             const active = choice.value === chosen;

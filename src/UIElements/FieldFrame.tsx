@@ -25,7 +25,7 @@ const FieldFrame = ({label, aside, hint, error, children}: FieldFrameProps) => {
           {label}
         </Label>
         {!!aside && (
-          <Label variant="meta" color={theme.text3}>
+          <Label variant="meta" color={theme.text3} style={styles.aside}>
             {aside}
           </Label>
         )}
@@ -60,6 +60,7 @@ const useStyles = themedStyles(theme => ({
     backgroundColor: theme.accent.solid,
   },
   label: {flexGrow: 1},
+  aside: {flexShrink: 0},
 }));
 
 export default FieldFrame;

@@ -44,7 +44,7 @@ const Label = ({
 };
 
 const styles = StyleSheet.create({
-  text: {fontFamily: FONT, flexShrink: 1},
+  text: {fontFamily: FONT, flexShrink: 1, minWidth: 0},
   centered: {textAlign: 'center'},
 });
 

@@ -34,7 +34,7 @@ const ListCard = ({
 }: ListCardProps) => (
   <Card {...rest}>
     {(!!badge || !!value) && (
-      <View style={styles.row}>
+      <View style={[styles.row, styles.top]}>
         <View style={styles.badge}>{badge}</View>
         <Label variant="meta" muted>
           {value}
@@ -60,6 +60,7 @@ const ListCard = ({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACE.between},
+  top: {flexWrap: 'wrap', rowGap: 4},
   badge: {
     flexGrow: 1,
     flexShrink: 1,

@@ -6,40 +6,42 @@ import Label from './Label';
 interface Stat {
   label: string;
   value: string;
-  /** Keeps room for a date on a narrow phone. */
-  wide?: boolean;
 }
 
 interface StatPairProps {
   left: Stat;
   right: Stat;
+  /** Shares the width by what each holds, such as a figure and a date. */
+  uneven?: boolean;
 }
 
-const StatTile = ({label, value, wide}: Stat) => {
+/** Two inset tiles of label and value, side by side. */
+const StatPair = ({left, right, uneven}: StatPairProps) => {
   const styles = useStyles();
-  return (
-    <View accessible style={[styles.tile, wide && styles.wide]}>
+
+  const renderStat = ({label, value}: Stat) => (
+    <View accessible style={[styles.tile, !uneven && styles.even]}>
       <Label variant="eyebrow" muted>
         {label}
       </Label>
       <Label variant="rowFigure">{value}</Label>
     </View>
   );
+
+  return (
+    <View style={styles.pair}>
+      {renderStat(left)}
+      {renderStat(right)}
+    </View>
+  );
 };
 
-/** Two inset tiles of label and value, side by side. */
-const StatPair = ({left, right}: StatPairProps) => (
-  <View style={useStyles().pair}>
-    <StatTile {...left} />
-    <StatTile {...right} />
-  </View>
-);
-
 const useStyles = themedStyles(theme => ({
-  pair: {alignSelf: 'stretch', flexDirection: 'row', gap: 10},
-  wide: {minWidth: 156},
+  pair: {alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  even: {flexBasis: 0},
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'space-between',
     gap: 2,
     paddingHorizontal: 14,

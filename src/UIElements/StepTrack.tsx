@@ -63,7 +63,10 @@ const StepTrack = ({steps, current, tone = 'accent', icon}: StepTrackProps) => {
                 {mark ? (
                   <Icon name={mark} size={18} color={text} />
                 ) : (
-                  <Label variant="chip" color={text}>
+                  <Label
+                    variant="chip"
+                    color={text}
+                    maxFontSizeMultiplier={1.5}>
                     {index + 1}
                   </Label>
                 )}

@@ -118,7 +118,13 @@ const ToolsScreen = () => {
 
 const styles = StyleSheet.create({
   grid: {gap: SPACE.between, paddingBottom: SPACE.gutter},
-  row: {flexGrow: 1, flexDirection: 'row', gap: SPACE.between},
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACE.between,
+  },
 });
 
 export default ToolsScreen;

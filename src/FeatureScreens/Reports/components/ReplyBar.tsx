@@ -15,6 +15,7 @@ import {
 } from '../../../../features/reports/DraftsSlice';
 import {useSendReplyMutation} from '../../../../features/reports/ReportsApi';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
+import useLargeText from '../../../Hooks/useLargeText';
 import useSay from '../../../Hooks/useSay';
 import ActionBar from '../../../UIElements/ActionBar';
 import Banner from '../../../UIElements/Banner';
@@ -30,6 +31,7 @@ interface ReplyBarProps {
 const ReplyBar = ({report, user, onSent}: ReplyBarProps) => {
   const {t} = useTranslation();
   const say = useSay();
+  const large = useLargeText();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => selectReplyDraft(state, report.id));
   const [sendReply, {isLoading, error}] = useSendReplyMutation();
@@ -73,7 +75,7 @@ const ReplyBar = ({report, user, onSent}: ReplyBarProps) => {
             }
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
-            style={focused || draft ? styles.writing : styles.resting}
+            style={focused || draft || large ? styles.writing : styles.resting}
           />
         </View>
         <RoundButton

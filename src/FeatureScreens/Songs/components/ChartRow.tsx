@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {Game} from '../../../../core/games/Game';
 import type {Chart, Song} from '../../../../core/songs/Song';
+import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {difficultyColour} from '../../../styles/DifficultyColour';
 import {RADIUS, SPACE} from '../../../styles/Theme';
@@ -20,8 +21,18 @@ interface ChartRowProps {
 const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
   const {t, date, constant} = useSongWords();
   const theme = useTheme();
+  const large = useLargeText();
   const trio = theme.trioOf(difficultyColour(chart.difficulty, game));
   const addedAt = chart.addedAt ?? song.addedAt;
+
+  const constantFigure = chart.constant !== null && (
+    <View style={!large && styles.constant}>
+      <Label variant="tag" color={theme.text3} style={styles.caption}>
+        {t('songs.constant')}
+      </Label>
+      <Label variant="rowFigure">{constant(chart.constant)}</Label>
+    </View>
+  );
 
   const content = (
     <>
@@ -48,15 +59,9 @@ const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
             </Label>
           )}
         </View>
+        {large && constantFigure}
       </View>
-      {chart.constant !== null && (
-        <View style={styles.constant}>
-          <Label variant="tag" color={theme.text3} style={styles.caption}>
-            {t('songs.constant')}
-          </Label>
-          <Label variant="rowFigure">{constant(chart.constant)}</Label>
-        </View>
-      )}
+      {!large && constantFigure}
       {onPress && <Icon name="chevron-right" size={18} />}
     </>
   );

@@ -98,13 +98,13 @@ const SongView = ({song}: SongViewProps) => {
           </TagRow>
         )}
         <StatPair
+          uneven
           left={{
             label: t('songs.bpm'),
             value: bpm === null ? t('songs.unknown') : tempo(bpm),
           }}
           right={{
             label: t('songs.added'),
-            wide: true,
             value: addedAt ? words.date(addedAt) : t('songs.unknown'),
           }}
         />

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
+import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {RADIUS, SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
@@ -43,6 +44,7 @@ const ToolTile = ({
   const navigation = useNavigation();
   const theme = useTheme();
   const styles = useStyles();
+  const large = useLargeText();
   const iconSize = Math.round(32 + artHeight / 6);
 
   const renderRipple = (opacity: number, ring: number) => {
@@ -59,7 +61,7 @@ const ToolTile = ({
   };
 
   return (
-    <Entering index={index} style={styles.cell}>
+    <Entering index={index} style={large ? styles.wholeRow : styles.cell}>
       <Card
         onPress={() => navigation.navigate(route)}
         style={[styles.tile, active && styles.activeTile]}>
@@ -91,6 +93,7 @@ const ToolTile = ({
 
 const useStyles = themedStyles(theme => ({
   cell: {flex: 1},
+  wholeRow: {width: '100%'},
   tile: {flexGrow: 1, gap: 0, padding: 0, borderRadius: RADIUS.chip},
   activeTile: {borderColor: theme.accent.solid},
   art: {

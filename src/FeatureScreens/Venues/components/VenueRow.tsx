@@ -7,6 +7,7 @@ import {deviceClock, openState} from '../../../../core/venues/OpeningHours';
 import type {Venue} from '../../../../core/venues/Venue';
 import {selectGames} from '../../../../features/catalogue/CatalogueSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {RADIUS, SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
@@ -39,6 +40,7 @@ const VenueRow = ({
   const theme = useTheme();
   const styles = useStyles();
   const words = useVenueWords();
+  const large = useLargeText();
   const totals = gameTotals(venue, useAppSelector(selectGames), gameIds);
   const count = sumBy(totals, 'count');
   const open = words.open(openState(venue.hours, deviceClock(now)));
@@ -55,12 +57,12 @@ const VenueRow = ({
       )}
       <GameRing totals={totals} />
       <View style={styles.texts}>
-        <View style={styles.heading}>
+        <View style={!large && styles.heading}>
           <Label
             variant="cardTitle"
             numberOfLines={2}
             testID="venue-name"
-            style={styles.name}>
+            style={!large && styles.name}>
             {venue.name}
           </Label>
           {km !== null && (
@@ -78,7 +80,7 @@ const VenueRow = ({
           <View
             style={[styles.dot, {backgroundColor: theme[open.tone].solid}]}
           />
-          <Label variant="meta" muted numberOfLines={1}>
+          <Label variant="meta" muted numberOfLines={large ? 2 : 1}>
             <Label variant="meta" color={theme[open.tone].text}>
               {open.now}
             </Label>
