@@ -5,7 +5,6 @@ import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import useFeed from '../../../Hooks/useFeed';
 import Banner from '../../../UIElements/Banner';
-import Label from '../../../UIElements/Label';
 import OfflineBanner from '../../../UIElements/OfflineBanner';
 import ProgressLine from '../../../UIElements/ProgressLine';
 import RoundButton from '../../../UIElements/RoundButton';
