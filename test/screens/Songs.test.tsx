@@ -97,11 +97,17 @@ test('filters narrow a search, follow the chosen game and outlive a restart', as
 
 test('one of 1,800 genres is found by typing', async () => {
   const many = times(1800, at => aSong({genre: `ジャンル${at}`}));
-  await openSongs(createMemoryBackend({games, songs: many}));
+  const backend = createMemoryBackend({games, songs: many});
+  backend.delayMs = 2000;
+  await openSongs(backend);
+  // With no layout to go by, the list would draw all 1,800 as they arrive.
+  await type('xyzzy');
+  await settle(2000);
   await press('Genre');
   await type('じゃんる1799', 'Search');
   await press('ジャンル1799', 'checkbox');
   await press('Done');
+  await type('');
   expect(titles()).toEqual([many[1799].title]);
 });
 
