@@ -114,7 +114,9 @@ const RatingPlot = ({formula, outlook, result, target}: RatingPlotProps) => {
               />
             )}
           </Svg>
-          <View style={styles.scores}>{renderEnds(ends.from, ends.to)}</View>
+          {formula.score && (
+            <View style={styles.scores}>{renderEnds(ends.from, ends.to)}</View>
+          )}
         </View>
       </View>
     </Card>
