@@ -11,15 +11,19 @@ const isAddress = (text: string): boolean =>
   /@.+\./.test(text) &&
   string().email().isValidSync(text);
 
+// Text copied from a mail or a contact can bring invisible marks with it.
+const plain = (typed: string): string =>
+  typed.normalize('NFKC').replace(/\p{Cf}/gu, '');
+
 /** A code without the spaces, dashes or full-width digits it was typed with. */
 export const plainCode = (typed: string): string =>
-  typed.normalize('NFKC').replace(/[\s-]/g, '');
+  plain(typed).replace(/[\s\p{Pd}ー−]/gu, '');
 
 export const addressSchema = object({
   email: string()
     .transform((value: unknown) =>
       typeof value === 'string'
-        ? value.normalize('NFKC').trim().toLowerCase()
+        ? plain(value).replace(/。/g, '.').trim().toLowerCase()
         : value,
     )
     .required()

@@ -58,6 +58,16 @@ test('favourites are one account’s, safe to repeat, and go with their venue', 
   expect(await listed(mika)).toEqual([]);
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'a call without a body may say that it is %s',
+  async type => {
+    const {token} = await signIn(server, 'typed@example.test');
+    const headers = {'content-type': type, 'content-length': '0'};
+    const answer = await server.call('DELETE', '/me', {token, headers});
+    expect(answer.statusCode).toBe(204);
+  },
+);
+
 test('a deleted account leaves nothing in any table', async () => {
   const images = [await aPicture().jpeg().toBuffer()];
   const {id} = (await postReport(server, mika, {images})).json();

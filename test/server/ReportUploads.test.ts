@@ -105,6 +105,14 @@ test.each([
   },
 );
 
+test('a picture that is sent as text is refused, not left out', async () => {
+  const form = reportForm({images: [jpeg]});
+  form.append('images', 'notice.jpg');
+  const answer = await upload(address, form);
+  expect((await answer.json()).message).toContain('Attachment 2 is not');
+  expect(await stored()).toEqual([0, 0]);
+});
+
 test('a form that breaks off, or is no form, is refused', async () => {
   const whole = new Response(reportForm({images: [jpeg, jpeg]}));
   const cut = (await whole.arrayBuffer()).slice(0, -150);

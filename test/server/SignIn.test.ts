@@ -50,10 +50,10 @@ beforeEach(() =>
 afterAll(() => server.stop());
 
 test('the first sign-in makes the account, however address and code are typed', async () => {
-  const unknown = await ask(' Ｍｉｋａ＠Example.TEST ');
+  const unknown = await ask(' \u202aＭｉｋａ＠Example。TEST\u202c ');
   const typed = server.mailbox
     .codeFor(EMAIL)
-    .replace(/\d{4}/, ' $&\u3000')
+    .replace(/\d{4}/, ' \u200b$&ー\u3000')
     .replace(/\d/g, digit => '０１２３４５６７８９'[digit]);
   const answer = await redeem(typed, 'MIKA@example.test');
   const first = answer.json();

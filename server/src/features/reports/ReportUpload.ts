@@ -8,7 +8,7 @@ import {
   type ReportInput,
 } from '../../../../core/reports/ReportSchema';
 import {readForm} from '../../http/Form';
-import {parse} from '../../http/Refusal';
+import {parse, Refusal} from '../../http/Refusal';
 
 const LIMITS = {files: MOST_IMAGES, fileSize: IMAGE_BYTES};
 
@@ -23,5 +23,10 @@ export const readUpload = async (
     tooLarge: message('reports.imageTooHeavy', {max: IMAGE_MEGABYTES}),
     tooMany: message('reports.tooManyImages', {max: MOST_IMAGES}),
   });
+  // A part without a file name arrives as text, and must not be dropped unsaid.
+  if (fields.images) {
+    const number = files.length + 1;
+    throw new Refusal(422, message('reports.notAPicture', {number}));
+  }
   return {...parse(reportSchema, fields), files: files.map(({bytes}) => bytes)};
 };
