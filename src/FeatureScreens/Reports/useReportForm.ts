@@ -1,4 +1,5 @@
 import {nanoid} from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {reportSchema} from '../../../core/reports/ReportSchema';
@@ -59,11 +60,13 @@ const useReportForm = (start: Draft, onSent: () => void): ReportForm => {
   const edit = useCallback(
     (change: Change): void => {
       const sendKey = nanoid();
-      setFormikState(state => ({
-        ...state,
-        status: undefined,
-        values: {...state.values, ...change(state.values), sendKey},
-      }));
+      setFormikState(state => {
+        const draft = {...state.values, ...change(state.values)};
+        // A tap that changes nothing must not turn a retry into a second report.
+        return isEqual(draft, state.values)
+          ? state
+          : {...state, status: undefined, values: {...draft, sendKey}};
+      });
     },
     [setFormikState],
   );

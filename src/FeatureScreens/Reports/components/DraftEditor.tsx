@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {REPORT_CATEGORIES} from '../../../../core/reports/Report';
 import {LONGEST_TEXT, textLength} from '../../../../core/reports/ReportSchema';
 import {
   isBlank,
@@ -16,16 +15,14 @@ import useAboveKeyboard from '../../../Hooks/useAboveKeyboard';
 import {SPACE} from '../../../styles/Theme';
 import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
-import ChoiceGrid from '../../../UIElements/ChoiceGrid';
 import ConfirmSheet from '../../../UIElements/ConfirmSheet';
 import Field from '../../../UIElements/Field';
-import FieldFrame from '../../../UIElements/FieldFrame';
 import Page from '../../../UIElements/Page';
 import PageScroll from '../../../UIElements/PageScroll';
 import PushedHeader from '../../../UIElements/PushedHeader';
 import RoundButton from '../../../UIElements/RoundButton';
-import {CATEGORY_ICONS} from '../ReportLooks';
 import useReportForm from '../useReportForm';
+import CategoryField from './CategoryField';
 import LinkField from './LinkField';
 import PictureField from './PictureField';
 import SendBar from './SendBar';
@@ -42,25 +39,28 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
   const navigation = useNavigation();
   const {scroll, onFieldLayout, input: bodyBox} = useAboveKeyboard();
   const [discarding, setDiscarding] = useState(false);
+  const [picking, setPicking] = useState(false);
   const form = useReportForm(start, onSent);
-  const {values: draft, edit, isSubmitting} = form;
+  const {values: draft, edit, isSubmitting, submitForm, validateForm} = form;
+  const blank = isBlank(draft);
 
-  const handleSend = async (): Promise<void> => {
-    form.submitForm();
-    if ((await form.validateForm()).body) {
+  const handleSend = useCallback(async (): Promise<void> => {
+    submitForm();
+    if ((await validateForm()).body) {
       bodyBox.current?.focus();
     }
-  };
+  }, [bodyBox, submitForm, validateForm]);
 
   const handleDiscard = (): void => {
     dispatch(draftCleared(draft.sendKey));
     navigation.goBack();
   };
 
-  return (
-    <Page>
+  // A keystroke draws only the text field again: all the rest is memoised.
+  const header = useMemo(
+    () => (
       <PushedHeader title={t('reports.report')}>
-        {!isBlank(draft) && (
+        {!blank && (
           <RoundButton
             icon="trash-can-outline"
             label={t('reports.form.discard')}
@@ -69,6 +69,13 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
           />
         )}
       </PushedHeader>
+    ),
+    [blank, isSubmitting, t],
+  );
+
+  return (
+    <Page>
+      {header}
       <PageScroll
         {...scroll}
         contentContainerStyle={[styles.fields, isSubmitting && styles.locked]}>
@@ -84,24 +91,12 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
             />
           </Banner>
         )}
-        <FieldFrame label={t('reports.form.category')}>
-          <ChoiceGrid
-            label={t('reports.form.category')}
-            columns={REPORT_CATEGORIES.length}
-            choices={REPORT_CATEGORIES.map(value => ({
-              value,
-              icon: CATEGORY_ICONS[value],
-              label: t(`reports.categories.${value}`),
-            }))}
-            chosen={draft.category}
-            onChoose={category => edit(() => ({category}))}
-          />
-        </FieldFrame>
+        <CategoryField chosen={draft.category} onEdit={edit} />
         <LinkField
           category={draft.category}
           link={linkOf(draft)}
           error={form.errorAt('targetId')}
-          onChange={links => edit(() => ({links}))}
+          onEdit={edit}
         />
         <View onLayout={onFieldLayout}>
           <Field
@@ -122,10 +117,18 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
         </View>
         <PictureField
           images={draft.images}
-          onChange={change => edit(({images}) => ({images: change(images)}))}
+          picking={picking}
+          onPicking={setPicking}
+          onEdit={edit}
         />
       </PageScroll>
-      <SendBar form={form} onSend={handleSend} />
+      <SendBar
+        failure={form.failure}
+        sending={isSubmitting}
+        progress={draft.images.length ? form.progress : undefined}
+        disabled={picking}
+        onSend={handleSend}
+      />
       {discarding && (
         <ConfirmSheet
           question={t('reports.form.discardQuestion')}

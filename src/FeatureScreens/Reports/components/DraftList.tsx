@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import truncate from 'lodash/truncate';
 import {useTranslation} from 'react-i18next';
 import {linkOf} from '../../../../features/reports/Draft';
@@ -14,7 +14,11 @@ const EXCERPT = {length: 60, omission: '…'};
 const DraftList = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const drafts = useAppSelector(selectDrafts);
+  const focused = useIsFocused();
+  // Under the form, it would otherwise be drawn again at each keystroke.
+  const drafts = useAppSelector(selectDrafts, (a, b) =>
+    focused ? a === b : a[0]?.id === b[0]?.id,
+  );
   return (
     drafts.length > 0 && (
       <Section title={t('reports.list.drafts')}>

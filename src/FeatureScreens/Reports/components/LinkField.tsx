@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ReportCategory} from '../../../../core/reports/Report';
@@ -15,16 +15,17 @@ import Label from '../../../UIElements/Label';
 import RoundButton from '../../../UIElements/RoundButton';
 import Tappable from '../../../UIElements/Tappable';
 import {CATEGORY_ICONS} from '../ReportLooks';
+import type {ReportForm} from '../useReportForm';
 import LinkSheet from './LinkSheet';
 
 interface LinkFieldProps {
   category: ReportCategory;
   link: Link | undefined;
   error: string | undefined;
-  onChange: (links: Link[]) => void;
+  onEdit: ReportForm['edit'];
 }
 
-const LinkField = ({category, link, error, onChange}: LinkFieldProps) => {
+const LinkField = ({category, link, error, onEdit}: LinkFieldProps) => {
   const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -35,7 +36,7 @@ const LinkField = ({category, link, error, onChange}: LinkFieldProps) => {
   const prompt = t(`reports.form.chooseLink.${category}`);
 
   const handleChoose = (record: LinkedRecord): void => {
-    onChange(linksTo(record, games));
+    onEdit(() => ({links: linksTo(record, games)}));
     setChoosing(false);
   };
 
@@ -64,7 +65,7 @@ const LinkField = ({category, link, error, onChange}: LinkFieldProps) => {
             look="bare"
             icon="close-circle"
             label={t('reports.form.removeLink')}
-            onPress={() => onChange([])}
+            onPress={() => onEdit(() => ({links: []}))}
           />
         )}
       </View>
@@ -101,4 +102,4 @@ const useStyles = themedStyles(theme => ({
   },
 }));
 
-export default LinkField;
+export default memo(LinkField);

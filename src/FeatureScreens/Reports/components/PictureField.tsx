@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, AppState, Image, View} from 'react-native';
 import {message} from '../../../../core/messages/Message';
@@ -9,7 +9,6 @@ import {
   MOST_IMAGES,
 } from '../../../../core/reports/ReportSchema';
 import type {LocalFile} from '../../../../services/LocalFile';
-import useBusy from '../../../Hooks/useBusy';
 import useTheme from '../../../Hooks/useTheme';
 import useToast from '../../../Hooks/useToast';
 import {useServices} from '../../../Providers/ServicesProvider';
@@ -20,14 +19,23 @@ import FieldFrame from '../../../UIElements/FieldFrame';
 import Icon from '../../../UIElements/Icon';
 import RoundButton from '../../../UIElements/RoundButton';
 import Tappable from '../../../UIElements/Tappable';
+import type {ReportForm} from '../useReportForm';
 import PictureRow from './PictureRow';
 
 interface PictureFieldProps {
   images: LocalFile[];
-  onChange: (change: (images: LocalFile[]) => LocalFile[]) => void;
+  /** Until the chosen pictures are resized. A report sent now would lack them. */
+  picking: boolean;
+  onPicking: (picking: boolean) => void;
+  onEdit: ReportForm['edit'];
 }
 
-const PictureField = ({images, onChange}: PictureFieldProps) => {
+const PictureField = ({
+  images,
+  picking,
+  onPicking,
+  onEdit,
+}: PictureFieldProps) => {
   const {t} = useTranslation();
   const {accent, white} = useTheme();
   const styles = useStyles();
@@ -43,11 +51,13 @@ const PictureField = ({images, onChange}: PictureFieldProps) => {
     return () => foreground.remove();
   }, [photoLibrary]);
 
-  const [picking, handleAdd] = useBusy(async () => {
+  const handleAdd = async (): Promise<void> => {
+    onPicking(true);
     const pick = await imagePicking.pick({
       limit: MOST_IMAGES - total,
       longEdge: IMAGE_EDGE,
     });
+    onPicking(false);
     setDenied(pick.status === 'denied');
     if (pick.status === 'failed') {
       toast.show('danger', t('reports.form.pickFailed'));
@@ -57,9 +67,9 @@ const PictureField = ({images, onChange}: PictureFieldProps) => {
         const max = IMAGE_MEGABYTES;
         toast.show('danger', message('reports.imageTooHeavy', {max}));
       }
-      onChange(earlier => [...earlier, ...light]);
+      onEdit(draft => ({images: [...draft.images, ...light]}));
     }
-  });
+  };
 
   const pictures = images.map(({uri}, index) => (
     <View key={uri}>
@@ -71,7 +81,11 @@ const PictureField = ({images, onChange}: PictureFieldProps) => {
       />
       <Tappable
         aria-label={t('reports.form.removePicture', {number: index + 1})}
-        onPress={() => onChange(all => all.filter((_, at) => at !== index))}
+        onPress={() =>
+          onEdit(draft => ({
+            images: draft.images.filter((_, at) => at !== index),
+          }))
+        }
         style={styles.remove}>
         <View style={styles.cross}>
           <Icon name="close" size={16} color={white} />
@@ -134,4 +148,4 @@ const useStyles = themedStyles(theme => ({
   cross: {padding: 4, borderRadius: 12, backgroundColor: theme.scrim},
 }));
 
-export default PictureField;
+export default memo(PictureField);

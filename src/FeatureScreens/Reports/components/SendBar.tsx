@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectSignedIn} from '../../../../features/session/SessionSlice';
 import {useAppSelector} from '../../../../redux/hooks';
@@ -7,38 +8,45 @@ import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
 import Label from '../../../UIElements/Label';
 import ProgressLine from '../../../UIElements/ProgressLine';
-import type {ReportForm} from '../useReportForm';
 
 interface SendBarProps {
-  form: ReportForm;
+  failure: string | undefined;
+  sending: boolean;
+  /** Of the pictures' upload, if there are any. */
+  progress: number | undefined;
+  disabled: boolean;
   onSend: () => void;
 }
 
-const SendBar = ({form, onSend}: SendBarProps) => {
+const SendBar = ({
+  failure,
+  sending,
+  progress,
+  disabled,
+  onSend,
+}: SendBarProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const signedIn = useAppSelector(selectSignedIn);
   return (
     <ActionBar>
-      {!!form.failure && (
+      {!!failure && (
         <>
-          <Banner tone="danger" text={form.failure} />
+          <Banner tone="danger" text={failure} />
           <Label variant="meta" muted centered>
             {t('reports.form.saved')}
           </Label>
         </>
       )}
-      {form.isSubmitting && form.values.images.length > 0 && (
-        <ProgressLine
-          label={t('reports.form.uploading')}
-          fraction={form.progress}
-        />
+      {sending && progress !== undefined && (
+        <ProgressLine label={t('reports.form.uploading')} fraction={progress} />
       )}
       {signedIn ? (
         <Button
           icon="send"
           label={t('reports.form.send')}
-          busy={form.isSubmitting}
+          busy={sending}
+          disabled={disabled}
           onPress={onSend}
         />
       ) : (
@@ -52,4 +60,4 @@ const SendBar = ({form, onSend}: SendBarProps) => {
   );
 };
 
-export default SendBar;
+export default memo(SendBar);
