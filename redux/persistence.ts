@@ -51,9 +51,9 @@ export const keepStateSaved = (
       );
       await storage.setMany(
         Object.fromEntries(
-          changed.map(({name, format}) => [
+          changed.map(({name, format, part}) => [
             name,
-            JSON.stringify({format, state: state[name]}),
+            JSON.stringify({format, state: part?.(state) ?? state[name]}),
           ]),
         ),
       );

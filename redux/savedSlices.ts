@@ -5,6 +5,10 @@ import {favouritesSchema} from '../features/favourites/FavouritesSlice';
 import {portalsSchema} from '../features/portals/PortalsSlice';
 import {draftsSchema} from '../features/reports/DraftsSlice';
 import {seenReportsSchema} from '../features/reports/SeenReportsSlice';
+import {
+  savedPart,
+  sentReportsSchema,
+} from '../features/reports/SentReportsSlice';
 import {lastUserSchema} from '../features/session/LastUserSlice';
 import {songFilterSchema} from '../features/songs/SongFilterSlice';
 import {calculatorSchema} from '../features/tools/CalculatorSlice';
@@ -19,6 +23,8 @@ export interface SavedSlice {
   /** Stored with the state. A change of shape raises it and migrates the old. */
   format: number;
   schema: AnySchema;
+  /** What to save of a slice that can outgrow a storage entry. */
+  part?: (state: RootState) => unknown;
 }
 
 /** The slices that outlive a restart, each under its own key. */
@@ -31,6 +37,12 @@ export const SAVED_SLICES: SavedSlice[] = [
   {name: 'portals', format: 1, schema: portalsSchema},
   {name: 'drafts', format: 1, schema: draftsSchema},
   {name: 'seenReports', format: 1, schema: seenReportsSchema},
+  {
+    name: 'sentReports',
+    format: 1,
+    schema: sentReportsSchema,
+    part: state => savedPart(state.sentReports),
+  },
   {name: 'favourites', format: 1, schema: favouritesSchema},
   {name: 'calculator', format: 1, schema: calculatorSchema},
   {name: 'credits', format: 1, schema: creditsSchema},

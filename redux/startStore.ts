@@ -1,6 +1,7 @@
 import {openFeed} from '../features/catalogue/CatalogueThunks';
 import {readLanguage} from '../features/device/DeviceThunks';
 import {eraseLeftoverSessions} from '../features/portals/PortalThunks';
+import {keepThumbnailsSwept} from '../features/reports/PicturesApi';
 import {restoreSession} from '../features/session/RestoreSession';
 import {refreshAccount} from '../features/session/SessionThunks';
 import {keepSongLibrary} from '../features/songs/KeepSongLibrary';
@@ -13,6 +14,7 @@ export const startStore = async (services: Services): Promise<AppStore> => {
   const store = createStore(services, await readSavedState(services.storage));
   keepStateSaved(store, services.storage);
   keepSongLibrary(store);
+  keepThumbnailsSwept(store, services.cache);
   store.dispatch(readLanguage());
   store.dispatch(openFeed('games'));
   store.dispatch(openFeed('venues'));

@@ -15,6 +15,7 @@ import {importSlice} from '../features/maintain/ImportSlice';
 import {portalsSlice} from '../features/portals/PortalsSlice';
 import {draftsSlice} from '../features/reports/DraftsSlice';
 import {seenReportsSlice} from '../features/reports/SeenReportsSlice';
+import {sentReportsSlice} from '../features/reports/SentReportsSlice';
 import {lastUserSlice} from '../features/session/LastUserSlice';
 import {sessionSlice} from '../features/session/SessionSlice';
 import {songFilterSlice} from '../features/songs/SongFilterSlice';
@@ -43,6 +44,7 @@ const reducer = combineSlices(
   draftsSlice,
   queueSlice,
   seenReportsSlice,
+  sentReportsSlice,
   favouritesSlice,
   sessionSlice,
   songFilterSlice,

@@ -1,6 +1,12 @@
-import {createSlice, nanoid, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  nanoid,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import {array, object, type InferType} from 'yup';
-import {signedIn, signedOut} from '../session/SessionSlice';
+import type {RootState} from '../../redux/store';
+import {selectUserId, signedIn, signedOut} from '../session/SessionSlice';
 import {
   draftSchema,
   isBlank,
@@ -8,6 +14,7 @@ import {
   type Draft,
   type ReplyDraft,
 } from './Draft';
+import {reportsApi} from './ReportsApi';
 
 export const draftsSchema = object({
   /** The last edited first. */
@@ -17,15 +24,10 @@ export const draftsSchema = object({
 
 const initialState: InferType<typeof draftsSchema> = {reports: [], replies: []};
 
-const keptFor = <Unsent extends {ownerId: string | null}>(
-  ownerId: string,
-  drafts: Unsent[],
-): Unsent[] =>
-  drafts
-    .filter(draft => (draft.ownerId ?? ownerId) === ownerId)
-    .map(draft => ({...draft, ownerId}));
-
-/** All that the player has written and not yet sent. */
+/**
+ * All that was written on this phone and not yet sent. What a lapsed session
+ * leaves here waits, unseen by anyone else, until its account signs in again.
+ */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
@@ -40,7 +42,8 @@ export const draftsSlice = createSlice({
       }),
       reducer: (state, {payload}: PayloadAction<ReplyDraft>) => {
         const others = state.replies.filter(
-          reply => reply.reportId !== payload.reportId,
+          ({reportId, ownerId}) =>
+            reportId !== payload.reportId || ownerId !== payload.ownerId,
         );
         state.replies = payload.body ? [payload, ...others] : others;
       },
@@ -54,20 +57,43 @@ export const draftsSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedIn, (state, {payload: {user}}) => {
-        if (user) {
-          state.reports = keptFor(user.id, state.reports);
-          state.replies = keptFor(user.id, state.replies);
+        for (const draft of [...state.reports, ...state.replies]) {
+          draft.ownerId ??= user?.id ?? null;
         }
       })
-      .addCase(signedOut, () => initialState),
-  selectors: {
-    selectDrafts: state => state.reports,
-    selectReplyDraft: (state, reportId: string) =>
-      state.replies.find(reply => reply.reportId === reportId),
-    selectUnsentCount: state => state.reports.length + state.replies.length,
-  },
+      .addCase(signedOut, ({reports, replies}, {payload: userId}) => ({
+        reports: reports.filter(draft => draft.ownerId !== userId),
+        replies: replies.filter(reply => reply.ownerId !== userId),
+      }))
+      .addMatcher(
+        reportsApi.endpoints.deleteReport.matchFulfilled,
+        (state, {meta}) => {
+          state.replies = state.replies.filter(
+            reply => reply.reportId !== meta.arg.originalArgs,
+          );
+        },
+      ),
 });
 
 export const {draftEdited, replyEdited, draftCleared} = draftsSlice.actions;
-export const {selectDrafts, selectReplyDraft, selectUnsentCount} =
-  draftsSlice.selectors;
+
+const selectOwn = createSelector(
+  (state: RootState) => state.drafts,
+  selectUserId,
+  ({reports, replies}, userId) => ({
+    reports: reports.filter(draft => draft.ownerId === userId),
+    replies: replies.filter(reply => reply.ownerId === userId),
+  }),
+);
+
+export const selectDrafts = (state: RootState): Draft[] =>
+  selectOwn(state).reports;
+
+export const selectReplyDraft = (
+  state: RootState,
+  reportId: string,
+): ReplyDraft | undefined =>
+  selectOwn(state).replies.find(reply => reply.reportId === reportId);
+
+export const selectUnsentCount = (state: RootState): number =>
+  selectDrafts(state).length + selectOwn(state).replies.length;

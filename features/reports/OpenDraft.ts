@@ -2,7 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import type {ReportCategory} from '../../core/reports/Report';
 import type {AppThunk} from '../../redux/store';
 import {selectGamesById} from '../catalogue/CatalogueSelectors';
-import {selectUser} from '../session/SessionSlice';
+import {selectUserId} from '../session/SessionSlice';
 import {linkOf, linksTo, type Draft} from './Draft';
 import {selectDrafts} from './DraftsSlice';
 import {selectLinkedRecord} from './LinkedRecord';
@@ -21,7 +21,7 @@ export const newDraft =
     return {
       id: nanoid(),
       sendKey: nanoid(),
-      ownerId: selectUser(state)?.id ?? null,
+      ownerId: selectUserId(state),
       openedFor: targetId ?? null,
       category,
       links: linksTo(

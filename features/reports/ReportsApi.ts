@@ -26,7 +26,7 @@ interface NewReply extends SentOnce {
 
 const reportPath = (id: string): string => `/reports/${encodeURIComponent(id)}`;
 
-const reportsApi = baseApi.injectEndpoints({
+export const reportsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     myReports: build.infiniteQuery<Page<Report>, void, string>({
       infiniteQueryOptions: BY_CURSOR,
@@ -39,14 +39,6 @@ const reportsApi = baseApi.injectEndpoints({
     reportThread: build.query<ReportThread, string>({
       query: id => ({path: reportPath(id)}),
       providesTags: ['Reports'],
-    }),
-    /** A `data:` address. */
-    reportImage: build.query<string, {key: string; size?: 'thumb'}>({
-      query: ({key, size}) => ({
-        path: `/images/${key}`,
-        params: {size},
-        image: true,
-      }),
     }),
     sendReport: build.mutation<ReportThread, NewReport>({
       query: ({category, targetId, body, images, sendKey, onProgress}) => ({
@@ -80,7 +72,7 @@ const reportsApi = baseApi.injectEndpoints({
 export const {
   useMyReportsInfiniteQuery,
   useReportThreadQuery,
-  useReportImageQuery,
+  usePrefetch,
   useSendReportMutation,
   useSendReplyMutation,
   useDeleteReportMutation,

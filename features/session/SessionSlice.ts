@@ -20,7 +20,8 @@ export const sessionSlice = createSlice({
       _state,
       {payload}: PayloadAction<{token: string; user: User | null}>,
     ) => ({...initialState, ...payload}),
-    signedOut: () => initialState,
+    /** Carries the id of the user who left. */
+    signedOut: (_state, _action: PayloadAction<string | null>) => initialState,
     sessionLapsed: ({prompts}) => ({...initialState, prompts}),
     signInNeeded: state => {
       state.prompts++;
@@ -29,11 +30,12 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSignedIn: state => state.token !== null,
     selectUser: state => state.user,
+    selectUserId: state => state.user?.id ?? null,
     selectIsMaintainer: state => state.user?.role === 'maintainer',
   },
 });
 
 export const {signedIn, signedOut, sessionLapsed, signInNeeded} =
   sessionSlice.actions;
-export const {selectSignedIn, selectUser, selectIsMaintainer} =
+export const {selectSignedIn, selectUser, selectUserId, selectIsMaintainer} =
   sessionSlice.selectors;

@@ -5,7 +5,7 @@ import {baseApi} from '../api/BaseApi';
 import {refreshFavourites} from '../favourites/FavouritesThunks';
 import {accountApi} from './AccountApi';
 import {callAsMember} from './CallAsMember';
-import {signedIn, signedOut} from './SessionSlice';
+import {selectUserId, signedIn, signedOut} from './SessionSlice';
 
 const {createSession, deleteMe} = accountApi.endpoints;
 
@@ -46,8 +46,8 @@ export const renameUser =
     dispatch(acceptUser(result?.data));
   };
 
-const forgetUser = (): AppThunk => dispatch => {
-  dispatch(signedOut());
+const forgetUser = (): AppThunk => (dispatch, getState) => {
+  dispatch(signedOut(selectUserId(getState())));
   dispatch(baseApi.util.resetApiState());
 };
 

@@ -1,17 +1,22 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {fireEvent, screen} from '@testing-library/react-native';
+import omit from 'lodash/omit';
 import {createMemoryBackend, refusal} from './MemoryBackend';
 import {press, settle} from './RenderApp';
 
 const ok = data => ({status: 200, data});
 const DONE = {status: 204};
 
-/** The in-memory backend with sign-in, favourites and filing. */
+/** The in-memory backend with sign-in, favourites and reports. */
 export const createAccountBackend = (lists = {}) => {
   const codes = new Map();
   const sessions = new Map();
   const favourites = new Map();
   const filed = [];
+  const reports = new Map();
+  let changes = 0;
+  const nextMoment = () =>
+    new Date(Date.UTC(2026, 0, 5, 0, changes++)).toISOString();
   const member = answer => request => {
     const user = sessions.get(request.headers.Authorization?.split(' ')[1]);
     return user ? answer(user, request) : refusal(401, 'Sign in to continue.');
@@ -45,10 +50,19 @@ export const createAccountBackend = (lists = {}) => {
         ),
       }),
     ),
-    'GET /reports': member(() => ok({items: [], cursor: null, more: false})),
-    'POST /reports': member((_user, {form}) => {
+    'GET /reports': member(user =>
+      ok({
+        items: [...reports.values()]
+          .filter(({userId}) => userId === user.id)
+          .map(report => omit(report, 'replies'))
+          .reverse(),
+        cursor: null,
+        more: false,
+      }),
+    ),
+    'POST /reports': member((user, {form}) => {
       filed.push({...form.fields, ...form.files});
-      return ok({});
+      return ok(addReport({userId: user.id, ...form.fields}));
     }),
   };
   for (const {id: venueId} of lists.venues ?? []) {
@@ -61,11 +75,57 @@ export const createAccountBackend = (lists = {}) => {
       return DONE;
     });
   }
-  return Object.assign(createMemoryBackend({...lists, routes}), {
+  const backend = createMemoryBackend({...lists, routes});
+
+  const addReply = (reportId, fields) => {
+    const report = reports.get(reportId);
+    const reply = {
+      id: randomUUID(),
+      reportId,
+      createdAt: nextMoment(),
+      ...fields,
+    };
+    reports.set(reportId, {
+      ...report,
+      replies: [...report.replies, reply],
+      replyCount: report.replyCount + 1,
+      updatedAt: reply.createdAt,
+    });
+    return reply;
+  };
+
+  const addReport = ({id = randomUUID(), ...fields}) => {
+    const createdAt = nextMoment();
+    reports.set(id, {
+      id,
+      category: 'other',
+      imageKeys: [],
+      status: 'open',
+      replies: [],
+      replyCount: 0,
+      createdAt,
+      updatedAt: createdAt,
+      ...fields,
+    });
+    Object.assign(backend.routes, {
+      [`GET /reports/${id}`]: member(() =>
+        reports.has(id) ? ok(reports.get(id)) : refusal(404, 'Gone.'),
+      ),
+      [`DELETE /reports/${id}`]: member(() => reports.delete(id) && DONE),
+      [`POST /reports/${id}/replies`]: member((user, {body}) =>
+        ok(addReply(id, {authorId: user.id, ...body})),
+      ),
+    });
+    return reports.get(id);
+  };
+
+  return Object.assign(backend, {
     codes,
     sessions,
     favourites,
     filed,
+    addReport,
+    addReply,
   });
 };
 

@@ -1,10 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {selectDrafts} from '../../../features/reports/DraftsSlice';
-import {useMyReportsInfiniteQuery} from '../../../features/reports/ReportsApi';
 import {selectSignedIn} from '../../../features/session/SessionSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import usePullToRefresh from '../../Hooks/usePullToRefresh';
@@ -15,7 +13,6 @@ import EmptyState from '../../UIElements/EmptyState';
 import Entering from '../../UIElements/Entering';
 import FailureView from '../../UIElements/FailureView';
 import Label from '../../UIElements/Label';
-import OfflineBanner from '../../UIElements/OfflineBanner';
 import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
 import PushedHeader from '../../UIElements/PushedHeader';
@@ -24,22 +21,17 @@ import Skeleton from '../../UIElements/Skeleton';
 import SignInNeededView from '../SignIn/components/SignInNeededView';
 import DraftList from './components/DraftList';
 import ReportCard from './components/ReportCard';
+import StaleNotice from './components/StaleNotice';
+import useSentReports from './useSentReports';
 
 const MyReportsScreen = ({navigation}: ScreenProps<'MyReports'>) => {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const signedIn = useAppSelector(selectSignedIn);
   const drafting = useAppSelector(state => selectDrafts(state).length > 0);
-  const {currentData, error, isFetching, hasNextPage, fetchNextPage, refetch} =
-    useMyReportsInfiniteQuery(undefined, {
-      skip: !signedIn,
-      refetchOnMountOrArgChange: true,
-    });
-  const reports = useMemo(
-    () => currentData?.pages.flatMap(page => page.items),
-    [currentData],
-  );
-  const refreshControl = usePullToRefresh(() => signedIn && refetch());
+  const {reports, error, isUninitialized, hasNextPage, fetchNextPage, refetch} =
+    useSentReports(true);
+  const refreshControl = usePullToRefresh(() => isUninitialized || refetch());
   const report = {
     icon: 'plus',
     label: t('reports.report'),
@@ -50,10 +42,10 @@ const MyReportsScreen = ({navigation}: ScreenProps<'MyReports'>) => {
     if (!signedIn) {
       return <SignInNeededView />;
     }
-    if (error && !isFetching) {
+    if (error && !reports) {
       return <FailureView error={error} onRetry={refetch} />;
     }
-    return reports && !isFetching ? (
+    return reports ? (
       <EmptyState
         icon="flag-outline"
         title={t('reports.list.emptyTitle')}
@@ -80,7 +72,7 @@ const MyReportsScreen = ({navigation}: ScreenProps<'MyReports'>) => {
           contentContainerStyle={[styles.list, {paddingBottom: bottom}]}
           ListHeaderComponent={
             <View style={styles.header}>
-              <OfflineBanner />
+              <StaleNotice error={error} />
               <DraftList />
               {drafting && (
                 <Label variant="eyebrow" role="heading" muted>
@@ -100,6 +92,7 @@ const MyReportsScreen = ({navigation}: ScreenProps<'MyReports'>) => {
         />
       ) : (
         <PageScroll refreshControl={refreshControl}>
+          {reports && <StaleNotice error={error} />}
           <DraftList />
           {renderNoReports()}
         </PageScroll>

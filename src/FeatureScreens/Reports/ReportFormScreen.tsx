@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {newDraft, openDraft} from '../../../features/reports/OpenDraft';
-import {selectUser} from '../../../features/session/SessionSlice';
+import {selectUserId} from '../../../features/session/SessionSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import useToast from '../../Hooks/useToast';
 import type {ScreenProps} from '../../Navigators/Routes';
@@ -13,7 +13,7 @@ const ReportFormScreen = ({route, navigation}: ScreenProps<'ReportForm'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const ownerId = useAppSelector(selectUser)?.id;
+  const ownerId = useAppSelector(selectUserId);
   const [start, setStart] = useState(() => dispatch(openDraft(subject)));
 
   // A sign-in takes over a guest's draft, but never another account's.

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {refusalOf} from '../../../features/api/ApiError';
 import {useReportThreadQuery} from '../../../features/reports/ReportsApi';
+import {selectSentReport} from '../../../features/reports/SentReportsSlice';
 import {
   selectSignedIn,
   selectUser,
@@ -29,8 +30,10 @@ const ReportThreadScreen = ({
     reportId,
     {skip: !signedIn, refetchOnMountOrArgChange: true},
   );
+  const saved = useAppSelector(state => selectSentReport(state, reportId));
+  const failure = isFetching ? undefined : error;
   const gone = refusalOf(error)?.status === 404;
-  const report = gone ? undefined : currentData;
+  const report = gone ? undefined : (saved ?? currentData);
 
   const renderNoReport = () => {
     if (!signedIn) {
@@ -47,8 +50,8 @@ const ReportThreadScreen = ({
         />
       );
     }
-    return error && !isFetching ? (
-      <FailureView error={error} onRetry={refetch} />
+    return failure ? (
+      <FailureView error={failure} onRetry={refetch} />
     ) : (
       <Skeleton rows={3} />
     );
@@ -62,7 +65,12 @@ const ReportThreadScreen = ({
         )}
       </PushedHeader>
       {report && user ? (
-        <ThreadView report={report} user={user} onRefresh={refetch} />
+        <ThreadView
+          report={report}
+          user={user}
+          error={failure}
+          onRefresh={refetch}
+        />
       ) : (
         <PageScroll>{renderNoReport()}</PageScroll>
       )}

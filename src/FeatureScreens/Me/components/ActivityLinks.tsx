@@ -1,13 +1,12 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {selectFavouriteIds} from '../../../../features/favourites/FavouritesSlice';
-import {useMyReportsInfiniteQuery} from '../../../../features/reports/ReportsApi';
 import {selectHasNews} from '../../../../features/reports/SeenReportsSlice';
-import {selectSignedIn} from '../../../../features/session/SessionSlice';
 import {useAppSelector} from '../../../../redux/hooks';
 import Card from '../../../UIElements/Card';
 import SettingRow from '../../../UIElements/SettingRow';
 import Tag from '../../../UIElements/Tag';
+import useSentReports from '../../Reports/useSentReports';
 
 const FRESH_SECONDS = 30;
 
@@ -15,16 +14,10 @@ const ActivityLinks = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const signedIn = useAppSelector(selectSignedIn);
   const favourites = useAppSelector(selectFavouriteIds).length;
-  const {currentData} = useMyReportsInfiniteQuery(undefined, {
-    skip: !signedIn || !focused,
-    refetchOnMountOrArgChange: FRESH_SECONDS,
-  });
+  const {reports} = useSentReports(focused && FRESH_SECONDS);
   const count = useAppSelector(
-    state =>
-      currentData?.pages[0].items.filter(report => selectHasNews(state, report))
-        .length,
+    state => reports?.filter(report => selectHasNews(state, report)).length,
   );
 
   return (

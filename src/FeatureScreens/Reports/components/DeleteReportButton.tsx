@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {replyEdited} from '../../../../features/reports/DraftsSlice';
 import {useDeleteReportMutation} from '../../../../features/reports/ReportsApi';
-import {useAppDispatch} from '../../../../redux/hooks';
 import useToast from '../../../Hooks/useToast';
 import ConfirmSheet from '../../../UIElements/ConfirmSheet';
 import RoundButton from '../../../UIElements/RoundButton';
@@ -14,7 +12,6 @@ interface DeleteReportButtonProps {
 
 const DeleteReportButton = ({reportId}: DeleteReportButtonProps) => {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const toast = useToast();
   const [deleteReport] = useDeleteReportMutation();
@@ -22,7 +19,6 @@ const DeleteReportButton = ({reportId}: DeleteReportButtonProps) => {
 
   const handleConfirm = async (): Promise<void> => {
     await deleteReport(reportId).unwrap();
-    dispatch(replyEdited({reportId, ownerId: null, body: ''}));
     toast.show('success', t('reports.thread.deleted'));
     if (navigation.isFocused()) {
       navigation.goBack();

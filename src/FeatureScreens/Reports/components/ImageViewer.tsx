@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useReportImageQuery} from '../../../../features/reports/ReportsApi';
+import {usePictureQuery} from '../../../../features/reports/PicturesApi';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
@@ -23,8 +23,8 @@ const ImageViewer = ({imageKeys, index, onShow, onClose}: ImageViewerProps) => {
   const {accent} = useTheme();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
-  const {currentData, error, isError, refetch} = useReportImageQuery(
-    {key: imageKeys[index]},
+  const {currentData, error, isError, refetch} = usePictureQuery(
+    imageKeys[index],
     {refetchOnFocus: false},
   );
   const total = imageKeys.length;

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {User} from '../../../../core/accounts/User';
-import type {Report, ReportReply} from '../../../../core/reports/Report';
+import type {Report} from '../../../../core/reports/Report';
 import {replySchema} from '../../../../core/reports/ReportSchema';
 import {isSettled} from '../../../../core/reports/ReportStatus';
 import {validate} from '../../../../core/validation/Validate';
@@ -25,10 +25,10 @@ import TextBox from '../../../UIElements/TextBox';
 interface ReplyBarProps {
   report: Report;
   user: User;
-  onSent: (reply: ReportReply) => void;
+  onSending: () => void;
 }
 
-const ReplyBar = ({report, user, onSent}: ReplyBarProps) => {
+const ReplyBar = ({report, user, onSending}: ReplyBarProps) => {
   const {t} = useTranslation();
   const say = useSay();
   const large = useLargeText();
@@ -48,10 +48,9 @@ const ReplyBar = ({report, user, onSent}: ReplyBarProps) => {
     : checked?.faults.body;
 
   const handleSend = async (): Promise<void> => {
-    const reply = draft && (await sendReply(draft)).data;
-    if (reply) {
+    onSending();
+    if (draft && (await sendReply(draft)).data) {
       dispatch(draftCleared(draft.sendKey));
-      onSent(reply);
     }
   };
 

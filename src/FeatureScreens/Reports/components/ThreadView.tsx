@@ -6,43 +6,48 @@ import type {ReportThread} from '../../../../core/reports/Report';
 import {reportSeen} from '../../../../features/reports/SeenReportsSlice';
 import {useAppDispatch} from '../../../../redux/hooks';
 import usePullToRefresh from '../../../Hooks/usePullToRefresh';
+import FailureView from '../../../UIElements/FailureView';
 import Label from '../../../UIElements/Label';
-import OfflineBanner from '../../../UIElements/OfflineBanner';
 import PageScroll from '../../../UIElements/PageScroll';
 import Section from '../../../UIElements/Section';
+import Skeleton from '../../../UIElements/Skeleton';
 import FixButton from '../../Maintain/components/FixButton';
 import StatusButtons from '../../Maintain/components/StatusButtons';
 import Gallery from './Gallery';
 import LinkedRecordCard from './LinkedRecordCard';
 import MessageCard from './MessageCard';
 import ReplyBar from './ReplyBar';
+import StaleNotice from './StaleNotice';
 import StatusCard from './StatusCard';
 
 interface ThreadViewProps {
   report: ReportThread;
   /** Who is reading: the author or a maintainer. */
   user: User;
+  /** What the latest try to read it failed with, if it did. */
+  error: unknown;
   onRefresh: () => unknown;
 }
 
-const ThreadView = ({report, user, onRefresh}: ThreadViewProps) => {
+const ThreadView = ({report, user, error, onRefresh}: ThreadViewProps) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const refreshControl = usePullToRefresh(onRefresh);
   const scroll = useRef<ScrollView>(null);
-  const sentReplyId = useRef<string>(null);
+  const repliesAtSending = useRef(Infinity);
   const own = report.userId === user.id;
   const maintainer = user.role === 'maintainer';
+  const whole = report.replies.length >= report.replyCount;
 
   useEffect(() => {
-    if (own) {
+    if (own && whole) {
       dispatch(reportSeen(report));
     }
-  }, [dispatch, own, report]);
+  }, [dispatch, own, report, whole]);
 
   const handleGrowth = (): void => {
-    if (report.replies.some(reply => reply.id === sentReplyId.current)) {
-      sentReplyId.current = null;
+    if (report.replies.length > repliesAtSending.current) {
+      repliesAtSending.current = Infinity;
       scroll.current?.scrollToEnd();
     }
   };
@@ -54,7 +59,7 @@ const ThreadView = ({report, user, onRefresh}: ThreadViewProps) => {
         tabIndex={0}
         refreshControl={refreshControl}
         onContentSizeChange={handleGrowth}>
-        <OfflineBanner />
+        <StaleNotice error={error} />
         <StatusCard status={report.status}>
           {maintainer && <StatusButtons report={report} />}
         </StatusCard>
@@ -74,7 +79,13 @@ const ThreadView = ({report, user, onRefresh}: ThreadViewProps) => {
               official={reply.authorRole === 'maintainer'}
             />
           ))}
-          {!report.replies.length && (
+          {!whole &&
+            (error ? (
+              <FailureView error={error} onRetry={onRefresh} />
+            ) : (
+              <Skeleton rows={1} />
+            ))}
+          {whole && !report.replies.length && (
             <Label muted>{t('reports.thread.noReplies')}</Label>
           )}
         </Section>
@@ -82,8 +93,8 @@ const ThreadView = ({report, user, onRefresh}: ThreadViewProps) => {
       <ReplyBar
         report={report}
         user={user}
-        onSent={reply => {
-          sentReplyId.current = reply.id;
+        onSending={() => {
+          repliesAtSending.current = report.replies.length;
         }}
       />
     </>

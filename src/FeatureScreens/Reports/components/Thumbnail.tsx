@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View, type DimensionValue} from 'react-native';
-import {useReportImageQuery} from '../../../../features/reports/ReportsApi';
+import {useThumbnailQuery} from '../../../../features/reports/PicturesApi';
 import {RADIUS} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Icon from '../../../UIElements/Icon';
@@ -15,10 +15,9 @@ const Thumbnail = ({imageKey, label, width}: ThumbnailProps) => {
   const styles = useStyles();
   const [failed, setFailed] = useState(false);
   // A picture never changes, so only one that failed is asked for again.
-  const {currentData: uri, isError} = useReportImageQuery(
-    {key: imageKey, size: 'thumb'},
-    {refetchOnFocus: failed},
-  );
+  const {currentData: uri, isError} = useThumbnailQuery(imageKey, {
+    refetchOnFocus: failed,
+  });
   if (isError !== failed) {
     setFailed(isError);
   }

@@ -33,7 +33,7 @@ const ResendButton = ({email, onSent}: ResendButtonProps) => {
   return (
     <Button
       small
-      look="soft"
+      look={seconds > 0 ? 'plain' : 'soft'}
       icon="refresh"
       label={seconds > 0 ? t('signIn.resendIn', {seconds}) : t('signIn.resend')}
       disabled={seconds > 0}
