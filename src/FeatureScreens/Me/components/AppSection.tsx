@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {version} from '../../../../package.json';
+import {version} from '../../../../app.json';
 import Card from '../../../UIElements/Card';
 import Section from '../../../UIElements/Section';
 import SettingRow from '../../../UIElements/SettingRow';
