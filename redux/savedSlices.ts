@@ -2,6 +2,7 @@ import type {AnySchema} from 'yup';
 import {queueSchema} from '../core/tools/Queue';
 import {appearanceSchema} from '../features/appearance/AppearanceSlice';
 import {favouritesSchema} from '../features/favourites/FavouritesSlice';
+import {openImportSchema} from '../features/maintain/OpenImportSlice';
 import {portalsSchema} from '../features/portals/PortalsSlice';
 import {draftsSchema} from '../features/reports/DraftsSlice';
 import {seenReportsSchema} from '../features/reports/SeenReportsSlice';
@@ -48,4 +49,5 @@ export const SAVED_SLICES: SavedSlice[] = [
   {name: 'credits', format: 1, schema: creditsSchema},
   {name: 'picker', format: 1, schema: pickerSchema},
   {name: 'queue', format: 1, schema: queueSchema},
+  {name: 'openImport', format: 1, schema: openImportSchema},
 ];

@@ -1,5 +1,6 @@
 import {openFeed} from '../features/catalogue/CatalogueThunks';
 import {readLanguage} from '../features/device/DeviceThunks';
+import {resumeImport} from '../features/maintain/ImportThunks';
 import {eraseLeftoverSessions} from '../features/portals/PortalThunks';
 import {keepThumbnailsSwept} from '../features/reports/PicturesApi';
 import {restoreSession} from '../features/session/RestoreSession';
@@ -21,5 +22,6 @@ export const startStore = async (services: Services): Promise<AppStore> => {
   await restoreSession(store, services.token);
   store.dispatch(refreshAccount());
   store.dispatch(eraseLeftoverSessions());
+  store.dispatch(resumeImport());
   return store;
 };

@@ -12,6 +12,7 @@ import {createFeedSync, type FeedSync} from '../features/catalogue/FeedSync';
 import {deviceSlice} from '../features/device/DeviceSlice';
 import {favouritesSlice} from '../features/favourites/FavouritesSlice';
 import {importSlice} from '../features/maintain/ImportSlice';
+import {openImportSlice} from '../features/maintain/OpenImportSlice';
 import {portalsSlice} from '../features/portals/PortalsSlice';
 import {draftsSlice} from '../features/reports/DraftsSlice';
 import {seenReportsSlice} from '../features/reports/SeenReportsSlice';
@@ -37,6 +38,7 @@ const reducer = combineSlices(
   creditsSlice,
   deviceSlice,
   importSlice,
+  openImportSlice,
   originSlice,
   lastUserSlice,
   pickerSlice,

@@ -1,14 +1,11 @@
 import type {BackendRequest} from '../../services/BackendService';
 import {baseApi} from '../api/BaseApi';
-
-export interface Saved {
-  id: string;
-}
+import type {Editable} from './forms/RecordForm';
 
 const editApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** Creates, changes or deletes any record of the catalogue. */
-    writeRecord: build.mutation<Saved, BackendRequest>({
+    writeRecord: build.mutation<Editable, BackendRequest>({
       query: request => request,
       invalidatesTags: ['History'],
     }),

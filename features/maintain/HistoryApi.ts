@@ -2,10 +2,14 @@ import type {Page} from '../../core/api/Envelope';
 import type {
   HistoryEntry,
   RecordChange,
+  RestoreAnswer,
   RestoreResult,
 } from '../../core/history/History';
 import {baseApi} from '../api/BaseApi';
 import {BY_CURSOR} from '../api/Paging';
+
+// The server holds each call for two seconds, so this is ten minutes.
+const MOST_RESTORE_CALLS = 300;
 
 const historyApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -22,8 +26,24 @@ const historyApi = baseApi.injectEndpoints({
       }),
       providesTags: ['History'],
     }),
-    restoreEntry: build.mutation<RestoreResult, string>({
-      query: id => ({method: 'POST', path: `/history/${id}/restore`}),
+    restoreEntry: build.mutation<RestoreResult, {id: string; key: string}>({
+      queryFn: async ({id, key}, _api, _options, send) => {
+        for (let call = 0; call < MOST_RESTORE_CALLS; call++) {
+          const {data, error} = await send({
+            method: 'POST',
+            path: `/history/${id}/restore`,
+            headers: {'Idempotency-Key': key},
+          });
+          if (error) {
+            return {error};
+          }
+          const answer = data as RestoreAnswer;
+          if ('restored' in answer) {
+            return {data: answer};
+          }
+        }
+        return {error: {kind: 'timeout'}};
+      },
       invalidatesTags: ['History'],
     }),
   }),

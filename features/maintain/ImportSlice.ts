@@ -21,8 +21,11 @@ export interface ImportRun {
   failure: string | Message | null;
 }
 
+export type KnownJob = Pick<ImportJob, 'id' | 'kind' | 'fileName'>;
+
 interface ImportState {
   choices: ImportChoices;
+  /** Null in a run that was resumed: the right to read a file ends with the app. */
   file: LocalFile | null;
   run: ImportRun | null;
 }
@@ -34,6 +37,8 @@ const initialState: ImportState = {
   file: null,
   run: null,
 };
+
+const NEW_RUN = {uploaded: 0, job: null, stalled: false, failure: null};
 
 const phaseOf = ({run}: ImportState): ImportPhase => {
   if (!run) {
@@ -80,12 +85,23 @@ export const importSlice = createSlice({
       }: PayloadAction<{file: LocalFile; id: string; dryRun: boolean}>,
     ) => {
       state.file = file;
+      state.run = {...NEW_RUN, ...run};
+    },
+    runResumed: (state, {payload: job}: PayloadAction<KnownJob>) => {
+      state.choices.kind = job.kind;
       state.run = {
-        ...run,
-        uploaded: 0,
-        job: null,
-        stalled: false,
-        failure: null,
+        ...NEW_RUN,
+        id: job.id,
+        dryRun: false,
+        job: {
+          ...job,
+          dryRun: false,
+          status: 'running',
+          stage: 'reading',
+          percent: 0,
+          summary: null,
+          failure: null,
+        },
       };
     },
     runChanged: ({run}, {payload}: PayloadAction<Partial<ImportRun>>) => {
@@ -107,6 +123,7 @@ export const importSlice = createSlice({
 export const {
   choicesChanged,
   runStarted,
+  runResumed,
   runChanged,
   importSuggested,
   importCleared,

@@ -17,6 +17,7 @@ import {syncFeed} from '../catalogue/CatalogueThunks';
 import {
   choicesChanged,
   runChanged,
+  runResumed,
   runStarted,
   selectImportPhase,
   type ImportChoices,
@@ -55,6 +56,10 @@ const follow =
       dispatch(runChanged({id, ...newsIn(answer, true)}));
       run = getState().fileImport.run;
     }
+    if (run?.id === id && !run.dryRun) {
+      dispatch(baseApi.util.invalidateTags(['History']));
+      await dispatch(syncFeed(getState().fileImport.choices.kind));
+    }
   };
 
 export const runImport =
@@ -84,11 +89,16 @@ export const runImport =
     );
     dispatch(runChanged({id, ...newsIn(answer, false)}));
     await dispatch(follow(id));
-    if (!dryRun) {
-      dispatch(baseApi.util.invalidateTags(['History']));
-      await dispatch(syncFeed(kind));
-    }
   };
+
+/** Takes up an import that was under way when the app was closed. */
+export const resumeImport = (): AppThunk => (dispatch, getState) => {
+  const {job} = getState().openImport;
+  if (job) {
+    dispatch(runResumed(job));
+    dispatch(follow(job.id));
+  }
+};
 
 /** Checks the file again, unless the choice only says what to do about its faults. */
 export const choose =

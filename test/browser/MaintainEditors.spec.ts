@@ -149,6 +149,32 @@ test('a venue’s form shows its errors, takes hours and points, and warns of a 
   await expect(page.getByText('1 venue · Beijing · 베이징')).toBeVisible();
 });
 
+test('a pin moves a venue to where the map was tapped', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const venue = aVenue({name: 'Beat Hall'});
+  await seedCatalogue(server.db, {venues: [venue]});
+  const hands = await openMaintain(server, phone);
+  await phone.tap('Venues 1');
+  await phone.tap(/Beat Hall/);
+  // The map's own points are never converted.
+  const converting = page.getByRole('switch', {name: /GCJ-02/});
+  await converting.click();
+  await phone.set({map: 'normal'});
+  await phone.tap('Pin on map');
+  await hands.sheet.locator('canvas').click({position: {x: 60, y: 120}});
+  await hands.confirm('Use this point');
+  await expect(converting).not.toBeChecked();
+  await hands.saveTo('Venues');
+  const [{lat, lon}] = await published(server, 'venues');
+  for (const step of [lat - venue.lat, venue.lon - lon]) {
+    expect(step).toBeGreaterThan(0);
+    expect(step).toBeLessThan(0.02);
+  }
+});
+
 test('the second of two maintainers is told, and loses nothing', async ({
   server,
   phone,

@@ -12,7 +12,7 @@ CHUNITHM,Second,MASTER,14`,
   'latin1',
 );
 
-test('a file is checked, imported through a lost connection, and undone', async ({
+test('a file is checked, imported through a lost connection and a restart, and undone', async ({
   server,
   phone,
   page,
@@ -48,8 +48,12 @@ test('a file is checked, imported through a lost connection, and undone', async 
   await expect(page.getByText('The server carries on')).toBeVisible();
   await phone.tap('Back');
   await expect(page.getByRole('button', {name: 'Importing'})).toBeVisible();
+  await phone.restart();
+  await phone.tab('Maintain');
+  await phone.tap('Importing');
+  await expect(page.getByText('new-songs.csv')).toBeVisible();
   await page.unroute(polls);
-  await phone.tap('Imported');
+  await expect(page.getByTestId('added')).toHaveText(/Added\s*2\s*3/);
   await phone.tap('Done');
   expect(await titles()).toEqual(['Café', 'Second']);
 

@@ -1,4 +1,6 @@
+import times from 'lodash/times';
 import {seedCatalogue} from '../../dev/server/Seed';
+import {reports} from '../../server/src/features/reports/ReportTables';
 import {openMaintain, published} from '../support/BrowserMaintain';
 import {expect, test} from '../support/BrowserTest';
 import {aGame, aVenue} from '../support/Records';
@@ -50,4 +52,29 @@ test('acceptance 7: a maintainer fixes a report and replies, and its author sees
   await secondPhone.tap(/My Reports/);
   await secondPhone.tap(/Fixed.*three cabinets/);
   await expect(theirs.getByText('Thanks, it says three now.')).toBeVisible();
+});
+
+test('the queue goes on past its first page', async ({server, phone, page}) => {
+  const {user} = await signIn(server, 'author@example.test');
+  await server.db
+    .insert(reports)
+    .values(
+      times(102, index => ({
+        id: `r${index}`,
+        userId: user.id,
+        category: 'other',
+        body: `Report no. ${index + 1}.`,
+      })),
+    );
+  await openMaintain(server, phone);
+  const list = page.getByTestId('cards');
+  const last = page.getByTestId('queued').filter({hasText: 'no. 102.'});
+  await expect(page.getByRole('radio', {name: 'Open 102'})).toBeVisible();
+  await expect(async () => {
+    await list.evaluate(view => (view.scrollTop = view.scrollHeight));
+    await expect(last).toBeInViewport({timeout: 1000});
+  }).toPass();
+  await last.getByRole('button', {name: 'Start review'}).click();
+  await expect(last).toBeHidden();
+  await expect(page.getByText('Report no. 101.')).toBeInViewport();
 });

@@ -35,6 +35,7 @@ const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
   const {file, run} = useAppSelector(state => state.fileImport);
   const phase = useAppSelector(selectImportPhase);
   const verdict = useAppSelector(selectVerdict);
+  const fileName = file?.name ?? run?.job?.fileName;
   const committed =
     phase === 'imported' || (phase === 'running' && !run?.dryRun);
 
@@ -44,13 +45,16 @@ const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
       () => toast.show('danger', t('maintain.import.pickFailed')),
     );
 
+  const send = (dryRun: boolean): unknown =>
+    file && dispatch(runImport(file, {dryRun}));
+
   const handleDone = (): void => {
     navigation.goBack();
     dispatch(importCleared());
   };
 
   const renderButton = () => {
-    if (!file) {
+    if (!file && !committed) {
       return (
         <Button
           icon="file-table-outline"
@@ -68,7 +72,7 @@ const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
       <Button
         icon="refresh"
         label={t('common.retry')}
-        onPress={() => dispatch(runImport(file, {dryRun: true}))}
+        onPress={() => send(true)}
       />
     ) : (
       <Button
@@ -76,7 +80,7 @@ const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
         label={t('maintain.import.confirm')}
         busy={phase === 'running'}
         disabled={verdict !== 'ready'}
-        onPress={() => dispatch(runImport(file, {dryRun: false}))}
+        onPress={() => send(false)}
       />
     );
   };
@@ -90,9 +94,9 @@ const ImportScreen = ({navigation}: ScreenProps<'Import'>) => {
           current={committed ? 2 : Number(!!file)}
           {...(phase === 'imported' && {tone: 'success', icon: 'check'})}
         />
-        {file && (
+        {!!fileName && (
           <Card flush>
-            <SettingRow icon="file-table-outline" title={file.name}>
+            <SettingRow icon="file-table-outline" title={fileName}>
               {!committed && (
                 <RoundButton
                   icon="close"

@@ -1,25 +1,16 @@
 import type {FormikValues} from 'formik';
 import isEqual from 'lodash/isEqual';
-import {useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {mergeEdits} from '../../../../core/editing/Merge';
-import {pause} from '../../../../core/time/Pause';
-import {refusalOf} from '../../../../features/api/ApiError';
 import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
-import {
-  useWriteRecordMutation,
-  type Saved,
-} from '../../../../features/maintain/EditApi';
 import type {
   Editable,
   RecordForm,
 } from '../../../../features/maintain/forms/RecordForm';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import type {RootState} from '../../../../redux/store';
-import type {BackendRequest} from '../../../../services/BackendService';
 import useSchemaForm, {type SchemaForm} from '../../../Hooks/useSchemaForm';
-
-// A save shows in the lists before the editor closes, unless a long download is ahead of it.
-const LONGEST_SYNC_WAIT_MS = 2000;
+import useWriter, {isOutdated} from './useWriter';
 
 export interface EditorOptions<Item extends Editable, Values, Input> {
   kind: RecordForm<Item, Values, Input>;
@@ -52,9 +43,6 @@ interface Editor<Item, Values extends FormikValues> {
   remove: () => Promise<void>;
 }
 
-const isOutdated = (error: unknown): boolean =>
-  [404, 409].includes(refusalOf(error)?.status ?? 0);
-
 /**
  * Saves and deletes one record. A write carries the stored revision only while
  * the stored values are those that the maintainer has seen.
@@ -65,39 +53,38 @@ const useRecordEditor = <
   Input,
 >(
   {kind, select, create, warn}: EditorOptions<Item, Values, Input>,
-  onDone: (outcome: 'created' | 'saved' | 'deleted', record: Saved) => void,
+  onDone: (outcome: 'created' | 'saved' | 'deleted', record: Editable) => void,
 ): Editor<Item, Values> => {
   const dispatch = useAppDispatch();
-  const [writeRecord] = useWriteRecordMutation();
-  const stored = useAppSelector(state => select?.(state));
+  const writer = useWriter(kind);
+  const synced = useAppSelector(state => select?.(state));
+  // Once a write is sent, what a sync brings may be that very write. So the form
+  // keeps to the record as it was, until the server says that it is out of date.
+  const [held, hold] = useState<{record?: Item}>();
+  const stored = held ? held.record : synced;
   const [initialValues] = useState(() =>
     stored ? kind.toValues(stored) : (create?.blank as Values),
   );
   const [reviewed, review] = useState<Item>();
   const [warning, setWarning] = useState<string>();
-  const [written, setWritten] = useState(false);
   const overruled = useRef<string>(undefined);
 
   const latest = (): Item | undefined =>
     dispatch((_dispatch, getState) => select?.(getState()));
-  const pathOf = ({id}: Item): string =>
-    `${kind.path}/${encodeURIComponent(id)}`;
   const isUnseen = (record: Item): boolean =>
     !isEqual(kind.toValues(record), form.initialValues);
 
-  const write = async (request: BackendRequest): Promise<Saved> => {
-    const {data, error} = await writeRecord(request);
-    // A write that timed out may have landed, so every outcome syncs.
-    const synced = dispatch(syncFeed(kind.feed));
-    if (error) {
+  const writeOver = <Result>(
+    record: Item | undefined,
+    writing: Promise<Result>,
+  ): Promise<Result> => {
+    hold({record});
+    return writing.catch(error => {
       if (isOutdated(error)) {
-        await synced;
+        hold(undefined);
       }
       throw error;
-    }
-    setWritten(true);
-    await Promise.race([synced, pause(LONGEST_SYNC_WAIT_MS)]);
-    return data as Saved;
+    });
   };
 
   const update = async (
@@ -105,15 +92,11 @@ const useRecordEditor = <
     body: Input,
   ): Promise<void> => {
     if (!record || isUnseen(record)) {
+      hold(undefined);
       return review(record);
     }
     try {
-      const {revision} = record;
-      await write({
-        method: 'PUT',
-        path: pathOf(record),
-        body: {...body, revision},
-      });
+      await writeOver(record, writer.change(record, body));
       onDone('saved', record);
     } catch (error) {
       const newer = latest();
@@ -126,17 +109,17 @@ const useRecordEditor = <
 
   const save = async (input: Input): Promise<void> => {
     const body = kind.toBody?.(input) ?? input;
-    const doubt = warn?.(body, stored);
+    const doubt = !writer.mayHaveAdded(body) && warn?.(body, stored);
     if (doubt && doubt !== overruled.current) {
       setWarning(doubt);
+    } else if (stored?.revision) {
+      await update(stored, body);
     } else if (stored) {
       // The server cannot tell that a record without a revision is stale.
-      if (stored.revision === undefined) {
-        await dispatch(syncFeed(kind.feed));
-      }
+      await dispatch(syncFeed(kind.feed));
       await update(latest(), body);
     } else if (create) {
-      onDone('created', await write({method: 'POST', path: create.path, body}));
+      onDone('created', await writeOver(stored, writer.add(create.path, body)));
     }
   };
 
@@ -150,8 +133,7 @@ const useRecordEditor = <
     if (stored && isUnseen(stored)) {
       review(stored);
     } else if (stored) {
-      const params = {revision: stored.revision};
-      await write({method: 'DELETE', path: pathOf(stored), params});
+      await writeOver(stored, writer.remove(stored));
       onDone('deleted', stored);
     }
   };
@@ -167,10 +149,17 @@ const useRecordEditor = <
     ? isUnseen(stored) && 'changed'
     : select && 'deleted';
 
+  // With nothing typed there is nothing to reconcile.
+  useLayoutEffect(() => {
+    if (stored && meanwhile && !form.dirty && !form.isSubmitting && !reviewed) {
+      form.resetForm({values: kind.toValues(stored)});
+    }
+  });
+
   return {
     form,
-    stored,
-    meanwhile: (!written && meanwhile) || null,
+    stored: synced ?? stored,
+    meanwhile: meanwhile || null,
     conflict: reviewed ? conflictWith(kind.toValues(reviewed)) : null,
     review,
     resolve: (theirs, joined) => {

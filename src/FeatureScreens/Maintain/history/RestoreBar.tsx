@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {nanoid} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {canRestore, type HistoryEntry} from '../../../../core/history/History';
@@ -37,7 +38,8 @@ const RestoreBar = ({entry}: RestoreBarProps) => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const [restoreEntry] = useRestoreEntryMutation();
+  const [restoreEntry, {isLoading}] = useRestoreEntryMutation();
+  const [key] = useState(() => nanoid());
   const [asking, setAsking] = useState(false);
   const verb = entry.change?.before ? 'restore' : 'undo';
   const label = t(
@@ -45,7 +47,7 @@ const RestoreBar = ({entry}: RestoreBarProps) => {
   );
 
   const handleRestore = async (): Promise<void> => {
-    const {restored, skipped} = await restoreEntry(entry.id)
+    const {restored, skipped} = await restoreEntry({id: entry.id, key})
       .unwrap()
       .finally(() => {
         dispatch(syncFeed(entry.kind));
@@ -56,13 +58,21 @@ const RestoreBar = ({entry}: RestoreBarProps) => {
         ? t('maintain.restore.done')
         : t('maintain.restore.doneCounts', {restored, skipped}),
     );
-    navigation.goBack();
+    // A long undo can end after its screen was left.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   return (
     <ActionBar>
       {canRestore(entry) ? (
-        <Button icon="restore" label={label} onPress={() => setAsking(true)} />
+        <Button
+          icon="restore"
+          label={label}
+          busy={isLoading}
+          onPress={() => setAsking(true)}
+        />
       ) : (
         <Banner tone="neutral" text={t('maintain.restore.tooLate')} />
       )}
