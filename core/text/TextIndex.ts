@@ -1,7 +1,8 @@
 /* eslint-disable no-bitwise */
+import type {SlicedLoop} from '../time/Slices';
 
-/** The positions of the first `limit` texts that hold every needle; none when all are empty. */
-export type TextIndex = (needles: readonly string[], limit: number) => number[];
+/** The first `limit` items whose text holds every needle; none when all are empty. */
+type TextIndex<Item> = (needles: readonly string[], limit: number) => Item[];
 
 // A prime, so that characters spread over all of the rows.
 const ROWS = 1021;
@@ -25,13 +26,21 @@ const rowsOf = (needles: readonly string[]): number[] => {
 /**
  * Finds substrings without reading every text. Each character and each pair of
  * characters hashes to a row with one bit per text, so a search reads only the
- * texts whose bit is set in all of its rows. Building takes a single pass.
+ * texts whose bit is set in all of its rows. Unlike a TermIndex it cannot be
+ * edited, but over long texts such as addresses it builds twice as fast.
  */
-export const createTextIndex = (texts: readonly string[]): TextIndex => {
-  const width = Math.ceil(texts.length / 32);
+export const createTextIndex = async <Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+  forEach: SlicedLoop,
+): Promise<TextIndex<Item>> => {
+  const width = Math.ceil(items.length / 32);
   const bits = new Int32Array(ROWS * width);
+  const texts: string[] = [];
 
-  texts.forEach((text, position) => {
+  await forEach(items, item => {
+    const text = textOf(item);
+    const position = texts.push(text) - 1;
     const column = position >> 5;
     const bit = 1 << (position & 31);
     for (let at = 0, before = 0, {length} = text; at < length; at++) {
@@ -58,7 +67,7 @@ export const createTextIndex = (texts: readonly string[]): TextIndex => {
       .sort((one, other) => weightOf(one) - weightOf(other))
       .map(row => row * width);
     const [one = 0, two = one, three = one, four = one] = starts;
-    const found: number[] = [];
+    const found: Item[] = [];
     const columns = starts.length ? width : 0;
     for (let column = 0; column < columns && found.length < limit; column++) {
       // The emptiest four rule out nearly everything, without a branch.
@@ -74,7 +83,7 @@ export const createTextIndex = (texts: readonly string[]): TextIndex => {
         const lowest = candidates & -candidates;
         const position = column * 32 + 31 - Math.clz32(lowest);
         if (needles.every(needle => texts[position].includes(needle))) {
-          found.push(position);
+          found.push(items[position]);
         }
         candidates ^= lowest;
       }

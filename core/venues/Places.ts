@@ -1,7 +1,8 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
-import {compareText} from '../text/Compare';
 import {fold} from '../text/Fold';
 import {createTextIndex} from '../text/TextIndex';
+import {sortInSlices} from '../time/SlicedSort';
+import {createSlicedLoop, type SlicedLoop} from '../time/Slices';
 import {middleOf} from './Geography';
 import type {Place, Venue} from './Venue';
 
@@ -16,15 +17,19 @@ export const PLACE_FIELDS = [
   'lat',
   'lon',
 ] as const;
-type PlacedVenue = Pick<Venue, (typeof PLACE_FIELDS)[number]>;
+export type PlacedVenue = Pick<Venue, (typeof PLACE_FIELDS)[number]>;
 
 export type PlaceSearch = (query: string, limit?: number) => Place[];
 
 const SUGGESTED = 10;
 
+// Folding leaves no line break, so no query matches across one.
+const APART = '\n';
+
 interface Listing {
   /** Folded: its name, then its aliases. */
   names: string[];
+  sortKey: string;
   venue: PlacedVenue;
 }
 
@@ -34,13 +39,26 @@ interface Region {
   listings: Listing[];
 }
 
-// Folding leaves no line break, so no query matches across one.
-const APART = '\n';
+/** Sorted, so that the server and a phone suggest the same ten. */
+const listVenues = async (
+  venues: readonly PlacedVenue[],
+  forEach: SlicedLoop,
+): Promise<Listing[]> => {
+  const listings: Listing[] = [];
+  await forEach(venues, venue => {
+    const names = [venue.name, ...venue.aliases].map(fold);
+    listings.push({names, sortKey: names[0] + APART + venue.id, venue});
+  });
+  return sortInSlices(listings, listing => listing.sortKey, forEach);
+};
 
 /** The largest first. */
-const groupRegions = (all: readonly Listing[]): Region[] => {
+const groupRegions = async (
+  all: readonly Listing[],
+  forEach: SlicedLoop,
+): Promise<Region[]> => {
   const members = new Map<string, Listing[]>();
-  for (const listing of all) {
+  await forEach(all, listing => {
     const {region} = listing.venue;
     const listings = members.get(region);
     if (listings) {
@@ -48,24 +66,38 @@ const groupRegions = (all: readonly Listing[]): Region[] => {
     } else if (region) {
       members.set(region, [listing]);
     }
-  }
-  return Array.from(members, ([label, listings]): Region => {
+  });
+
+  const regions: Region[] = [];
+  await forEach([...members], ([label, listings]) => {
     const venues = listings.map(({venue}) => venue);
     const aliases = new Set(venues.flatMap(venue => venue.regionAliases));
-    return {
+    regions.push({
       names: [label, ...aliases].map(fold),
       place: {kind: 'region', label, ...middleOf(venues)},
       listings,
-    };
-  }).sort((one, other) => other.listings.length - one.listings.length);
+    });
+  });
+  return regions.sort(
+    (one, other) => other.listings.length - one.listings.length,
+  );
 };
 
 /** Finds items by how one of their names holds the needle. */
-const indexNames = <Item extends {names: string[]}>(items: readonly Item[]) => {
-  const inside = createTextIndex(items.map(({names}) => names.join(APART)));
-  const keys = items
-    .flatMap(item => item.names.map(name => ({name, item})))
-    .sort((one, other) => compareText(one.name, other.name));
+const indexNames = async <Item extends {names: string[]}>(
+  items: readonly Item[],
+  forEach: SlicedLoop,
+) => {
+  const inside = await createTextIndex(
+    items,
+    ({names}) => names.join(APART),
+    forEach,
+  );
+  const named: {name: string; item: Item}[] = [];
+  await forEach(items, item =>
+    item.names.forEach(name => named.push({name, item})),
+  );
+  const keys = await sortInSlices(named, key => key.name, forEach);
   const keysFrom = (name: string, limit: number) => {
     const start = sortedIndexBy<{name: string}>(keys, {name}, key => key.name);
     return keys.slice(start, start + limit);
@@ -79,8 +111,7 @@ const indexNames = <Item extends {names: string[]}>(items: readonly Item[]) => {
       keysFrom(needle, limit)
         .filter(({name}) => name.startsWith(needle))
         .map(({item}) => item),
-    holding: (needle: string, limit: number): Item[] =>
-      inside([needle], limit).map(at => items[at]),
+    holding: (needle: string, limit: number): Item[] => inside([needle], limit),
   };
 };
 
@@ -99,28 +130,26 @@ const toPlace = ({id, name, address, lat, lon}: PlacedVenue): Place => ({
  * venue each time. Then come the venues of those regions, and last any with
  * every word of the query somewhere in their names, address or region.
  */
-export const createPlaceSearch = (
+export const createPlaceSearch = async (
   venues: readonly PlacedVenue[],
-): PlaceSearch => {
-  // Sorted, so that the server and a phone suggest the same ten.
-  const listings = venues
-    .map(venue => ({venue, names: [venue.name, ...venue.aliases].map(fold)}))
-    .sort(
-      (one, other) =>
-        compareText(one.names[0], other.names[0]) ||
-        compareText(one.venue.id, other.venue.id),
-    );
-  const regions = groupRegions(listings);
-  const byName = [indexNames(regions), indexNames(listings)];
-  const regionTexts = new Map(
+): Promise<PlaceSearch> => {
+  const forEach = createSlicedLoop();
+  const listings = await listVenues(venues, forEach);
+  const regions = await groupRegions(listings, forEach);
+  const byName = [
+    await indexNames(regions, forEach),
+    await indexNames(listings, forEach),
+  ];
+  const regionNames = new Map(
     regions.map(({place, names}) => [place.label, names.join(APART)]),
   );
-  const anywhere = createTextIndex(
-    listings.map(({venue, names}) =>
-      [...names, fold(venue.address), regionTexts.get(venue.region)].join(
+  const anywhere = await createTextIndex(
+    listings,
+    ({venue, names}) =>
+      [...names, fold(venue.address), regionNames.get(venue.region)].join(
         APART,
       ),
-    ),
+    forEach,
   );
 
   return (query, limit = SUGGESTED) => {
@@ -139,11 +168,7 @@ export const createPlaceSearch = (
         take(() => item.listings.slice(0, limit));
       }
     }
-    take(() =>
-      anywhere(query.split(/[\s,、]+/).map(fold), limit).map(
-        at => listings[at],
-      ),
-    );
+    take(() => anywhere(query.split(/[\s,、]+/).map(fold), limit));
     return [...found]
       .slice(0, limit)
       .map(item => ('venue' in item ? toPlace(item.venue) : item.place));

@@ -34,7 +34,7 @@ export const selectGamesByReach = createSelector(
   },
 );
 
-/** Builds an index, so select it only when the server cannot answer. */
+/** Starts to build an index, so select it only when there is something to search. */
 export const selectSavedPlaceSearch = createSelector(selectVenues, venues =>
   createPlaceSearch(venues),
 );

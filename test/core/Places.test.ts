@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import {createTextIndex} from '../../core/text/TextIndex';
+import {sortInSlices} from '../../core/time/SlicedSort';
+import {createSlicedLoop} from '../../core/time/Slices';
 import {createPlaceSearch} from '../../core/venues/Places';
 import {aVenue} from '../support/Records';
 
@@ -10,7 +12,8 @@ const venues = [
   aVenue({name: 'Little Tokyo Neon', region: 'California'}),
   aVenue({name: 'Neon', region: '京都府'}),
 ];
-const search = createPlaceSearch(venues);
+const search = async (query, among = venues) =>
+  (await createPlaceSearch(among))(query);
 const labels = places => places.map(({label}) => label);
 
 test.each([
@@ -26,27 +29,50 @@ test.each([
   ['neon, california', ['Little Tokyo Neon']],
   ['%', []],
   ['', []],
-])('%s suggests %j', (query, expected) => {
-  expect(labels(search(query))).toEqual(expected);
+])('%s suggests %j', async (query, expected) => {
+  expect(labels(await search(query))).toEqual(expected);
 });
 
-test("a region's point is the middle of its venues, astride the antimeridian too", () => {
-  expect(search('東京')[0]).toEqual({
+test("a region's point is the middle of its venues, astride the antimeridian too", async () => {
+  expect((await search('東京'))[0]).toEqual({
     kind: 'region',
     label: '東京都',
     lat: 35.5,
     lon: 139.77,
   });
   const fiji = [177, -179].map(lon => aVenue({region: 'Fiji', lon}));
-  expect(createPlaceSearch(fiji)('fiji')[0].lon).toBe(179);
+  expect((await search('fiji', fiji))[0].lon).toBe(179);
 });
 
-test('the same ten are suggested whatever the order of the venues', () => {
+test('the same ten are suggested whatever the order of the venues', async () => {
   const many = Array.from({length: 80}, () => aVenue());
-  const ten = createPlaceSearch(many)('arcade');
+  const ten = await search('arcade', many);
   expect(ten).toHaveLength(10);
-  expect(createPlaceSearch(many.reverse())('arcade')).toEqual(ten);
+  expect(await search('arcade', many.reverse())).toEqual(ten);
 });
+
+test('a slow build lets timers run meanwhile', async () => {
+  let clock = 0;
+  const now = jest.spyOn(Date, 'now').mockImplementation(() => (clock += 4));
+  const meanwhile = jest.fn();
+  setTimeout(meanwhile);
+  await createPlaceSearch(Array.from({length: 80}, () => aVenue()));
+  now.mockRestore();
+  expect(meanwhile).toHaveBeenCalled();
+});
+
+test('sorting in slices gives what one sort gives', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.uniqueArray(fc.string(), {maxLength: 200, size: 'max'}),
+      async keys => {
+        expect(await sortInSlices(keys, String, createSlicedLoop())).toEqual(
+          [...keys].sort(),
+        );
+      },
+    ),
+    {seed: 7, numRuns: 50},
+  ));
 
 test('the index finds what reading every text finds', () => {
   const text = maxLength =>
@@ -55,12 +81,17 @@ test('the index finds what reading every text finds', () => {
       minLength: 1,
       maxLength,
     });
-  fc.assert(
-    fc.property(
+  return fc.assert(
+    fc.asyncProperty(
       fc.array(text(8), {maxLength: 100, size: 'max'}),
       fc.array(text(3), {minLength: 1, maxLength: 2}),
-      (texts, needles) => {
-        expect(createTextIndex(texts)(needles, 10)).toEqual(
+      async (texts, needles) => {
+        const index = await createTextIndex(
+          [...texts.keys()],
+          at => texts[at],
+          createSlicedLoop(),
+        );
+        expect(index(needles, 10)).toEqual(
           [...texts.keys()]
             .filter(at => needles.every(needle => texts[at].includes(needle)))
             .slice(0, 10),

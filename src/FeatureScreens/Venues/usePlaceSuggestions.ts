@@ -1,9 +1,10 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo, useState} from 'react';
 import type {Place} from '../../../core/venues/Venue';
+import {selectVenues} from '../../../features/catalogue/CatalogueSelectors';
 import {usePlacesQuery} from '../../../features/venues/PlacesApi';
-import {selectSavedPlaceSearch} from '../../../features/venues/VenueSelectors';
 import {useAppSelector} from '../../../redux/hooks';
+import useSavedPlaceSearch from '../../Hooks/useSavedPlaceSearch';
 
 const TYPING_PAUSE_MS = 120;
 const PATIENCE_MS = 1500;
@@ -37,19 +38,20 @@ const usePlaceSuggestions = (query: string): Suggestions => {
     {refetchOnMountOrArgChange: true},
   );
   const answered = asked === query && currentData !== undefined;
-  const searchSaved = useAppSelector(state =>
-    !answered &&
-    (error || overdue || state.device.reach !== 'online') &&
-    state.catalogue.venues.items.length > 0
-      ? selectSavedPlaceSearch(state)
-      : null,
+  const online = useAppSelector(state => state.device.reach === 'online');
+  const anySaved = useAppSelector(state => selectVenues(state).length > 0);
+  const letDown = !answered && (Boolean(error) || overdue || !online);
+  // Once it has been needed it stays, so that no later letter waits again.
+  const searchSaved = useSavedPlaceSearch(query !== '' && letDown && anySaved);
+  const saved = useMemo(
+    () => (answered ? undefined : searchSaved?.(query)),
+    [answered, searchSaved, query],
   );
-  const saved = useMemo(() => searchSaved?.(query), [searchSaved, query]);
 
   return {
     places: saved ?? data,
     current: answered || saved !== undefined,
-    error: answered || saved ? undefined : error,
+    error: answered || anySaved ? undefined : error,
     retry: refetch,
   };
 };

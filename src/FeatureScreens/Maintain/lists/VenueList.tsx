@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {machineTotal} from '../../../../core/venues/MachineTotal';
 import {selectVenuesById} from '../../../../features/catalogue/CatalogueSelectors';
 import {selectLatestVenues} from '../../../../features/maintain/MaintainSelectors';
-import {selectSavedPlaceSearch} from '../../../../features/venues/VenueSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import useSavedPlaceSearch from '../../../Hooks/useSavedPlaceSearch';
 import ListCard from '../../../UIElements/ListCard';
+import Skeleton from '../../../UIElements/Skeleton';
 import Tag from '../../../UIElements/Tag';
 import useVenueWords from '../../Venues/useVenueWords';
 import {KIND_ICONS} from '../RecordKinds';
@@ -18,22 +19,22 @@ const VenueList = ({query, whenEmpty}: SearchedProps) => {
   const words = useVenueWords();
   const latest = useAppSelector(selectLatestVenues);
   const byId = useAppSelector(selectVenuesById);
-  const search = useAppSelector(state =>
-    query ? selectSavedPlaceSearch(state) : null,
-  );
+  const search = useSavedPlaceSearch(query !== '');
   const venues = useMemo(
     () =>
-      search?.(query, Infinity).flatMap(
-        ({venueId = ''}) => byId.get(venueId) ?? [],
-      ) ?? latest,
+      query
+        ? search?.(query, Infinity).flatMap(
+            ({venueId = ''}) => byId.get(venueId) ?? [],
+          )
+        : latest,
     [byId, latest, query, search],
   );
 
   return (
     <RecordList
       query={query}
-      whenEmpty={whenEmpty}
-      items={venues}
+      whenEmpty={venues ? whenEmpty : <Skeleton />}
+      items={venues ?? []}
       renderCard={venue => (
         <ListCard
           icon={KIND_ICONS.venues}
