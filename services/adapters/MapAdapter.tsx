@@ -47,6 +47,8 @@ const MapboxView = (props: MapViewProps) => {
   // MapView mounts its children only after its own layout.
   const [lens, setLens] = useState<Camera | null>(null);
   const loaded = useRef(false);
+  // Android reports no gesture for a double tap or a two-finger tap.
+  const touched = useRef(false);
   const drawn = useMemo(() => layers.map(renderLayer), [layers]);
   const bottom = inset.bottom + CREDIT_MARGIN;
 
@@ -58,6 +60,7 @@ const MapboxView = (props: MapViewProps) => {
     }),
   );
   useEffect(() => {
+    touched.current = false;
     fly();
   }, [camera, lens]);
 
@@ -75,8 +78,12 @@ const MapboxView = (props: MapViewProps) => {
       scaleBarEnabled={false}
       logoPosition={{bottom, left: CREDIT_MARGIN}}
       attributionPosition={{bottom, left: CREDIT_MARGIN + LOGO_WIDTH}}
+      onTouchStart={() => (touched.current = true)}
       onCameraChanged={({properties: {center, zoom}, gestures}) =>
-        onMove({lat: center[1], lon: center[0], zoom}, gestures.isGestureActive)
+        onMove(
+          {lat: center[1], lon: center[0], zoom},
+          gestures.isGestureActive || touched.current,
+        )
       }
       onPress={({geometry: {coordinates}}) =>
         onPress({lat: coordinates[1], lon: coordinates[0]}, [])

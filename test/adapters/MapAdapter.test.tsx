@@ -98,6 +98,20 @@ test('moves and presses come back as latitude and longitude', async () => {
   ]);
 });
 
+test('a double tap is a move by hand, and the next flight is not', async () => {
+  const {onMove, update} = await show('pk.token');
+  const move = () =>
+    propsOf('MapView').onCameraChanged({
+      properties: {center: [135, 34], zoom: 9},
+      gestures: {isGestureActive: false},
+    });
+  propsOf('MapView').onTouchStart();
+  move();
+  update({camera: {lat: 34, lon: 135, zoom: 9}});
+  move();
+  expect(onMove.mock.calls.map(([, byHand]) => byHand)).toEqual([true, false]);
+});
+
 test('a loading error counts only until the map has loaded', async () => {
   const {onStatus} = await show('pk.token');
   propsOf('MapView').onMapLoadingError();
