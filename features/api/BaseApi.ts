@@ -8,10 +8,11 @@ const baseQuery: BaseQueryFn<BackendRequest, unknown, ApiError> = (
   api,
 ) => callBackend(request, api as CallContext);
 
+export const API_TAGS = ['Reports', 'History'] as const;
+
 /** Each domain's Api file injects its endpoints here. */
 export const baseApi = createApi({
   baseQuery,
-  tagTypes: ['Reports', 'History'],
-  refetchOnFocus: true,
+  tagTypes: API_TAGS,
   endpoints: () => ({}),
 });

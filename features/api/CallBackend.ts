@@ -6,7 +6,7 @@ import type {
   BackendResponse,
   BackendService,
 } from '../../services/BackendService';
-import {reachChanged} from '../device/DeviceSlice';
+import {reachChanged, type Reach} from '../device/DeviceSlice';
 import {sessionLapsed, signInNeeded} from '../session/SessionSlice';
 import type {ApiError} from './ApiError';
 
@@ -72,6 +72,14 @@ const sendInTime = async (
   }
 };
 
+/** A server without its database leaves only saved data, as no server does. */
+const reachAfter = (error: ApiError | undefined, reading: boolean): Reach => {
+  if (error?.kind !== 'refused') {
+    return error?.kind ?? 'online';
+  }
+  return reading && error.status === 503 ? 'offline' : 'online';
+};
+
 /** The one way to the server, for RTK Query's endpoints and the feeds alike. */
 export const callBackend = async (
   request: BackendRequest,
@@ -87,9 +95,8 @@ export const callBackend = async (
     },
   });
   const {error} = result;
-  dispatch(
-    reachChanged(!error || error.kind === 'refused' ? 'online' : error.kind),
-  );
+  const reading = (request.method ?? 'GET') === 'GET';
+  dispatch(reachChanged(reachAfter(error, reading)));
   if (
     error?.kind === 'refused' &&
     error.status === 401 &&
@@ -97,7 +104,7 @@ export const callBackend = async (
   ) {
     dispatch(sessionLapsed());
     // Reads also happen unasked, and must not put sign-in in the player's way.
-    if ((request.method ?? 'GET') !== 'GET') {
+    if (!reading) {
       dispatch(signInNeeded());
     }
   }

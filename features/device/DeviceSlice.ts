@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Language} from '../../core/messages/Language';
 
 /** How the latest try to reach the server went. */
-type Reach = 'online' | 'offline' | 'timeout';
+export type Reach = 'online' | 'offline' | 'timeout';
 
 interface DeviceState {
   language: Language;

@@ -1,6 +1,7 @@
 import {chooseLanguage} from '../../core/messages/Language';
-import type {AppThunk} from '../../redux/store';
-import {baseApi} from '../api/BaseApi';
+import type {AppThunk, RootState} from '../../redux/store';
+import {API_TAGS, baseApi} from '../api/BaseApi';
+import {callBackend} from '../api/CallBackend';
 import {syncOpenFeeds} from '../catalogue/CatalogueThunks';
 import {refreshAccount} from '../session/SessionThunks';
 import {languageChanged, reachChanged} from './DeviceSlice';
@@ -15,10 +16,32 @@ export const readLanguage =
 
 /** Asks the server again for the feeds and for whatever screens are showing. */
 export const refreshAll = (): AppThunk<Promise<void>> => dispatch => {
-  dispatch(baseApi.internalActions.onFocus());
+  dispatch(baseApi.util.invalidateTags([...API_TAGS]));
   dispatch(refreshAccount());
   return dispatch(syncOpenFeeds());
 };
+
+const isBehind = ({device, catalogue}: RootState): boolean =>
+  device.reach !== 'online' ||
+  Object.values(catalogue).some(feed => feed.error);
+
+/**
+ * Makes up for failed calls, and tells whether all is well. It asks `/health`
+ * first, so that a try in vain does not flash a skeleton over an error message.
+ */
+export const catchUp =
+  (): AppThunk<Promise<boolean>> => async (dispatch, getState, extra) => {
+    if (isBehind(getState())) {
+      const {error} = await callBackend(
+        {path: '/health'},
+        {dispatch, getState, extra},
+      );
+      if (!error) {
+        await dispatch(refreshAll());
+      }
+    }
+    return !isBehind(getState());
+  };
 
 export const connectionChanged =
   (connected: boolean): AppThunk =>

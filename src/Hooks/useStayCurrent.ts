@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {openFeed} from '../../features/catalogue/CatalogueThunks';
 import {
+  catchUp,
   connectionChanged,
   readLanguage,
   refreshAll,
@@ -11,8 +12,10 @@ import {useServices} from '../Providers/ServicesProvider';
 
 // Songs wait until the Map has drawn, unless a screen asks for them sooner.
 const SONGS_DELAY_MS = 2000;
+const SHORTEST_WAIT_MS = 5000;
+const LONGEST_WAIT_MS = 30_000;
 
-/** Follows the device: syncs on foreground and on reconnect. */
+/** Syncs on foreground, on reconnect and when the server is back. */
 const useStayCurrent = (): void => {
   const dispatch = useAppDispatch();
   const {connectivity} = useServices();
@@ -34,6 +37,27 @@ const useStayCurrent = (): void => {
       foreground.remove();
     };
   }, [connectivity, dispatch]);
+
+  // Nothing tells the phone that a server, or a signal that only faded, is back.
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    let watching = true;
+    const checkAfter = (waitMs: number): void => {
+      timer = setTimeout(async () => {
+        const well = await dispatch(catchUp());
+        if (watching) {
+          checkAfter(
+            well ? SHORTEST_WAIT_MS : Math.min(2 * waitMs, LONGEST_WAIT_MS),
+          );
+        }
+      }, waitMs);
+    };
+    checkAfter(SHORTEST_WAIT_MS);
+    return () => {
+      watching = false;
+      clearTimeout(timer);
+    };
+  }, [dispatch]);
 };
 
 export default useStayCurrent;

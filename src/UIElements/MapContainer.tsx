@@ -1,12 +1,13 @@
 import debounce from 'lodash/debounce';
 import minBy from 'lodash/minBy';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Camera} from '../../core/venues/Camera';
 import {distanceKm, wrapLongitude} from '../../core/venues/Geography';
 import type {Point} from '../../core/venues/Venue';
+import {useAppSelector} from '../../redux/hooks';
 import type {MapInset, MapStatus} from '../../services/MapService';
 import useTheme from '../Hooks/useTheme';
 import {useServices} from '../Providers/ServicesProvider';
@@ -90,6 +91,16 @@ const MapContainer = ({
     setStatus('ready');
     setAttempt(attempt + 1);
   };
+
+  const online = useAppSelector(state => state.device.reach === 'online');
+  const handleOnline = useEffectEvent(
+    () => status === 'failed' && handleRetry(),
+  );
+  useEffect(() => {
+    if (online) {
+      handleOnline();
+    }
+  }, [online]);
 
   return (
     <View style={[styles.ground, style]}>

@@ -7,6 +7,7 @@ import {aGame, aVenue} from '../support/Records';
 import {press, renderApp, settle} from '../support/RenderApp';
 
 const PROMPT = 'Search a place to see nearby venues';
+const OFFLINE = 'Offline – showing saved data';
 const HERE = {lat: 35.6984, lon: 139.7731};
 const ALWAYS = Array(7).fill([{open: '00:00', close: '00:00'}]);
 
@@ -34,9 +35,9 @@ const backendOf = (venues = [akiba, namba]) =>
     games,
     venues,
     routes: {
-      'GET /places': ({params}) => ({
+      'GET /places': async ({params}) => ({
         status: 200,
-        data: {items: createPlaceSearch(venues)(params.q)},
+        data: {items: (await createPlaceSearch(venues))(params.q)},
       }),
     },
   });
@@ -133,6 +134,7 @@ describe('location', () => {
       position: answering({status: 'found', point: HERE}, 5000),
     });
     expect(listed()).toEqual(['Akiba', 'Namba']);
+    expect(screen.queryByText('Near you')).toBeNull();
     await pickOsaka();
     await settle(5000);
     expect(listed()).toEqual(['Namba', 'Akiba']);
@@ -198,9 +200,19 @@ describe('when something is missing', () => {
       await type('秋葉原');
       fireEvent(screen.getByRole('searchbox'), 'submitEditing');
       await settle(1500);
+      await settle();
       expect(screen.getByText('Near Akiba')).toBeOnTheScreen();
     },
   );
+
+  test('a silent server keeps the first letters waiting, and no later one', async () => {
+    const {backend} = await open();
+    backend.failure = 'silent';
+    await type('秋');
+    await settle(1500);
+    await type('osa');
+    expect(screen.getByRole('button', {name: /^Osaka/})).toBeOnTheScreen();
+  });
 
   test('a silent server shows a skeleton for 15 s, then a retry', async () => {
     const backend = Object.assign(backendOf(), {failure: 'silent'});
@@ -214,6 +226,37 @@ describe('when something is missing', () => {
     await press('Try again');
     expect(listed()).toEqual(['Akiba', 'Namba']);
   });
+
+  test.each([
+    ['unreachable', 'offline'],
+    ['behind a gateway that answers for it', {status: 502, data: '<html>'}],
+    ['without its database', refusal(503, 'The database is down.')],
+  ])(
+    'after the server was %s, the app catches up by itself',
+    async (_name, failure) => {
+      const services = await open();
+      const {backend} = services;
+      backend.failure = failure;
+      await restart(services);
+      backend.requests.length = 0;
+      await settle(120_000);
+      expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+      expect(backend.requests.length).toBeLessThan(10);
+
+      backend.failure = null;
+      backend.routes['GET /venues'] = () => ({
+        status: 200,
+        data: feedPage([], {deletedIds: [akiba.id]}),
+      });
+      await settle(31_000);
+      expect(screen.queryByText(OFFLINE)).toBeNull();
+      expect(listed()).toEqual(['Namba']);
+
+      backend.requests.length = 0;
+      await settle(120_000);
+      expect(backend.requests).toEqual([]);
+    },
+  );
 
   test('an empty catalogue offers to report a venue', async () => {
     await open({backend: backendOf([])});
@@ -229,6 +272,16 @@ describe('when something is missing', () => {
     await onMap('status', status);
     expect(screen.getByText(notice)).toBeOnTheScreen();
     expect(listed()).toEqual(['Akiba', 'Namba']);
+  });
+
+  test('a map that failed offline is loaded again on reconnect', async () => {
+    const {connectivity} = await open();
+    const [[connected]] = connectivity.subscribe.mock.calls;
+    act(() => connected(false));
+    await onMap('status', 'failed');
+    act(() => connected(true));
+    await settle();
+    expect(screen.queryByText(/map did not load/)).toBeNull();
   });
 
   test('a lapsed token loads the venues with no sign-in prompt', async () => {

@@ -34,6 +34,7 @@ export const createMemoryBackend = ({routes = {}, ...lists} = {}) => {
           }),
         ]),
       ),
+      'GET /health': () => ({status: 200, data: {status: 'ok'}}),
       ...routes,
     },
     send: async request => {

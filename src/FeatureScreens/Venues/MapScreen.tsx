@@ -108,11 +108,15 @@ const MapScreen = () => {
     if (origin.label) {
       return t('venues.list.nearPlace', {place: origin.label});
     }
+    // Until a fix comes, the saved position may be of another city.
+    if (!centre && !location.outcome) {
+      return t('venues.list.locating');
+    }
     if (origin === position) {
       const stale = location.outcome === 'unavailable';
       return t(`venues.list.${stale ? 'nearLastFix' : 'nearYou'}`);
     }
-    return t(`venues.list.${locating ? 'locating' : 'nearCentre'}`);
+    return t('venues.list.nearCentre');
   };
 
   return (
