@@ -9,11 +9,16 @@ const PREFIX = 'thumbnails/';
 const ownKeys = ({sentReports}: RootState): string[] =>
   sentReports.reports?.flatMap(report => report.imageKeys) ?? [];
 
+/** A picture never changes, so only one that failed is asked for again. */
+const providesTags = (_uri: unknown, error: unknown): 'Reports'[] =>
+  error ? ['Reports'] : [];
+
 /** Each gives a `data:` address. */
 const picturesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     picture: build.query<string, string>({
       query: key => ({path: `/images/${key}`, image: true}),
+      providesTags,
     }),
     /** Those of the player's own reports are fetched once, and then saved. */
     thumbnail: build.query<string, string>({
@@ -38,6 +43,7 @@ const picturesApi = baseApi.injectEndpoints({
         }
         return {data: String(data)};
       },
+      providesTags,
     }),
   }),
 });

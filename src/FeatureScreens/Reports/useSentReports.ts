@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import type {ReportThread} from '../../../core/reports/Report';
 import {
   useMyReportsInfiniteQuery,
   usePrefetch,
@@ -9,11 +10,20 @@ import {useAppSelector} from '../../../redux/hooks';
 
 const READ_AHEAD = 20;
 
+interface SentReports {
+  reports: ReportThread[] | null;
+  error: unknown;
+  isUninitialized: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => unknown;
+}
+
 /**
  * The saved reports, and the call that renews them when they are older than
  * `freshSeconds`; true always renews, and false holds the call back.
  */
-const useSentReports = (freshSeconds: number | boolean) => {
+const useSentReports = (freshSeconds: number | boolean): SentReports => {
   const known = useAppSelector(selectUserId) !== null;
   const reports = useAppSelector(selectSentReports);
   const prefetch = usePrefetch('reportThread', {force: true});

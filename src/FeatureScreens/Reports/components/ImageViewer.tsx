@@ -25,7 +25,6 @@ const ImageViewer = ({imageKeys, index, onShow, onClose}: ImageViewerProps) => {
   const {top, bottom} = useSafeAreaInsets();
   const {currentData, error, isError, refetch} = usePictureQuery(
     imageKeys[index],
-    {refetchOnFocus: false},
   );
   const total = imageKeys.length;
   const label = t('reports.picture', {number: index + 1, total});

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {Image, StyleSheet, View, type DimensionValue} from 'react-native';
 import {useThumbnailQuery} from '../../../../features/reports/PicturesApi';
 import {RADIUS} from '../../../styles/Theme';
@@ -13,14 +12,7 @@ interface ThumbnailProps {
 
 const Thumbnail = ({imageKey, label, width}: ThumbnailProps) => {
   const styles = useStyles();
-  const [failed, setFailed] = useState(false);
-  // A picture never changes, so only one that failed is asked for again.
-  const {currentData: uri, isError} = useThumbnailQuery(imageKey, {
-    refetchOnFocus: failed,
-  });
-  if (isError !== failed) {
-    setFailed(isError);
-  }
+  const {currentData: uri, isError} = useThumbnailQuery(imageKey);
 
   return (
     <View style={[styles.frame, {width}]}>
@@ -32,7 +24,7 @@ const Thumbnail = ({imageKey, label, width}: ThumbnailProps) => {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name={failed ? 'image-off-outline' : 'image-outline'} />
+        <Icon name={isError ? 'image-off-outline' : 'image-outline'} />
       )}
     </View>
   );
