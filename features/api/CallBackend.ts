@@ -7,7 +7,12 @@ import type {
   BackendService,
 } from '../../services/BackendService';
 import {reachChanged, type Reach} from '../device/DeviceSlice';
-import {sessionLapsed, signInNeeded} from '../session/SessionSlice';
+import {
+  selectUserId,
+  sessionLapsed,
+  signedOut,
+  signInNeeded,
+} from '../session/SessionSlice';
 import type {ApiError} from './ApiError';
 
 const TIME_LIMIT_MS = 15_000;
@@ -102,6 +107,10 @@ export const callBackend = async (
     error.status === 401 &&
     getState().session.token === session.token
   ) {
+    if (getState().session.maybeDeleted) {
+      dispatch(signedOut(selectUserId(getState())));
+      return result;
+    }
     dispatch(sessionLapsed());
     // Reads also happen unasked, and must not put sign-in in the player's way.
     if (!reading) {

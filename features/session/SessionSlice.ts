@@ -7,9 +7,16 @@ interface SessionState {
   user: User | null;
   /** Rises each time that something the player did needed a new sign-in. */
   prompts: number;
+  /** A call to delete the account got no answer, and may have been carried out. */
+  maybeDeleted: boolean;
 }
 
-const initialState: SessionState = {token: null, user: null, prompts: 0};
+const initialState: SessionState = {
+  token: null,
+  user: null,
+  prompts: 0,
+  maybeDeleted: false,
+};
 
 /** Never saved as it is: the token goes to the token service alone. */
 export const sessionSlice = createSlice({
@@ -23,6 +30,9 @@ export const sessionSlice = createSlice({
     /** Carries the id of the user who left. */
     signedOut: (_state, _action: PayloadAction<string | null>) => initialState,
     sessionLapsed: ({prompts}) => ({...initialState, prompts}),
+    deletionUnanswered: state => {
+      state.maybeDeleted = true;
+    },
     signInNeeded: state => {
       state.prompts++;
     },
@@ -35,7 +45,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {signedIn, signedOut, sessionLapsed, signInNeeded} =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  signedOut,
+  sessionLapsed,
+  deletionUnanswered,
+  signInNeeded,
+} = sessionSlice.actions;
 export const {selectSignedIn, selectUser, selectUserId, selectIsMaintainer} =
   sessionSlice.selectors;

@@ -1,11 +1,17 @@
 import isEqual from 'lodash/isEqual';
 import type {User} from '../../core/accounts/User';
 import type {AppThunk} from '../../redux/store';
+import {refusalOf} from '../api/ApiError';
 import {baseApi} from '../api/BaseApi';
 import {refreshFavourites} from '../favourites/FavouritesThunks';
 import {accountApi} from './AccountApi';
 import {callAsMember} from './CallAsMember';
-import {selectUserId, signedIn, signedOut} from './SessionSlice';
+import {
+  deletionUnanswered,
+  selectUserId,
+  signedIn,
+  signedOut,
+} from './SessionSlice';
 
 const {createSession, deleteMe} = accountApi.endpoints;
 
@@ -58,6 +64,12 @@ export const signOut = (): AppThunk => dispatch => {
 };
 
 export const deleteAccount = (): AppThunk<Promise<void>> => async dispatch => {
-  await dispatch(deleteMe.initiate()).unwrap();
+  const {error} = await dispatch(deleteMe.initiate());
+  if (error) {
+    if (!refusalOf(error)) {
+      dispatch(deletionUnanswered());
+    }
+    throw error;
+  }
   dispatch(forgetUser());
 };

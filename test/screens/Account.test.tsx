@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createAccountBackend, signInAs, type} from '../support/MemoryAccounts';
+import {refusal} from '../support/MemoryBackend';
 import {aVenue} from '../support/Records';
 import {press, renderApp, settle} from '../support/RenderApp';
 
@@ -108,4 +109,19 @@ test('signing out waits for no answer, and a late one leaves nothing for the nex
   await settle(5000);
   expect(screen.getByText('Playing as a guest')).toBeOnTheScreen();
   expect(traces.filter(trace => saved().includes(trace))).toEqual([]);
+});
+
+test('a deletion whose answer was lost still clears the phone, and asks for no sign-in', async () => {
+  await signInAs(backend, 'mika');
+  await press('Report an error');
+  await type('What is wrong?', 'A private remark');
+  await press('Back');
+  await press('Delete account');
+  for (const failure of ['silent', refusal(401, 'Sign in to continue.')]) {
+    backend.failure = failure;
+    fireEvent.press(screen.getByLabelText('Delete account'));
+    await settle(15_000);
+  }
+  expect(screen.getByText(/Sign in to keep favourite/)).toBeOnTheScreen();
+  expect(saved()).not.toMatch(/mika|private remark/);
 });
