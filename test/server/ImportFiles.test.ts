@@ -72,6 +72,7 @@ test.each([
   ['title rows', `Game list; August, 2026\n\ngame\n,,\n${CLEAN}`],
   ['empty rows', CLEAN.replaceAll('\n', '\n\n, ,,\n')],
   ['the header repeated', `${HEADER}\n${ROW}\n${CLEAN}`],
+  ['a space before quotation marks', CLEAN.replaceAll('Café Noir', ' "$&"')],
   ['padded cells', CLEAN.replaceAll(',', ' , ')],
   [
     'a no-break space and a loose accent',
@@ -108,13 +109,14 @@ test('a workbook gives it too, and what was left out is named', async () => {
     13.7,
     1187,
     'Ann',
+    'under no header',
   ];
   const file = await workbook({
     'Read me': [['Game', 'list']],
     Songs: [['Our songs'], [], [...GRID[0], 'Charter'], first, GRID[2]],
   });
   expect((await songs(file)).assumed).toEqual({
-    unknownColumns: 'Charter',
+    unknownColumns: 'Charter, #9',
     otherSheets: 'Read me',
   });
   await expectCleanResult();

@@ -87,7 +87,7 @@ test('empty cells and absent rows leave what is stored, and phones hear of no ch
 });
 
 test('a new version is a fault until it is called an upgrade or another cabinet', async () => {
-  await venues([`${AT},CHUNITHM,NEW,4`]);
+  await venues([`${AT},CHUNITHM,NEW,４台`]);
   expect(await venues([`${AT},CHUNITHM,SUN`])).toMatchObject({
     faults: ['2 version newVersion'],
     needsVersionChoice: true,
@@ -190,12 +190,12 @@ test('a song is not doubled because a row, a file or the stored song lacks its a
   expect(
     await songs([
       'CHUNITHM,A,,MASTER,12,900',
-      'CHUNITHM,B,Bo,MASTER,7,,,200-130',
+      'CHUNITHM,B,Bo,MASTER,7,,,1.200-130',
     ]),
   ).toMatchObject({records: {added: 0, updated: 2}, assumed: {byTitle: 2}});
   expect(await stored('songs')).toMatchObject([
     {artist: 'Ann', charts: [{level: '9'}, {notes: 900}]},
-    {artist: 'Bo', bpm: 200, bpmMin: 130},
+    {artist: 'Bo', bpm: 1200, bpmMin: 130},
   ]);
 });
 

@@ -34,16 +34,8 @@ export const readTable = (
   const blank = Object.fromEntries(
     ['line', ...LAYOUTS[kind].columns].map(column => [column, '']),
   );
-  findings.name(
-    'unknownColumns',
-    names.filter((_, at) => !used.some(([, own]) => own === at)).map(textOf),
-  );
-  findings.name(
-    'otherSheets',
-    grids.map(
-      other => (other !== grid && other.top.length && other.sheet) || '',
-    ),
-  );
+  const headings = names.map(textOf);
+  const nameless = new Set<number>();
 
   const rows: Row[] = [];
   let passed = 0;
@@ -75,6 +67,11 @@ export const readTable = (
         );
       }
     }
+    cells.forEach((cell, at) => {
+      if (headings[at] === '' && textOf(cell)) {
+        nameless.add(at);
+      }
+    });
     if (cells.slice(names.length).some(textOf)) {
       findings.fault(row, null, message('imports.faults.extraCells'));
     }
@@ -82,5 +79,18 @@ export const readTable = (
       throw new Refusal(413, message('imports.file.tooLong', {max: MAX_ROWS}));
     }
   });
+
+  findings.name(
+    'unknownColumns',
+    headings
+      .map((name, at) => (nameless.has(at) ? `#${at + 1}` : name))
+      .filter((_, at) => !used.some(([, own]) => own === at)),
+  );
+  findings.name(
+    'otherSheets',
+    grids.map(
+      other => (other !== grid && other.top.length && other.sheet) || '',
+    ),
+  );
   return rows;
 };

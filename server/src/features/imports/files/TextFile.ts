@@ -13,6 +13,10 @@ const needsApostrophe = (text: string): boolean =>
 const withoutApostrophe = (cell: string): string =>
   cell[0] === "'" && needsApostrophe(cell) ? cell.slice(1) : cell;
 
+/** In `a, "b"` the space hides the quotation marks from the parser. */
+const unquoted = (cell: string): string =>
+  cell[0] === ' ' ? (/^ +"([^"]*)" *$/.exec(cell)?.[1] ?? cell) : cell;
+
 const decode = (bytes: Uint8Array, encoding: string): string => {
   try {
     const decoder = new TextDecoder(encoding, {fatal: true});
@@ -48,7 +52,10 @@ export const readTextFile = (bytes: Uint8Array, encoding = 'UTF-8'): Grid[] => {
             if (errors.length) {
               throw new Refusal(422, message('imports.file.quotes', {line}));
             }
-            visit(data.map(withoutApostrophe), line);
+            visit(
+              data.map(cell => withoutApostrophe(unquoted(cell))),
+              line,
+            );
             for (; lineEnd !== -1 && lineEnd < meta.cursor; line++) {
               lineEnd = text.indexOf('\n', lineEnd + 1);
             }

@@ -50,7 +50,11 @@ export const machineRules = ({
       }
       return undefined;
     },
-    ...FIELDS.map(field => fromSchema<MachineDraft>(machineSchema, field)),
+    ...FIELDS.map(field =>
+      fromSchema<MachineDraft>(machineSchema, field, text =>
+        field === 'count' ? text.replace(/(?<=.)台$/, '') : text,
+      ),
+    ),
   ],
   keyOf,
   identityOf: keyOf,

@@ -39,11 +39,18 @@ const NEW_SONG: SongDraft = {
 const BPM_RANGE =
   /^(?:[\d.,]+ ?\()?([\d.,]+) ?[-~〜–—−] ?([\d.,]+)(?:\)| ?\([\d.,]+\))?$/;
 
+// No song has under ten beats a minute, so `1,000` is a thousand.
+const THOUSANDS_MARK = /(?<=(?:^|[^\d.,])[1-9])[.,](?=\d{3}(?!\d))/g;
+
 const tempoSchema = songSchema.pick(['bpm', 'bpmMin']);
 
 const bpmCell = (): CellReader<SongFields> =>
   fromCells(['bpm'], typed => {
-    const text = typed.normalize('NFKC').replace(/bpm/i, '').trim();
+    const text = typed
+      .normalize('NFKC')
+      .replace(/bpm/i, '')
+      .replace(THOUSANDS_MARK, '')
+      .trim();
     if (!text) {
       return NOTHING;
     }
