@@ -55,9 +55,11 @@ const trioMaker = (
   fill: number,
   border: number,
 ): Theme['trioOf'] =>
-  memoize((color: string) =>
-    trio(color, readableOn(color, blend(color, ground, fill)), fill, border),
-  );
+  memoize((color: string) => {
+    const bare = readableOn(color, ground);
+    const text = readableOn(bare, blend(color, ground, fill));
+    return trio(color, text, fill, border);
+  });
 
 export const DARK_THEME: Theme = {
   dark: true,
