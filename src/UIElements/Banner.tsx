@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import useLargeText from '../Hooks/useLargeText';
 import useTheme from '../Hooks/useTheme';
 import {RADIUS, SPACE, type ToneName} from '../styles/Theme';
 import Icon, {type IconName} from './Icon';
@@ -31,12 +32,14 @@ const Banner = ({
   children,
 }: BannerProps) => {
   const theme = useTheme();
+  const large = useLargeText();
   const trio = theme[tone];
   return (
     <View style={[styles.base, {backgroundColor: theme.card}, style]}>
       <View
         style={[
           styles.banner,
+          large && styles.wrapping,
           {backgroundColor: trio.fill, borderColor: trio.border},
         ]}>
         <Icon name={icon} size={18} color={trio.text} />
@@ -44,7 +47,11 @@ const Banner = ({
           variant="meta"
           role="alert"
           color={trio.text}
-          style={[styles.text, !children && styles.lastText]}>
+          style={[
+            styles.text,
+            large && styles.wideText,
+            !children && styles.lastText,
+          ]}>
           {text}
         </Label>
         {children}
@@ -64,6 +71,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   text: {flex: 1, paddingVertical: 10, paddingLeft: 8},
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  wideText: {minWidth: '60%'},
   lastText: {paddingRight: SPACE.between},
 });
 

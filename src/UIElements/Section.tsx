@@ -29,9 +29,10 @@ const styles = StyleSheet.create({
   section: {gap: 10},
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 8,
+    columnGap: 8,
   },
 });
 

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FeedKind} from '../../../../core/catalogue/Feed';
 import type {ImportSummary} from '../../../../core/imports/Import';
+import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
 import Card from '../../../UIElements/Card';
@@ -24,6 +25,7 @@ interface CountsCardProps {
 const CountsCard = ({kind, summary: {records, parts}}: CountsCardProps) => {
   const {t} = useTranslation();
   const theme = useTheme();
+  const nameStyle = useLargeText() ? styles.nameAbove : styles.name;
   const {number} = useSongWords();
   const partName = t(
     kind === 'songs' ? 'songs.charts' : 'venues.detail.machines',
@@ -36,7 +38,7 @@ const CountsCard = ({kind, summary: {records, parts}}: CountsCardProps) => {
   return (
     <Card flush>
       <View accessible style={styles.row}>
-        <View style={styles.name} />
+        <View style={nameStyle} />
         {columns.map(({name}) => (
           <Label key={name} variant="tag" muted style={styles.cell}>
             {name}
@@ -45,7 +47,7 @@ const CountsCard = ({kind, summary: {records, parts}}: CountsCardProps) => {
       </View>
       {ROWS.map(([outcome, tone]) => (
         <View key={outcome} accessible testID={outcome} style={styles.row}>
-          <Label variant="chip" style={styles.name}>
+          <Label variant="chip" style={nameStyle}>
             {t(`maintain.counts.${outcome}`)}
           </Label>
           {columns.map(({name, counts}) => (
@@ -66,11 +68,13 @@ const CountsCard = ({kind, summary: {records, parts}}: CountsCardProps) => {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: SPACE.card,
     paddingVertical: 9,
   },
   name: {flex: 1.1},
+  nameAbove: {width: '100%'},
   cell: {flex: 1, textAlign: 'right'},
 });
 
