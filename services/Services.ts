@@ -19,7 +19,7 @@ export interface Services {
   backend: BackendService;
   /** What the player made: preferences, tool state, drafts. */
   storage: StorageService;
-  /** What can be fetched again: the catalogue. */
+  /** What can be fetched again: the catalogue and thumbnails. */
   cache: StorageService;
   token: TokenService;
   position: PositionService;
