@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   name: {flex: 1.1},
   nameAbove: {width: '100%'},
-  cell: {flex: 1, textAlign: 'right'},
+  cell: {flex: 1, minWidth: '25%', textAlign: 'right'},
 });
 
 export default CountsCard;
