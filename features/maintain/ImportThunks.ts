@@ -16,6 +16,7 @@ import {callBackend, type CallResult} from '../api/CallBackend';
 import {syncFeed} from '../catalogue/CatalogueThunks';
 import {
   choicesChanged,
+  importCleared,
   runChanged,
   runResumed,
   runStarted,
@@ -92,13 +93,20 @@ export const runImport =
   };
 
 /** Takes up an import that was under way when the app was closed. */
-export const resumeImport = (): AppThunk => (dispatch, getState) => {
-  const {job} = getState().openImport;
-  if (job) {
+export const resumeImport =
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    const {job} = getState().openImport;
+    if (!job) {
+      return;
+    }
     dispatch(runResumed(job));
-    dispatch(follow(job.id));
-  }
-};
+    await dispatch(follow(job.id));
+    // A job that the server will no longer tell of has not failed: History has it.
+    const {run} = getState().fileImport;
+    if (run?.id === job.id && run.job?.status === 'running') {
+      dispatch(importCleared());
+    }
+  };
 
 /** Checks the file again, unless the choice only says what to do about its faults. */
 export const choose =

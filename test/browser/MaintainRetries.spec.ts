@@ -61,7 +61,6 @@ test('a save or delete whose answer was lost is done once, with what was typed s
 test('an untouched form takes new values, and a typed one outlives its session', async ({
   server,
   phone,
-  page,
 }) => {
   await seedCatalogue(server.db, {games: [aGame()]});
   const [game] = await published(server, 'games');
