@@ -43,6 +43,11 @@ test('acceptance 7: a maintainer fixes a report and replies, and its author sees
   await expect(hands.field('Write a reply')).toHaveValue('');
   await phone.tap('Back');
   await expect(page.getByRole('radio', {name: 'Fixed 1'})).toBeVisible();
+  await phone.tap('History');
+  await phone.tap(/Edited.*CHUNITHM · Count/);
+  await expect(page.getByTestId('change')).toHaveText([
+    'CHUNITHM · CountBefore×2After×3',
+  ]);
 
   const theirs = secondPhone.page;
   await secondPhone.open({token: player.token});
@@ -56,16 +61,14 @@ test('acceptance 7: a maintainer fixes a report and replies, and its author sees
 
 test('the queue goes on past its first page', async ({server, phone, page}) => {
   const {user} = await signIn(server, 'author@example.test');
-  await server.db
-    .insert(reports)
-    .values(
-      times(102, index => ({
-        id: `r${index}`,
-        userId: user.id,
-        category: 'other',
-        body: `Report no. ${index + 1}.`,
-      })),
-    );
+  await server.db.insert(reports).values(
+    times(102, index => ({
+      id: `r${index}`,
+      userId: user.id,
+      category: 'other',
+      body: `Report no. ${index + 1}.`,
+    })),
+  );
   await openMaintain(server, phone);
   const list = page.getByTestId('cards');
   const last = page.getByTestId('queued').filter({hasText: 'no. 102.'});

@@ -14,6 +14,7 @@ import {
 } from '../../../features/maintain/forms/VenueForm';
 import {useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../Navigators/Routes';
+import Label from '../../UIElements/Label';
 import MachineLinks from './components/MachineLinks';
 import RecordEditor from './editor/RecordEditor';
 import EditorField from './fields/EditorField';
@@ -62,6 +63,11 @@ const VenueEditorScreen = ({route}: ScreenProps<'VenueEditor'>) => {
       })}>
       {(form, stored) => (
         <>
+          {stored && (
+            <Label variant="sheetTitle" numberOfLines={2}>
+              {stored.name}
+            </Label>
+          )}
           {stored && <MachineLinks venue={stored} />}
           <FieldGroup
             icon="storefront-outline"

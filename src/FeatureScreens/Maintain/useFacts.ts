@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {FeedKind, FeedRecords} from '../../../core/catalogue/Feed';
 import type {Game} from '../../../core/games/Game';
 import {FORMULA_NAMES, isFormulaId} from '../../../core/rating/Formulas';
+import type {Machine} from '../../../core/venues/Venue';
 import type {RegionInput} from '../../../core/venues/VenueSchema';
 import {selectGamesById} from '../../../features/catalogue/CatalogueSelectors';
 import {
@@ -34,6 +35,8 @@ export interface Fact {
   key: string;
   label: string;
   value: string;
+  /** The same field by field, so that an edit shows only what it touched. */
+  parts?: Fact[];
 }
 
 /** A side that lacks the fact is empty. */
@@ -57,14 +60,16 @@ interface Describers {
 type FieldName = keyof typeof words.fields;
 
 export const changesBetween = (earlier: Fact[], later: Fact[]): FactChange[] =>
-  unionBy(later, earlier, 'key')
-    .map(({key, label}) => ({
-      key,
-      label,
-      before: earlier.find(fact => fact.key === key)?.value ?? '',
-      after: later.find(fact => fact.key === key)?.value ?? '',
-    }))
-    .filter(({before, after}) => before !== after);
+  unionBy(later, earlier, 'key').flatMap(({key, label}) => {
+    const [was, now] = [earlier, later].map(facts =>
+      facts.find(fact => fact.key === key),
+    );
+    if (was?.parts && now?.parts) {
+      return changesBetween(was.parts, now.parts);
+    }
+    const [before, after] = [was?.value ?? '', now?.value ?? ''];
+    return before === after ? [] : {key, label, before, after};
+  });
 
 const inLine = (parts: string[]): string => parts.filter(Boolean).join(' · ');
 
@@ -123,6 +128,23 @@ const describers = (
           : t(`venues.conditions.${values.condition}`),
     });
 
+  const machineFact = (part: Machine): Fact => {
+    const said = machine(machineForm.toValues(part));
+    return {
+      key: part.id,
+      label: t('maintain.fields.machine'),
+      value: inLine(said.map(fact => fact.value)),
+      parts: said.map(({key, label, value}) => ({
+        key: key + part.id,
+        label: inLine([
+          `${gameName(part.gameId)} ${part.version}`.trim(),
+          label,
+        ]),
+        value,
+      })),
+    };
+  };
+
   const chartLine = (chart: ChartValues): string => {
     const {difficulty, level, constant, notes, addedAt} = chart;
     return inLine([
@@ -148,10 +170,7 @@ const describers = (
     return [
       ...venue(venueForm.toValues(item)),
       ...facts({regionAliases: item.regionAliases}),
-      ...item.machines.flatMap(part => {
-        const said = machine(machineForm.toValues(part));
-        return facts({machine: inLine(said.map(fact => fact.value))}, part.id);
-      }),
+      ...item.machines.map(machineFact),
     ];
   };
 

@@ -8,7 +8,6 @@ import {useAppSelector} from '../../../../redux/hooks';
 import useTheme from '../../../Hooks/useTheme';
 import Button from '../../../UIElements/Button';
 import Card from '../../../UIElements/Card';
-import Label from '../../../UIElements/Label';
 import SettingRow from '../../../UIElements/SettingRow';
 import FieldGroup from '../fields/FieldGroup';
 
@@ -43,14 +42,13 @@ const MachineLinks = ({venue: {id: venueId, machines}}: MachineLinksProps) => {
               icon="pencil-outline"
               tone={game ? theme.trioOf(game.color) : 'neutral'}
               title={game?.name ?? t('venues.detail.unknownGame')}
-              line={version}
+              line={[t('venues.detail.times', {number: count}), version]
+                .filter(Boolean)
+                .join(' · ')}
               onPress={() =>
                 navigation.navigate('MachineEditor', {venueId, machineId})
-              }>
-              <Label variant="cardTitle">
-                {t('venues.detail.times', {number: count})}
-              </Label>
-            </SettingRow>
+              }
+            />
           ))}
           {folded && (
             <SettingRow
