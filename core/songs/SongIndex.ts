@@ -1,4 +1,5 @@
 import {fold, foldSymbols} from '../text/Fold';
+import {consonantsOf} from '../text/Loanwords';
 import {remember} from '../text/Remember';
 import {hasKana, soundOf} from '../text/Sound';
 import {TermIndex} from '../text/TermIndex';
@@ -9,7 +10,7 @@ export interface Entry {
   song: Song;
   /** All of this title, itself too. Each is found by the others' names. */
   namesakes: Entry[];
-  /** The latest search that listed it. */
+  /** The mark of the latest search that listed it. */
   listedBy: object | null;
 }
 
@@ -21,6 +22,8 @@ export class SongIndex {
   /** Aliases and readings. */
   readonly aliases = new TermIndex<Entry>();
   readonly titleSounds = new TermIndex<Entry>();
+  /** Leads to the texts of `titleSounds`, so nothing need be removed from it. */
+  readonly soundsByConsonants = new TermIndex<string>();
   readonly titleSymbols = new TermIndex<Entry>();
   readonly artists = new TermIndex<Entry>();
   readonly artistSounds = new TermIndex<Entry>();
@@ -39,7 +42,12 @@ export class SongIndex {
     const entry: Entry = {song, namesakes: [], listedBy: null};
     this.entries.set(song.id, entry);
     entry.namesakes = this.titles.add(titleKey(song), entry);
-    this.keysOf(song).forEach(key => key[0].add(key[1], entry));
+    this.keysOf(song).forEach(key => {
+      const isNew = key[0].add(key[1], entry).length === 1;
+      if (isNew && key[0] === this.titleSounds) {
+        this.soundsByConsonants.add(consonantsOf(key[1]), key[1]);
+      }
+    });
   }
 
   remove(id: string): void {

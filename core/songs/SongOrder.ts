@@ -1,4 +1,4 @@
-import {compareText} from '../text/Compare';
+import {sortInSlices} from '../time/SlicedSort';
 import type {SlicedLoop} from '../time/Slices';
 import {levelValue} from './Level';
 import type {Song} from './Song';
@@ -23,35 +23,17 @@ const addTo = <Key>(piles: Map<Key, Song[]>, key: Key, song: Song): void => {
   }
 };
 
-const compareTitles = (one: Song, other: Song): number =>
-  compareText(titleKey(one), titleKey(other)) || compareText(one.id, other.id);
-
-/** Sorts by dealing into piles, which can stop for a frame where `sort` cannot. */
 export const orderSongs = async (
   songs: readonly Song[],
   forEach: SlicedLoop,
 ): Promise<SongOrders> => {
-  const deal = async (
-    from: readonly Song[],
-    keyOf: (song: Song) => string,
-  ): Promise<Song[][]> => {
-    const piles = new Map<string, Song[]>();
-    await forEach(from, song => addTo(piles, keyOf(song), song));
-    return Array.from(piles.keys())
-      .sort()
-      .map(key => piles.get(key) ?? []);
-  };
+  const byTitle = await sortInSlices(songs, titleKey, forEach);
 
-  const byTitle: Song[] = [];
-  const byStart = await deal(songs, song => titleKey(song).slice(0, 3));
-  await forEach(byStart, pile =>
-    pile.sort(compareTitles).forEach(song => byTitle.push(song)),
-  );
-
+  const byDay = new Map<string, Song[]>();
+  await forEach(byTitle, song => addTo(byDay, song.addedAt ?? '', song));
   const newest: Song[] = [];
-  const byDay = await deal(byTitle, song => song.addedAt ?? '');
-  await forEach(byDay.reverse(), pile =>
-    pile.forEach(song => newest.push(song)),
+  await forEach(Array.from(byDay.keys()).sort().reverse(), day =>
+    byDay.get(day)?.forEach(song => newest.push(song)),
   );
   // Frozen, so that the store does not walk them.
   return {newest: Object.freeze(newest), byTitle: Object.freeze(byTitle)};

@@ -1,4 +1,5 @@
 import {toRomaji} from 'wanakana';
+import {fold} from './Fold';
 import {remember} from './Remember';
 
 const KANA = /[\u3041-\u3096]/g;
@@ -9,7 +10,8 @@ const romajiOf = remember(kana => toRomaji(kana));
 const DOUBLED = /([bcdfghjkpstz])(?=\1)|t(?=ch)/g;
 const SPELLING =
   /(?:sh|ch|jy?)[aeou]?|[bdghkmnprstz]y|f[aeio]|m(?=[bp])|ts|dz|w[aeio]|[bdfgpvz]/g;
-const LONG_VOWEL = /a[au]+|i[iu]+|uu+|e[eiu]+|o[ou]+/g;
+// A keyboard takes `nn` for ん, so players type it that way without one too.
+const HELD = /a[au]+|i[iu]+|uu+|e[eiu]+|o[ou]+|nn+/g;
 
 const UNVOICED: Record<string, string> = {
   b: 'h',
@@ -58,11 +60,10 @@ export const soundOf = (folded: string): string =>
     .replace(KANA, romajiOf)
     .replace(DOUBLED, 'tu')
     .replace(SPELLING, respell)
-    .replace(LONG_VOWEL, vowels => vowels[0]);
+    .replace(HELD, letters => letters[0]);
 
-/** As `soundOf`, for loanwords typed as English spells them: `balalaika`. */
-export const loanSoundOf = (folded: string): string =>
-  soundOf(folded.replace(/l+/g, 'r').replace(/ck|c(?!c?h)|q/g, 'k'));
+/** The Latin keys that typed this kana, folded: `oshama` for おしゃま. */
+export const keystrokesOf = (text: string): string => fold(toRomaji(text));
 
 // The next letter that would change the sound of the last one typed.
 const NEXT_LETTERS: Record<string, string[]> = {

@@ -97,3 +97,20 @@ export const findAlike = <Owner>(
   })).filter(({slips}) => slips <= allowed);
   return sortBy(alike, 'slips').map(({term}) => term);
 };
+
+/** The terms that hold as much of the needle's start as any does. */
+export const findLongestStart = <Owner>(
+  index: TermIndex<Owner>,
+  needle: string,
+  shortest: number,
+): Partial<Matches<Owner>> => {
+  let longest: Partial<Matches<Owner>> = {};
+  for (let length = shortest; length < needle.length; length++) {
+    const {exact, prefix, inside} = index.find(needle.slice(0, length));
+    if (exact.length + prefix.length + inside.length === 0) {
+      break;
+    }
+    longest = {prefix: exact.concat(prefix), inside};
+  }
+  return longest;
+};

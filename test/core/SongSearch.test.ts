@@ -18,6 +18,8 @@ const search = createSongSearch([
   aSong({title: 'ファンファーレ', artist: 'かいりきベア'}),
   ...titled('PANDORA PARADOXXX', 'L.L.L.', 'sølips', '∀', '+♂', 'Étude'),
   ...titled('System “Z”', 'Don’t  Stop', '月亮代表我的心', '하나의 과일'),
+  ...titled('カゲロウデイズ', 'Oshama Scramble!'),
+  ...titled('ポジティブ・パレード', '初音ミクの激唱', 'デコボコたいそう'),
 ]);
 
 test.each([
@@ -30,6 +32,15 @@ test.each([
   ['せんぼんざくら', '千本桜'],
   ['senbonzakrua', '千本桜'],
   ['zakura', '千本桜'],
+  ['千本樱', '千本桜'],
+  ['千本櫻', '千本桜'],
+  ['千本ざ', '千本桜'],
+  ['千本ｚ', '千本桜'],
+  ['ミクの激しょ', '初音ミクの激唱'],
+  ['kagerou days', 'カゲロウデイズ'],
+  ['positive parade', 'ポジティブ・パレード'],
+  ['dekoboko taisou daini', 'デコボコたいそう'],
+  ['おしゃま', 'Oshama Scramble!'],
   ['honnōteki survivor', '本能的 Survivor'],
   ['light of', '命の灯'],
   ['x0o0x', '\u3000'],
@@ -58,6 +69,8 @@ test.each([
 
 test.each([
   ['sembonzakura', '千本桜'],
+  ['sennbonnzakura', '千本桜'],
+  ['千本ざくら', '千本桜'],
   ['matcha tokkyuu', '抹茶特急'],
   ['maccha tokkyu', '抹茶特急'],
   ['mattya tokkyū', '抹茶特急'],
@@ -74,10 +87,14 @@ test('what is in no song finds none', () => {
   expect(['qwxyzzy', '♭', '.*(', 'constructor'].flatMap(search)).toEqual([]);
 });
 
-test('exact comes before prefix before inside, and titles before artists', () => {
+test('exact comes before prefix before inside, and in each, titles before artists', () => {
   const ranked = [
-    ...titled('Link', 'Link', 'Li-nk', 'Linkage', 'Link of Chain', 'Blink'),
-    ...['Link', 'Linkers', 'The Blinks'].map(artist => aSong({artist})),
+    ...titled('Link', 'Link', 'Li-nk'),
+    aSong({title: 'One', artist: 'Link'}),
+    ...titled('Linkage', 'Link of Chain'),
+    aSong({title: 'Two', artist: 'Linkers'}),
+    ...titled('Blink'),
+    aSong({title: 'Three', artist: 'The Blinks'}),
   ];
   const found = createSongSearch([...ranked].reverse())('link');
   expect(titlesOf(found)).toEqual(titlesOf(ranked));
@@ -97,6 +114,22 @@ test('a reading or alias in one game finds the title in four more', () => {
   ];
   expect(createSongSearch(songs)('senbonzakura')).toHaveLength(5);
   expect(createSongSearch(songs)('cherry')).toHaveLength(5);
+});
+
+test('a song found by its artist first still brings its namesakes, once each', () => {
+  const songs = [
+    aSong({title: '桜', artist: 'Cherry', aliases: ['Cherry Tree']}),
+    aSong({title: '桜'}),
+  ];
+  expect(createSongSearch(songs)('cherry')).toEqual(songs);
+});
+
+test('a typo is forgiven though it lies inside another name by chance', () => {
+  const find = createSongSearch([
+    aSong({title: 'Other', artist: 'Rev Nasu'}),
+    ...titled('Evans'),
+  ]);
+  expect(titlesOf(find('evnas'))).toEqual(['Evans', 'Other']);
 });
 
 test('an edited or removed song is no longer found by its old names', () => {
