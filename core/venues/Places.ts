@@ -22,6 +22,8 @@ export type PlacedVenue = Pick<Venue, (typeof PLACE_FIELDS)[number]>;
 export type PlaceSearch = (query: string, limit?: number) => Place[];
 
 const SUGGESTED = 10;
+// Travellers name a district by its station, of which we hold none.
+const STATION = /((駅|站|역|\bstation)\s*)+$/i;
 
 // Folding leaves no line break, so no query matches across one.
 const APART = '\n';
@@ -152,7 +154,7 @@ export const createPlaceSearch = async (
     forEach,
   );
 
-  return (query, limit = SUGGESTED) => {
+  const search: PlaceSearch = (query, limit = SUGGESTED) => {
     const whole = fold(query);
     const found = new Set<Region | Listing>();
     const take = (find: () => (Region | Listing)[]): void => {
@@ -169,8 +171,12 @@ export const createPlaceSearch = async (
       }
     }
     take(() => anywhere(query.split(/[\s,、]+/).map(fold), limit));
+    if (found.size === 0 && STATION.test(query)) {
+      return search(query.replace(STATION, ''), limit);
+    }
     return [...found]
       .slice(0, limit)
       .map(item => ('venue' in item ? toPlace(item.venue) : item.place));
   };
+  return search;
 };

@@ -27,6 +27,9 @@ test.each([
   ],
   ['秋葉原　げーむ', ['ゲームパーク']],
   ['neon, california', ['Little Tokyo Neon']],
+  ['秋葉原駅', ['ゲームパーク']],
+  ['Little Tokyo Station ', ['Little Tokyo Neon']],
+  ['station', []],
   ['%', []],
   ['', []],
 ])('%s suggests %j', async (query, expected) => {
