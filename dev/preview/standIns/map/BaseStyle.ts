@@ -29,7 +29,7 @@ const LIGHT = {
 };
 
 const atlas = JSON.parse(atlasText);
-const countries = feature(
+export const countries = feature(
   atlas,
   atlas.objects.countries,
 ) as unknown as FeatureCollection<Polygon | MultiPolygon>;
@@ -95,7 +95,7 @@ export const baseStyle = (dark: boolean): StyleSpecification => {
   return {
     version: 8,
     sources: {
-      countries: source(countries),
+      countries: source(),
       sketch: source(SKETCH),
       graticule: source(),
       rings: source(),

@@ -10,7 +10,7 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {MAX_ZOOM, type Camera} from '../../../../core/venues/Camera';
 import type {MapViewProps} from '../../../../services/MapService';
-import {baseStyle, MAP_FONT} from './BaseStyle';
+import {baseStyle, countries, MAP_FONT} from './BaseStyle';
 import {graticule, rings} from './Guides';
 
 const THUMB_RADIUS = 12;
@@ -62,6 +62,10 @@ const LibreMap = (props: MapViewProps) => {
     made.on('moveend', drawGraticule);
     made.on('style.load', () => {
       drawGraticule();
+      // The pins share one worker with the outlines, and must not wait for them.
+      made.once('idle', () =>
+        made.getSource<GeoJSONSource>('countries')?.setData(countries),
+      );
       setStyleLoads(count => count + 1);
     });
     made.on('move', event =>
