@@ -142,6 +142,7 @@ const MapScreen = () => {
         layout={layout}
         location={location}
         strayed={
+          map.taken &&
           !centre &&
           frame(map.view, [origin], layout.stage, Infinity).zoom < map.view.zoom
         }

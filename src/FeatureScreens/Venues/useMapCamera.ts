@@ -6,6 +6,8 @@ interface MapCamera {
   camera: Camera;
   /** What it shows, or will once its flight ends. */
   view: Camera;
+  /** The player has taken it off `home`. */
+  taken: boolean;
   handleMove: (view: Camera, byHand: boolean) => void;
   flyTo: (camera: Camera) => void;
   flyHome: () => void;
@@ -22,6 +24,7 @@ const useMapCamera = ({lat, lon, zoom}: Camera): MapCamera => {
   return {
     camera,
     view: seen.after === camera ? seen.view : camera,
+    taken: away !== null,
     handleMove: (view, byHand) => {
       setSeen({after: camera, view});
       if (byHand) {

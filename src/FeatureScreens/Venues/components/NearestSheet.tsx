@@ -15,6 +15,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import useAndroidBack from '../../../Hooks/useAndroidBack';
 import {RADIUS, SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Label from '../../../UIElements/Label';
@@ -66,6 +67,10 @@ const NearestSheet = ({
     list.current?.scrollTo({y: 0, animated: false});
   }, [first]);
 
+  const handleToggle = (): void =>
+    sheet.current?.snapToIndex(raised ? RESTING : stop + 1);
+  useAndroidBack(handleToggle, raised);
+
   const header = (
     <View style={styles.header}>
       <View style={styles.grip} />
@@ -77,9 +82,7 @@ const NearestSheet = ({
           look="bare"
           icon={raised ? 'chevron-down' : 'chevron-up'}
           label={t(`venues.list.${raised ? 'collapse' : 'expand'}`)}
-          onPress={() =>
-            sheet.current?.snapToIndex(raised ? RESTING : stop + 1)
-          }
+          onPress={handleToggle}
         />
       </View>
     </View>

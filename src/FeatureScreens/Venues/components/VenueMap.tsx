@@ -15,6 +15,7 @@ import {selectPosition} from '../../../../features/venues/OriginSlice';
 import {useAppSelector} from '../../../../redux/hooks';
 import useTheme from '../../../Hooks/useTheme';
 import type {MapPin} from '../../../styles/MapPins';
+import {SPACE} from '../../../styles/Theme';
 import Fade from '../../../UIElements/Fade';
 import MapContainer from '../../../UIElements/MapContainer';
 import type {MapLayout} from '../useMapLayout';
@@ -106,7 +107,7 @@ const VenueMap = ({
         onMove={onMove}
         onPress={handlePress}
       />
-      <Fade color={theme.page} height={1.5 * inset.top} />
+      <Fade color={theme.page} height={inset.top + SPACE.section} />
       {shared && (
         <SharedSpotSheet
           venues={shared.venues}
