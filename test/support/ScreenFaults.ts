@@ -19,11 +19,21 @@ const inspect = ({areas, touch, foreign}) => {
       .join('');
   // Icons are letters of the private use areas.
   const nameOf = element =>
-    (element.ariaLabel ?? element.innerText).replace(/\p{Co}/gu, '').trim();
+    (element.ariaLabel ?? element.textContent).replace(/\p{Co}/gu, '').trim();
+
+  // Letters can run out of their own box.
+  const drawnBox = element => {
+    const letters = document.createRange();
+    letters.selectNodeContents(element);
+    const loose = getComputedStyle(element).overflowX === 'visible';
+    return (
+      loose && ownText(element) ? letters : element
+    ).getBoundingClientRect();
+  };
 
   /** Whether it leaves the screen or a card, other than in a strip that scrolls. */
   const spills = element => {
-    const {left, right} = element.getBoundingClientRect();
+    const {left, right} = drawnBox(element);
     for (let up = element.parentElement; up; up = up.parentElement) {
       const {overflowX, borderRightWidth, textOverflow} = getComputedStyle(up);
       if (overflowX === 'auto' || textOverflow === 'ellipsis') {
