@@ -1,5 +1,4 @@
-import {message} from '../core/messages/Message';
-import {showToast} from '../features/toast/ToastSlice';
+import {showStorageFull} from '../features/toast/ToastSlice';
 import type {StorageService} from '../services/StorageService';
 import {SAVED_SLICES, type SavedSlice} from './savedSlices';
 import type {AppStore, RootState} from './store';
@@ -60,9 +59,7 @@ export const keepStateSaved = (
       saved = state;
     } catch {
       if (!failing) {
-        store.dispatch(
-          showToast({tone: 'danger', text: message('device.storageFull')}),
-        );
+        store.dispatch(showStorageFull());
       }
     }
     writing = false;

@@ -2,7 +2,7 @@ import {openFeed} from '../features/catalogue/CatalogueThunks';
 import {readLanguage} from '../features/device/DeviceThunks';
 import {resumeImport} from '../features/maintain/ImportThunks';
 import {eraseLeftoverSessions} from '../features/portals/PortalThunks';
-import {keepThumbnailsSwept} from '../features/reports/PicturesApi';
+import {keepThumbnailsSwept} from '../features/reports/SavedThumbnails';
 import {restoreSession} from '../features/session/RestoreSession';
 import {refreshAccount} from '../features/session/SessionThunks';
 import {keepSongLibrary} from '../features/songs/KeepSongLibrary';

@@ -2,6 +2,7 @@ import {
   combineSlices,
   configureStore,
   type ThunkAction,
+  type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type {FeedKind} from '../core/catalogue/Feed';
@@ -89,7 +90,7 @@ export const createStore = (
 };
 
 export type AppStore = ReturnType<typeof createStore>;
-export type AppDispatch = AppStore['dispatch'];
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
   Result,
   RootState,

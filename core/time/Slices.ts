@@ -1,7 +1,6 @@
 import {pause} from './Pause';
 
 const SLICE_MS = 10;
-const ITEMS_PER_CHECK = 16;
 
 export type SlicedLoop = <Item>(
   items: readonly Item[],
@@ -9,15 +8,15 @@ export type SlicedLoop = <Item>(
 ) => Promise<void>;
 
 /** Makes a `forEach` for one long job, which lets touches and frames through. */
-export const createSlicedLoop = (): SlicedLoop => {
+export const createSlicedLoop = (itemsPerCheck = 16): SlicedLoop => {
   let sliceStart = Date.now();
   return async (items, work) => {
-    for (let start = 0; start < items.length; start += ITEMS_PER_CHECK) {
+    for (let start = 0; start < items.length; start += itemsPerCheck) {
       if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
         await pause();
         sliceStart = Date.now();
       }
-      items.slice(start, start + ITEMS_PER_CHECK).forEach(work);
+      items.slice(start, start + itemsPerCheck).forEach(work);
     }
   };
 };

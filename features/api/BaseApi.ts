@@ -1,12 +1,12 @@
 import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
-import type {BackendRequest} from '../../services/BackendService';
+import type {AppDispatch} from '../../redux/store';
 import type {ApiError} from './ApiError';
-import {callBackend, type CallContext} from './CallBackend';
+import {callBackend, type ApiRequest} from './CallBackend';
 
-const baseQuery: BaseQueryFn<BackendRequest, unknown, ApiError> = (
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (
   request,
-  api,
-) => callBackend(request, api as CallContext);
+  {dispatch},
+) => (dispatch as AppDispatch)(callBackend(request));
 
 export const API_TAGS = ['Reports', 'History'] as const;
 

@@ -1,6 +1,5 @@
-import type {Dispatch} from '@reduxjs/toolkit';
 import type {ErrorBody} from '../../core/api/Envelope';
-import type {RootState, ThunkExtra} from '../../redux/store';
+import type {AppThunk} from '../../redux/store';
 import type {
   BackendRequest,
   BackendResponse,
@@ -20,10 +19,9 @@ const TIME_LIMIT_MS = 15_000;
 export type CallResult =
   {data: unknown; error?: undefined} | {data?: undefined; error: ApiError};
 
-export interface CallContext {
-  dispatch: Dispatch;
-  getState: () => RootState;
-  extra: ThunkExtra;
+export interface ApiRequest extends Omit<BackendRequest, 'headers' | 'signal'> {
+  /** The server does one thing for a key, however often it is sent. */
+  sendKey?: string;
 }
 
 /** A Wi-Fi sign-in page or a gateway's error page is not our server. */
@@ -86,36 +84,35 @@ const reachAfter = (error: ApiError | undefined, reading: boolean): Reach => {
 };
 
 /** The one way to the server, for RTK Query's endpoints and the feeds alike. */
-export const callBackend = async (
-  request: BackendRequest,
-  {dispatch, getState, extra}: CallContext,
-): Promise<CallResult> => {
-  const {session, device} = getState();
-  const result = await sendInTime(extra.services.backend, {
-    ...request,
-    headers: {
-      'Accept-Language': device.language,
-      ...(session.token && {Authorization: `Bearer ${session.token}`}),
-      ...request.headers,
-    },
-  });
-  const {error} = result;
-  const reading = (request.method ?? 'GET') === 'GET';
-  dispatch(reachChanged(reachAfter(error, reading)));
-  if (
-    error?.kind === 'refused' &&
-    error.status === 401 &&
-    getState().session.token === session.token
-  ) {
-    if (getState().session.maybeDeleted) {
-      dispatch(signedOut(selectUserId(getState())));
-      return result;
+export const callBackend =
+  ({sendKey, ...request}: ApiRequest): AppThunk<Promise<CallResult>> =>
+  async (dispatch, getState, {services}) => {
+    const {session, device} = getState();
+    const result = await sendInTime(services.backend, {
+      ...request,
+      headers: {
+        'Accept-Language': device.language,
+        ...(session.token && {Authorization: `Bearer ${session.token}`}),
+        ...(sendKey && {'Idempotency-Key': sendKey}),
+      },
+    });
+    const {error} = result;
+    const reading = (request.method ?? 'GET') === 'GET';
+    dispatch(reachChanged(reachAfter(error, reading)));
+    if (
+      error?.kind === 'refused' &&
+      error.status === 401 &&
+      getState().session.token === session.token
+    ) {
+      if (getState().session.maybeDeleted) {
+        dispatch(signedOut(selectUserId(getState())));
+        return result;
+      }
+      dispatch(sessionLapsed());
+      // Reads also happen unasked, and must not put sign-in in the player's way.
+      if (!reading) {
+        dispatch(signInNeeded());
+      }
     }
-    dispatch(sessionLapsed());
-    // Reads also happen unasked, and must not put sign-in in the player's way.
-    if (!reading) {
-      dispatch(signInNeeded());
-    }
-  }
-  return result;
-};
+    return result;
+  };

@@ -3,8 +3,8 @@ import type {AppThunk} from '../../redux/store';
 
 export const syncFeed =
   (kind: FeedKind): AppThunk<Promise<void>> =>
-  (dispatch, getState, extra) =>
-    extra.feeds[kind]({dispatch, getState, extra});
+  (dispatch, _getState, {feeds}) =>
+    feeds[kind](dispatch);
 
 /** Reads the saved feed and syncs it, unless that has begun. */
 export const openFeed =

@@ -2,12 +2,12 @@ import {nanoid} from '@reduxjs/toolkit';
 import batches from 'lodash/chunk';
 import type {FeedKind, FeedPage} from '../../core/catalogue/Feed';
 import {pause} from '../../core/time/Pause';
+import {createSlicedLoop} from '../../core/time/Slices';
 import type {StorageService} from '../../services/StorageService';
 import {FeedCopy, type Chunk, type Identified} from './FeedCopy';
 
 const FORMAT = 1;
 const CHUNKS_PER_READ = 16;
-const SLICE_MS = 12;
 
 interface StoredCopy {
   cursor?: string;
@@ -128,15 +128,11 @@ export class FeedCache<Item extends Identified> {
     const copy = new FeedCopy<Item>();
     for (const keys of batches(stored.keys, CHUNKS_PER_READ)) {
       const texts = await this.storage.getMany(keys);
-      let sliceStart = Date.now();
-      for (const key of keys) {
+      const forEach = createSlicedLoop(1);
+      await forEach(keys, key => {
         const text = texts[key] ?? '';
         copy.addChunk(JSON.parse(text), text.length, key);
-        if (Date.now() - sliceStart > SLICE_MS) {
-          await pause();
-          sliceStart = Date.now();
-        }
-      }
+      });
     }
     if (copy.size !== stored.size) {
       throw new Error('The saved feed is incomplete');

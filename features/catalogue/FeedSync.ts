@@ -1,16 +1,16 @@
 import type {FeedKind, FeedPage, FeedRecords} from '../../core/catalogue/Feed';
-import {message} from '../../core/messages/Message';
+import type {AppDispatch} from '../../redux/store';
 import type {StorageService} from '../../services/StorageService';
 import type {ApiError} from '../api/ApiError';
-import {callBackend, type CallContext} from '../api/CallBackend';
-import {showToast} from '../toast/ToastSlice';
+import {callBackend} from '../api/CallBackend';
+import {showStorageFull} from '../toast/ToastSlice';
 import {feedChanged, type FeedChange} from './CatalogueSlice';
 import {FeedCache} from './FeedCache';
 
 type Item = FeedRecords[FeedKind];
 
 /** Resolves once the store holds all that the server had when it was called. */
-export type FeedSync = (context: CallContext) => Promise<void>;
+export type FeedSync = (dispatch: AppDispatch) => Promise<void>;
 
 const isPage = (data: unknown): data is FeedPage<Item> => {
   const page = data as Partial<FeedPage<Item>> | undefined;
@@ -28,31 +28,32 @@ export const createFeedSync = (
   const cache = new FeedCache<Item>(storage, kind);
   let running: Promise<void> | null = null;
   let queued: Promise<void> | null = null;
+  let opened = false;
   let storageFull = false;
 
-  const publish = ({dispatch}: CallContext, change: FeedChange): void => {
+  const publish = (dispatch: AppDispatch, change: FeedChange): void => {
     dispatch(feedChanged({kind, change}));
   };
 
-  const save = async ({dispatch}: CallContext): Promise<void> => {
+  const save = async (dispatch: AppDispatch): Promise<void> => {
     try {
       await cache.save();
       storageFull = false;
     } catch {
       if (!storageFull) {
-        dispatch(
-          showToast({tone: 'danger', text: message('device.storageFull')}),
-        );
+        dispatch(showStorageFull());
       }
       storageFull = true;
     }
   };
 
-  const pull = async (context: CallContext): Promise<ApiError | null> => {
+  const pull = async (dispatch: AppDispatch): Promise<ApiError | null> => {
     for (let more = true; more;) {
-      const {data, error} = await callBackend(
-        {path: `/${kind}`, params: {updatedSince: cache.filling.cursor}},
-        context,
+      const {data, error} = await dispatch(
+        callBackend({
+          path: `/${kind}`,
+          params: {updatedSince: cache.filling.cursor},
+        }),
       );
       if (!isPage(data)) {
         return error ?? {kind: 'offline'};
@@ -60,7 +61,7 @@ export const createFeedSync = (
       more = data.more;
       const changed = await cache.apply(data);
       const {shown, filling} = cache;
-      publish(context, {
+      publish(dispatch, {
         ...(changed && {items: shown.items()}),
         whole: shown.whole,
         progress: filling.whole
@@ -69,26 +70,27 @@ export const createFeedSync = (
       });
       // With no room, each page would serialise all before it again in vain.
       if (!storageFull || !more) {
-        await save(context);
+        await save(dispatch);
       }
     }
     return null;
   };
 
-  const run = async (context: CallContext): Promise<void> => {
-    if (context.getState().catalogue[kind].phase === 'unopened') {
-      publish(context, {phase: 'reading'});
+  const run = async (dispatch: AppDispatch): Promise<void> => {
+    if (!opened) {
+      opened = true;
+      publish(dispatch, {phase: 'reading'});
       await cache.read();
-      publish(context, {items: cache.shown.items(), whole: cache.shown.whole});
+      publish(dispatch, {items: cache.shown.items(), whole: cache.shown.whole});
     }
-    publish(context, {phase: 'syncing', error: null});
-    const error = await pull(context);
-    publish(context, {phase: 'settled', progress: null, error});
+    publish(dispatch, {phase: 'syncing', error: null});
+    const error = await pull(dispatch);
+    publish(dispatch, {phase: 'settled', progress: null, error});
   };
 
-  const sync: FeedSync = context => {
+  const sync: FeedSync = dispatch => {
     if (!running) {
-      running = run(context).finally(() => {
+      running = run(dispatch).finally(() => {
         running = null;
       });
       return running;
@@ -96,7 +98,7 @@ export const createFeedSync = (
     // The run under way may have read the server before the caller's edit.
     queued ??= running.then(() => {
       queued = null;
-      return sync(context);
+      return sync(dispatch);
     });
     return queued;
   };

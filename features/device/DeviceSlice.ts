@@ -22,6 +22,8 @@ export const deviceSlice = createSlice({
       state.reach = payload;
     },
   },
+  selectors: {selectOnline: state => state.reach === 'online'},
 });
 
 export const {languageChanged, reachChanged} = deviceSlice.actions;
+export const {selectOnline} = deviceSlice.selectors;

@@ -30,12 +30,9 @@ const isBehind = ({device, catalogue}: RootState): boolean =>
  * first, so that a try in vain does not flash a skeleton over an error message.
  */
 export const catchUp =
-  (): AppThunk<Promise<boolean>> => async (dispatch, getState, extra) => {
+  (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
     if (isBehind(getState())) {
-      const {error} = await callBackend(
-        {path: '/health'},
-        {dispatch, getState, extra},
-      );
+      const {error} = await dispatch(callBackend({path: '/health'}));
       if (!error) {
         await dispatch(refreshAll());
       }

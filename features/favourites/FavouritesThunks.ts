@@ -1,9 +1,9 @@
 import type {Favourite} from '../../core/accounts/User';
 import type {List} from '../../core/api/Envelope';
 import type {AppThunk} from '../../redux/store';
-import {describeError, type ApiError} from '../api/ApiError';
+import type {ApiError} from '../api/ApiError';
 import {callAsMember} from '../session/CallAsMember';
-import {showToast} from '../toast/ToastSlice';
+import {showError} from '../toast/ToastSlice';
 import {
   favouriteConfirmed,
   favouriteFailed,
@@ -44,7 +44,7 @@ const sendWish =
     );
     if (result?.error) {
       dispatch(favouriteFailed(venueId));
-      dispatch(showToast({tone: 'danger', text: describeError(result.error)}));
+      dispatch(showError(result.error));
     } else if (result) {
       dispatch(favouriteConfirmed({venueId, on}));
       await dispatch(sendWish(venueId));

@@ -1,11 +1,11 @@
-import type {BackendRequest} from '../../services/BackendService';
 import {baseApi} from '../api/BaseApi';
+import type {ApiRequest} from '../api/CallBackend';
 import type {Editable} from './forms/RecordForm';
 
 const editApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** Creates, changes or deletes any record of the catalogue. */
-    writeRecord: build.mutation<Editable, BackendRequest>({
+    writeRecord: build.mutation<Editable, ApiRequest>({
       query: request => request,
       invalidatesTags: ['History'],
     }),

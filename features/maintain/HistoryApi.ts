@@ -26,13 +26,13 @@ const historyApi = baseApi.injectEndpoints({
       }),
       providesTags: ['History'],
     }),
-    restoreEntry: build.mutation<RestoreResult, {id: string; key: string}>({
-      queryFn: async ({id, key}, _api, _options, send) => {
+    restoreEntry: build.mutation<RestoreResult, {id: string; sendKey: string}>({
+      queryFn: async ({id, sendKey}, _api, _options, send) => {
         for (let call = 0; call < MOST_RESTORE_CALLS; call++) {
           const {data, error} = await send({
             method: 'POST',
             path: `/history/${id}/restore`,
-            headers: {'Idempotency-Key': key},
+            sendKey,
           });
           if (error) {
             return {error};

@@ -46,13 +46,12 @@ const newsIn = (
 /** Polls until the job ends, or another run takes this one's place. */
 const follow =
   (id: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState, extra) => {
+  async (dispatch, getState) => {
     let {run} = getState().fileImport;
     while (run?.id === id && selectImportPhase(getState()) === 'running') {
       await pause(run.stalled ? STALLED_POLL_MS : POLL_MS);
-      const answer = await callBackend(
-        {path: `/imports/${run.job?.id}`},
-        {dispatch, getState, extra},
+      const answer = await dispatch(
+        callBackend({path: `/imports/${run.job?.id}`}),
       );
       dispatch(runChanged({id, ...newsIn(answer, true)}));
       run = getState().fileImport.run;
@@ -65,7 +64,7 @@ const follow =
 
 export const runImport =
   (file: LocalFile, {dryRun}: {dryRun: boolean}): AppThunk<Promise<void>> =>
-  async (dispatch, getState, extra) => {
+  async (dispatch, getState) => {
     const {kind, ...options} = getState().fileImport.choices;
     const id = nanoid();
     dispatch(runStarted({file, id, dryRun}));
@@ -76,8 +75,8 @@ export const runImport =
       );
       return;
     }
-    const answer = await callBackend(
-      {
+    const answer = await dispatch(
+      callBackend({
         method: 'POST',
         path: `/imports/${kind}`,
         form: {
@@ -85,8 +84,7 @@ export const runImport =
           files: {file: [file]},
         },
         onUploadProgress: uploaded => dispatch(runChanged({id, uploaded})),
-      },
-      {dispatch, getState, extra},
+      }),
     );
     dispatch(runChanged({id, ...newsIn(answer, false)}));
     await dispatch(follow(id));

@@ -9,17 +9,14 @@ import type {LocalFile} from '../../services/LocalFile';
 import {baseApi} from '../api/BaseApi';
 import {BY_CURSOR} from '../api/Paging';
 
-interface SentOnce {
-  /** The server stores one thing for a key, however often it is sent. */
+interface NewReport extends ReportInput {
   sendKey: string;
-}
-
-interface NewReport extends ReportInput, SentOnce {
   images: LocalFile[];
   onProgress: (fraction: number) => void;
 }
 
-interface NewReply extends SentOnce {
+interface NewReply {
+  sendKey: string;
   reportId: string;
   body: string;
 }
@@ -44,7 +41,7 @@ export const reportsApi = baseApi.injectEndpoints({
       query: ({category, targetId, body, images, sendKey, onProgress}) => ({
         method: 'POST',
         path: '/reports',
-        headers: {'Idempotency-Key': sendKey},
+        sendKey,
         form: {
           fields: {category, body, ...(targetId && {targetId})},
           files: {images},
@@ -57,7 +54,7 @@ export const reportsApi = baseApi.injectEndpoints({
       query: ({reportId, body, sendKey}) => ({
         method: 'POST',
         path: `${reportPath(reportId)}/replies`,
-        headers: {'Idempotency-Key': sendKey},
+        sendKey,
         body: {body},
       }),
       invalidatesTags: ['Reports'],

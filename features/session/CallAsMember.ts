@@ -8,11 +8,11 @@ import {callBackend, type CallResult} from '../api/CallBackend';
  */
 export const callAsMember =
   (request: BackendRequest): AppThunk<Promise<CallResult | null>> =>
-  async (dispatch, getState, extra) => {
+  async (dispatch, getState) => {
     const {token} = getState().session;
     if (!token) {
       return null;
     }
-    const result = await callBackend(request, {dispatch, getState, extra});
+    const result = await dispatch(callBackend(request));
     return getState().session.token === token ? result : null;
   };

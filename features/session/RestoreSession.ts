@@ -1,7 +1,6 @@
-import {message} from '../../core/messages/Message';
 import type {AppStore} from '../../redux/store';
 import type {TokenService} from '../../services/TokenService';
-import {showToast} from '../toast/ToastSlice';
+import {showStorageFull} from '../toast/ToastSlice';
 import {sessionLapsed, signedIn} from './SessionSlice';
 
 /** Signs in from the phone alone, then keeps the token service up to date. */
@@ -24,9 +23,7 @@ export const restoreSession = async (
       writes = writes
         .then(() => (token ? tokens.write(token) : tokens.clear()))
         .catch(() => {
-          dispatch(
-            showToast({tone: 'danger', text: message('device.storageFull')}),
-          );
+          dispatch(showStorageFull());
         });
     }
   });

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Message} from '../../core/messages/Message';
+import {message, type Message} from '../../core/messages/Message';
+import {describeError} from '../api/ApiError';
 
 export interface Toast {
   tone: 'success' | 'danger' | 'accent';
@@ -26,3 +27,10 @@ export const toastSlice = createSlice({
 });
 
 export const {showToast, toastLeft} = toastSlice.actions;
+
+/** Tells why a call to the server failed. */
+export const showError = (error: unknown): PayloadAction<Toast> =>
+  showToast({tone: 'danger', text: describeError(error)});
+
+export const showStorageFull = (): PayloadAction<Toast> =>
+  showToast({tone: 'danger', text: message('device.storageFull')});

@@ -1,6 +1,9 @@
 import {useMemo} from 'react';
-import {describeError} from '../../features/api/ApiError';
-import {showToast, type Toast} from '../../features/toast/ToastSlice';
+import {
+  showError,
+  showToast,
+  type Toast,
+} from '../../features/toast/ToastSlice';
 import {useAppDispatch} from '../../redux/hooks';
 
 interface Toaster {
@@ -14,8 +17,7 @@ const useToast = (): Toaster => {
   return useMemo(
     () => ({
       show: (tone, text) => dispatch(showToast({tone, text})),
-      showError: error =>
-        dispatch(showToast({tone: 'danger', text: describeError(error)})),
+      showError: error => dispatch(showError(error)),
     }),
     [dispatch],
   );

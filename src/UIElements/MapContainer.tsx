@@ -7,6 +7,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import type {Camera} from '../../core/venues/Camera';
 import {distanceKm, wrapLongitude} from '../../core/venues/Geography';
 import type {Point} from '../../core/venues/Venue';
+import {selectOnline} from '../../features/device/DeviceSlice';
 import {useAppSelector} from '../../redux/hooks';
 import type {MapInset, MapStatus} from '../../services/MapService';
 import useTheme from '../Hooks/useTheme';
@@ -92,7 +93,7 @@ const MapContainer = ({
     setAttempt(attempt + 1);
   };
 
-  const online = useAppSelector(state => state.device.reach === 'online');
+  const online = useAppSelector(selectOnline);
   const handleOnline = useEffectEvent(
     () => status === 'failed' && handleRetry(),
   );

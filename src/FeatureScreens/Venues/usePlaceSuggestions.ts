@@ -2,6 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo, useState} from 'react';
 import type {Place} from '../../../core/venues/Venue';
 import {selectVenues} from '../../../features/catalogue/CatalogueSelectors';
+import {selectOnline} from '../../../features/device/DeviceSlice';
 import {usePlacesQuery} from '../../../features/venues/PlacesApi';
 import {useAppSelector} from '../../../redux/hooks';
 import useSavedPlaceSearch from '../../Hooks/useSavedPlaceSearch';
@@ -38,7 +39,7 @@ const usePlaceSuggestions = (query: string): Suggestions => {
     {refetchOnMountOrArgChange: true},
   );
   const answered = asked === query && currentData !== undefined;
-  const online = useAppSelector(state => state.device.reach === 'online');
+  const online = useAppSelector(selectOnline);
   const anySaved = useAppSelector(state => selectVenues(state).length > 0);
   const letDown = !answered && (Boolean(error) || overdue || !online);
   // Once it has been needed it stays, so that no later letter waits again.

@@ -7,11 +7,11 @@ import {useState} from 'react';
 import type {FeedKind} from '../../../../core/catalogue/Feed';
 import {atMost} from '../../../../core/time/Pause';
 import {refusalOf} from '../../../../features/api/ApiError';
+import type {ApiRequest} from '../../../../features/api/CallBackend';
 import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
 import {useWriteRecordMutation} from '../../../../features/maintain/EditApi';
 import type {Editable} from '../../../../features/maintain/forms/RecordForm';
 import {useAppDispatch} from '../../../../redux/hooks';
-import type {BackendRequest} from '../../../../services/BackendService';
 
 // A save shows in the lists before the editor closes, unless a long download is ahead of it.
 const LONGEST_SYNC_WAIT_MS = 2000;
@@ -39,21 +39,18 @@ const useWriter = (kind: {feed: FeedKind; path: string}): Writer => {
   const pathOf = ({id}: Editable): string =>
     `${kind.path}/${encodeURIComponent(id)}`;
 
-  const putting = (record: Editable, body: unknown): BackendRequest => ({
+  const putting = (record: Editable, body: unknown): ApiRequest => ({
     method: 'PUT',
     path: pathOf(record),
     body: {...(body as object), revision: record.revision},
   });
 
   const save = async (
-    request: BackendRequest,
+    request: ApiRequest,
     body: unknown,
     key = formKey,
   ): Promise<Editable> => {
-    const {data, error} = await writeRecord({
-      ...request,
-      headers: {'Idempotency-Key': key},
-    });
+    const {data, error} = await writeRecord({...request, sendKey: key});
     if (!data) {
       if (statusOf(error) >= 500) {
         unanswered.push({key, body});

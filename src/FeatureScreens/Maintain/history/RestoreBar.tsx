@@ -39,7 +39,7 @@ const RestoreBar = ({entry}: RestoreBarProps) => {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [restoreEntry, {isLoading}] = useRestoreEntryMutation();
-  const [key] = useState(() => nanoid());
+  const [sendKey] = useState(() => nanoid());
   const [asking, setAsking] = useState(false);
   const verb = entry.change?.before ? 'restore' : 'undo';
   const label = t(
@@ -47,7 +47,7 @@ const RestoreBar = ({entry}: RestoreBarProps) => {
   );
 
   const handleRestore = async (): Promise<void> => {
-    const {restored, skipped} = await restoreEntry({id: entry.id, key})
+    const {restored, skipped} = await restoreEntry({id: entry.id, sendKey})
       .unwrap()
       .finally(() => {
         dispatch(syncFeed(entry.kind));

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
+import {selectOnline} from '../../../../features/device/DeviceSlice';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import useFeed from '../../../Hooks/useFeed';
 import Banner from '../../../UIElements/Banner';
@@ -14,7 +15,7 @@ const SongSyncNotice = () => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {items, whole, progress, error} = useFeed('songs');
-  const online = useAppSelector(state => state.device.reach === 'online');
+  const online = useAppSelector(selectOnline);
 
   if (progress !== null && online) {
     return (
