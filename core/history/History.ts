@@ -55,3 +55,20 @@ export const isRestorable = (
 /** False where the list alone shows that a restore would be refused. */
 export const canRestore = ({action, change}: HistoryEntry): boolean =>
   !change || isRestorable(action, change);
+
+type RestoreEffect =
+  'many' | 'removes' | 'returns' | 'venueReturns' | 'reverts' | 'overwrites';
+
+/** What restoring the entry would do. */
+export const effectOf = ({kind, change}: HistoryEntry): RestoreEffect => {
+  if (!change) {
+    return 'many';
+  }
+  if (!change.before) {
+    return 'removes';
+  }
+  if (!change.after) {
+    return kind === 'venues' ? 'venueReturns' : 'returns';
+  }
+  return change.editedSince ? 'overwrites' : 'reverts';
+};

@@ -1,6 +1,6 @@
-import {spanOf, type Clock, type Span} from './HoursSpan';
-import {DAY_MINUTES, type TimeToken, type Token} from './HoursTokens';
-import {WEEKDAYS, type Weekday} from './Venue';
+import {spanOf, type HourCycle, type Span} from './HoursSpan';
+import type {TimeToken, Token} from './HoursTokens';
+import {DAY_MINUTES, WEEKDAYS, type Weekday} from './Venue';
 
 export interface Clause {
   /** Empty where the clause is only about holidays. */
@@ -55,7 +55,7 @@ const daysOf = (tokens: Token[]): Weekday[] =>
     return Array.from({length}, (_, step) => WEEKDAYS[(token.day + step) % 7]);
   });
 
-const spansOf = (tokens: Token[], clock: Clock): Span[] | null => {
+const spansOf = (tokens: Token[], cycle: HourCycle): Span[] | null => {
   const spans: Span[] =
     tokens[0].type === 'allDay' ? [{open: 0, close: DAY_MINUTES}] : [];
   for (const [index, token] of tokens.entries()) {
@@ -63,7 +63,7 @@ const spansOf = (tokens: Token[], clock: Clock): Span[] | null => {
       const span = spanOf(
         tokens[index - 1] as TimeToken,
         tokens[index + 1] as TimeToken,
-        clock,
+        cycle,
       );
       // Unless joined by "and", overlapping ranges are for different things.
       const joined = tokens[index - 2]?.type === 'and';
@@ -77,7 +77,10 @@ const spansOf = (tokens: Token[], clock: Clock): Span[] | null => {
 };
 
 /** Pairs days with their times, or gives null if that takes a guess. */
-export const readClauses = (all: Token[], clock: Clock): Clause[] | null => {
+export const readClauses = (
+  all: Token[],
+  cycle: HourCycle,
+): Clause[] | null => {
   const tokens = all.filter(({type}) => LETTERS[type]);
   const shape = tokens.map(({type}) => LETTERS[type]).join('');
   const timesFirst = TIMES_FIRST.test(shape);
@@ -88,7 +91,7 @@ export const readClauses = (all: Token[], clock: Clock): Clause[] | null => {
   const spanLists: Span[][] = [];
   for (const {0: phrase, 1: days, index} of shape.matchAll(PHRASE)) {
     const words = tokens.slice(index, index + phrase.length);
-    const spans = days ? null : spansOf(words, clock);
+    const spans = days ? null : spansOf(words, cycle);
     if (days) {
       dayLists.push(daysOf(words));
     } else if (spans) {

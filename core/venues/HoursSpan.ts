@@ -1,4 +1,5 @@
-import {DAY_MINUTES, type TimeToken, type Token} from './HoursTokens';
+import type {TimeToken, Token} from './HoursTokens';
+import {DAY_MINUTES} from './Venue';
 
 const HOUR = 60;
 const NOON = 12 * HOUR;
@@ -10,9 +11,9 @@ export interface Span {
 }
 
 /** How a text counts hours; null if none of its times shows it. */
-export type Clock = 12 | 24 | null;
+export type HourCycle = 12 | 24 | null;
 
-export const clockOf = (tokens: Token[]): Clock => {
+export const hourCycleOf = (tokens: Token[]): HourCycle => {
   const times = tokens.filter(token => token.type === 'time');
   if (times.some(({hasHalf}) => hasHalf)) {
     return 12;
@@ -36,7 +37,7 @@ const openingBefore = (morning: number, close: number): number | null => {
 export const spanOf = (
   from: TimeToken,
   to: TimeToken,
-  clock: Clock,
+  cycle: HourCycle,
 ): Span | null => {
   const open =
     from.needsHalf && to.hasHalf
@@ -48,9 +49,9 @@ export const spanOf = (
   const overnight = to.minutes <= open;
   const close = to.minutes + (overnight ? DAY_MINUTES : 0);
   // No arcade closes after lunch, so `10:00-2:00` is a night on any clock.
-  const smallHours = !clock && open >= 7 * HOUR && to.minutes <= 3 * HOUR;
+  const smallHours = !cycle && open >= 7 * HOUR && to.minutes <= 3 * HOUR;
   const unclear =
-    (to.needsHalf && (to.bare || !(clock === 24 || smallHours))) ||
+    (to.needsHalf && (to.bare || !(cycle === 24 || smallHours))) ||
     (from.needsHalf && from.bare && overnight);
   return unclear || open >= DAY_MINUTES || close - open > DAY_MINUTES
     ? null

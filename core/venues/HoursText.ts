@@ -1,7 +1,9 @@
 import {readClauses, type Clause} from './HoursClauses';
-import {clockOf} from './HoursSpan';
-import {DAY_MINUTES, DAY_NAMES, tokenize} from './HoursTokens';
+import {hourCycleOf} from './HoursSpan';
+import {tokenize} from './HoursTokens';
 import {
+  DAY_MINUTES,
+  DAY_NAMES,
   MONDAY_FIRST,
   WEEKDAYS,
   type Hours,
@@ -65,7 +67,7 @@ export const readHours = (typed: string): HoursReading => {
   const words = new Set(tokens.map(({type}) => type));
   const clauses: Clause[] = [];
   for (const sentence of sentences) {
-    const read = sentence && readClauses(sentence, clockOf(tokens));
+    const read = sentence && readClauses(sentence, hourCycleOf(tokens));
     if (!read) {
       return unknown;
     }

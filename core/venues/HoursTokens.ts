@@ -1,7 +1,5 @@
-import type {Weekday} from './Venue';
+import {DAY_NAMES, type Weekday} from './Venue';
 
-export const DAY_MINUTES = 24 * 60;
-export const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const DAY_KANJI = '日月火水木金土';
 
 export interface TimeToken {

@@ -2,7 +2,14 @@ import {getDay} from 'date-fns/getDay';
 import {lightFormat} from 'date-fns/lightFormat';
 import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';
-import {WEEKDAYS, type Hours, type Period, type Weekday} from './Venue';
+import {
+  DAY_MINUTES,
+  DAY_NAMES,
+  WEEKDAYS,
+  type Hours,
+  type Period,
+  type Weekday,
+} from './Venue';
 
 /** A moment of the week on a wall clock. `HH:mm` times compare as text. */
 export interface Clock {
@@ -15,9 +22,7 @@ export type OpenState =
   | {kind: 'always'}
   | {kind: 'open' | 'closed'; until: Clock; minutesLeft: number};
 
-export const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
-const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 const addDays = (weekday: Weekday, days: number): Weekday =>
   ((weekday + days + 7) % 7) as Weekday;

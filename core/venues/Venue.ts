@@ -14,6 +14,8 @@ export interface Period {
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 export const MONDAY_FIRST: Weekday[] = [1, 2, 3, 4, 5, 6, 0];
+export const DAY_MINUTES = 24 * 60;
+export const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 /** No period on any day means unknown; otherwise a day without one is closed. */
 export type Hours = Partial<Record<Weekday, Period[]>>;

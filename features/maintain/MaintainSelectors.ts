@@ -3,7 +3,6 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import type {Game} from '../../core/games/Game';
-import {fold} from '../../core/text/Fold';
 import type {RootState} from '../../redux/store';
 import {
   selectGames,
@@ -50,15 +49,4 @@ export const selectRegions = createSelector(selectVenues, (venues): Region[] =>
 export const selectOnlyGame = (state: RootState): Game | undefined => {
   const games = selectGames(state);
   return games.length === 1 ? games[0] : undefined;
-};
-
-/** For the short lists: games and regions. */
-export const findByName = <Item extends {name: string; aliases?: string[]}>(
-  items: readonly Item[],
-  query: string,
-): Item[] => {
-  const needle = fold(query);
-  return items.filter(({name, aliases = []}) =>
-    [name, ...aliases].some(text => fold(text).includes(needle)),
-  );
 };

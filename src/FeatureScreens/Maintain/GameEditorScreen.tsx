@@ -1,6 +1,6 @@
-import sumBy from 'lodash/sumBy';
 import {useTranslation} from 'react-i18next';
 import type {Game} from '../../../core/games/Game';
+import {usesOf} from '../../../core/games/GameUses';
 import {FORMULA_IDS, FORMULA_NAMES} from '../../../core/rating/Formulas';
 import {
   selectGames,
@@ -32,12 +32,7 @@ const GameEditorScreen = ({route}: ScreenProps<'GameEditor'>) => {
   const songs = useFeed('songs').items;
 
   const removal = ({id, name}: Game): Removal => {
-    const usesIn = (users: readonly {gameId: string}[]): number =>
-      users.filter(user => user.gameId === id).length;
-    const uses = {
-      machines: sumBy(venues, venue => usesIn(venue.machines)),
-      songs: usesIn(songs),
-    };
+    const uses = usesOf(id, venues, songs);
     return uses.machines || uses.songs
       ? {
           name,

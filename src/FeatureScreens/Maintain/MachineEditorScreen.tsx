@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {twinMachine} from '../../../core/editing/Twins';
 import {CONDITIONS, QUEUE_MODES} from '../../../core/venues/Venue';
 import {
   selectGamesById,
@@ -45,11 +46,8 @@ const MachineEditorScreen = ({route}: ScreenProps<'MachineEditor'>) => {
         path: `/venues/${venueId}/machines`,
         blank: blankMachine(onlyGame?.id),
       }}
-      warn={({gameId, version}, stored) =>
-        !stored &&
-        venue?.machines.some(
-          other => other.gameId === gameId && other.version === version,
-        )
+      warn={(input, stored) =>
+        !stored && venue && twinMachine(venue.machines, input)
           ? t('maintain.twin.machine')
           : undefined
       }

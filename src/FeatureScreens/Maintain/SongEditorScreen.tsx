@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {twinSong} from '../../../core/editing/Twins';
 import type {Song} from '../../../core/songs/Song';
 import type {SongInput} from '../../../core/songs/SongSchema';
 import {
@@ -36,15 +37,7 @@ const SongEditorScreen = ({route}: ScreenProps<'SongEditor'>) => {
   const songs = useAppSelector(selectSongs);
 
   const warn = (input: SongInput, stored?: Song): string | undefined =>
-    !stored &&
-    songs.some(
-      song =>
-        song.title === input.title &&
-        song.artist === input.artist &&
-        song.gameId === input.gameId,
-    )
-      ? t('maintain.twin.song')
-      : undefined;
+    !stored && twinSong(songs, input) ? t('maintain.twin.song') : undefined;
 
   const inGame = (values: SongValues, id: string): SongValues => ({
     ...values,

@@ -1,7 +1,7 @@
 import {StackActions} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {twinVenue} from '../../../core/editing/Twins';
 import {machineTotal} from '../../../core/venues/MachineTotal';
-import {findNearDuplicate} from '../../../core/venues/NearDuplicate';
 import type {Venue} from '../../../core/venues/Venue';
 import type {VenueInput} from '../../../core/venues/VenueSchema';
 import {
@@ -31,11 +31,9 @@ const VenueEditorScreen = ({route}: ScreenProps<'VenueEditor'>) => {
   const facts = useFacts();
   const venues = useAppSelector(selectVenues);
 
-  /** A likeness that the stored venue already had was accepted before. */
   const warn = (input: VenueInput, stored?: Venue): string | undefined => {
-    const twin = findNearDuplicate(venues, {...input, id: stored?.id});
-    const known = stored && findNearDuplicate(venues, stored);
-    return twin && twin.venue !== known?.venue
+    const twin = twinVenue(venues, input, stored);
+    return twin
       ? t('maintain.twin.venue', {
           name: twin.venue.name,
           address: twin.venue.address,

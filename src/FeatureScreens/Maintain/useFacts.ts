@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
-import unionBy from 'lodash/unionBy';
 import {useTranslation} from 'react-i18next';
 import type {FeedKind, FeedRecords} from '../../../core/catalogue/Feed';
+import type {Fact} from '../../../core/editing/Facts';
 import type {Game} from '../../../core/games/Game';
 import {FORMULA_NAMES, isFormulaId} from '../../../core/rating/Formulas';
 import type {Machine} from '../../../core/venues/Venue';
@@ -30,23 +30,6 @@ import {useAppSelector} from '../../../redux/hooks';
 import type words from '../../Translations/en/maintain';
 import useVenueWords from '../Venues/useVenueWords';
 
-/** One thing that a record says, in words. */
-export interface Fact {
-  key: string;
-  label: string;
-  value: string;
-  /** The same field by field, so that an edit shows only what it touched. */
-  parts?: Fact[];
-}
-
-/** A side that lacks the fact is empty. */
-export interface FactChange {
-  key: string;
-  label: string;
-  before: string;
-  after: string;
-}
-
 interface Describers {
   game: (values: GameValues) => Fact[];
   venue: (values: VenueValues) => Fact[];
@@ -58,18 +41,6 @@ interface Describers {
 }
 
 type FieldName = keyof typeof words.fields;
-
-export const changesBetween = (earlier: Fact[], later: Fact[]): FactChange[] =>
-  unionBy(later, earlier, 'key').flatMap(({key, label}) => {
-    const [was, now] = [earlier, later].map(facts =>
-      facts.find(fact => fact.key === key),
-    );
-    if (was?.parts && now?.parts) {
-      return changesBetween(was.parts, now.parts);
-    }
-    const [before, after] = [was?.value ?? '', now?.value ?? ''];
-    return before === after ? [] : {key, label, before, after};
-  });
 
 const inLine = (parts: string[]): string => parts.filter(Boolean).join(' · ');
 

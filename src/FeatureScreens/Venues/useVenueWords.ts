@@ -1,12 +1,9 @@
 import memoize from 'lodash/memoize';
 import {useTranslation} from 'react-i18next';
 import {dayRuns} from '../../../core/venues/HoursText';
+import {hasHours, type OpenState} from '../../../core/venues/OpeningHours';
 import {
   DAY_MINUTES,
-  hasHours,
-  type OpenState,
-} from '../../../core/venues/OpeningHours';
-import {
   WEEKDAYS,
   type Hours,
   type Period,

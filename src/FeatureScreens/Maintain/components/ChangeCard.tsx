@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {FactChange} from '../../../../core/editing/Facts';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
-import type {FactChange} from '../useFacts';
 
 const SIDES = [
   ['before', 'neutral'],

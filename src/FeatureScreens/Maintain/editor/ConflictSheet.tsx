@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {changesBetween, type Fact} from '../../../../core/editing/Facts';
 import Button from '../../../UIElements/Button';
 import Label from '../../../UIElements/Label';
 import Sheet from '../../../UIElements/Sheet';
 import ChangeCard from '../components/ChangeCard';
-import {changesBetween, type Fact} from '../useFacts';
 import type {Conflict} from './useRecordEditor';
 
 interface ConflictSheetProps<Values> {

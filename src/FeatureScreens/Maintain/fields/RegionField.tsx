@@ -1,10 +1,8 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  findByName,
-  selectRegions,
-} from '../../../../features/maintain/MaintainSelectors';
+import {findByName} from '../../../../core/text/FindByName';
+import {selectRegions} from '../../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
 import FilterChip from '../../../UIElements/FilterChip';
 import TagRow from '../../../UIElements/TagRow';

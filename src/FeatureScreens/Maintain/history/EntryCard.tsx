@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import uniq from 'lodash/uniq';
 import {memo} from 'react';
+import {changesBetween} from '../../../../core/editing/Facts';
 import type {HistoryEntry} from '../../../../core/history/History';
 import ListCard from '../../../UIElements/ListCard';
 import Tag from '../../../UIElements/Tag';
 import {KIND_ICONS} from '../RecordKinds';
-import useFacts, {changesBetween} from '../useFacts';
+import useFacts from '../useFacts';
 import useEntryWords from './useEntryWords';
 
 interface EntryCardProps {

@@ -1,6 +1,7 @@
 import {useRecyclingState} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {changesBetween} from '../../../../core/editing/Facts';
 import type {RecordChange} from '../../../../core/history/History';
 import {SPACE} from '../../../styles/Theme';
 import Card from '../../../UIElements/Card';
@@ -10,7 +11,7 @@ import Tag from '../../../UIElements/Tag';
 import TagRow from '../../../UIElements/TagRow';
 import useSongWords from '../../Songs/useSongWords';
 import ChangeCard from '../components/ChangeCard';
-import useFacts, {changesBetween} from '../useFacts';
+import useFacts from '../useFacts';
 
 const TONES = {added: 'success', updated: 'accent', deleted: 'danger'} as const;
 

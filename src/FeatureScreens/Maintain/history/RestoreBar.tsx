@@ -2,7 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {nanoid} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {canRestore, type HistoryEntry} from '../../../../core/history/History';
+import {
+  canRestore,
+  effectOf,
+  type HistoryEntry,
+} from '../../../../core/history/History';
 import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
 import {useRestoreEntryMutation} from '../../../../features/maintain/HistoryApi';
 import {useAppDispatch} from '../../../../redux/hooks';
@@ -11,22 +15,6 @@ import ActionBar from '../../../UIElements/ActionBar';
 import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
 import ConfirmSheet from '../../../UIElements/ConfirmSheet';
-
-type Effect =
-  'many' | 'removes' | 'returns' | 'venueReturns' | 'reverts' | 'overwrites';
-
-const effectOf = ({kind, change}: HistoryEntry): Effect => {
-  if (!change) {
-    return 'many';
-  }
-  if (!change.before) {
-    return 'removes';
-  }
-  if (!change.after) {
-    return kind === 'venues' ? 'venueReturns' : 'returns';
-  }
-  return change.editedSince ? 'overwrites' : 'reverts';
-};
 
 interface RestoreBarProps {
   entry: HistoryEntry;

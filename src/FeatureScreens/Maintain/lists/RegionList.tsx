@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  findByName,
-  selectRegions,
-} from '../../../../features/maintain/MaintainSelectors';
+import {findByName} from '../../../../core/text/FindByName';
+import {selectRegions} from '../../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
 import ListCard from '../../../UIElements/ListCard';
 import {KIND_ICONS} from '../RecordKinds';
