@@ -1,9 +1,12 @@
+const KEPT = 'file:///Library/Caches/4F/import';
+
 const start = os => {
   jest.resetModules();
   const {NativeModules, Platform} = require('react-native');
   const pick = jest.fn();
+  const keepLocalCopy = async () => [{status: 'success', localUri: KEPT}];
   Platform.OS = os;
-  NativeModules.RNDocumentPicker = {pick};
+  NativeModules.RNDocumentPicker = {pick, keepLocalCopy};
   return {
     pick,
     ...require('../../services/adapters/FilePickingAdapter').filePickingAdapter,
@@ -14,22 +17,24 @@ describe.each([
   [
     'ios',
     'file:///tmp/Inbox/venues.csv',
+    KEPT,
     ['public.delimited-values-text', 'org.openxmlformats.spreadsheetml.sheet'],
   ],
   [
     'android',
+    'content://downloads/7',
     'content://downloads/7',
     [
       'text/*',
       'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     ],
   ],
-])('on %s', (os, uri, types) => {
-  test("it asks in the platform's own types, and gives a file that can be uploaded", async () => {
+])('on %s', (os, uri, lastingUri, types) => {
+  test("it asks in the platform's own types, and gives a file that can be uploaded later", async () => {
     const {pick, pickSpreadsheet} = start(os);
     const file = {uri, name: 'venues.csv', type: 'text/csv', size: 12};
     pick.mockResolvedValueOnce([{...file, nativeType: file.type}]);
-    expect(await pickSpreadsheet()).toEqual(file);
+    expect(await pickSpreadsheet()).toEqual({...file, uri: lastingUri});
     expect(pick.mock.calls[0][0]).toMatchObject({
       mode: 'import',
       type: expect.arrayContaining(types),
@@ -39,7 +44,7 @@ describe.each([
       {uri, name: null, type: null, nativeType: null, size: null},
     ]);
     expect(await pickSpreadsheet()).toEqual({
-      uri,
+      uri: lastingUri,
       name: 'import',
       type: 'application/octet-stream',
       size: null,
