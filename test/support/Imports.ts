@@ -55,7 +55,8 @@ export const contentOf = async (db, kind, leftOut = []) => {
 
 export const importForm = (content, fields = {}) => {
   const form = new FormData();
-  form.append('file', new Blob([content]), '一覧.csv');
+  // As a phone names it.
+  form.append('file', new Blob([content]), encodeURIComponent('一覧.csv'));
   Object.entries(fields).forEach(([name, value]) => form.append(name, value));
   return form;
 };

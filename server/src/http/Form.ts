@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import type {FastifyRequest} from 'fastify';
 import {message, type Message} from '../../../core/messages/Message';
 import {Refusal} from './Refusal';
@@ -31,7 +32,8 @@ export const readForm = async (
     for await (const part of request.parts(options)) {
       if (part.type === 'file') {
         form.files.push({
-          name: part.filename ?? '',
+          // React Native sends it percent-encoded.
+          name: querystring.unescape(part.filename ?? ''),
           bytes: await part.toBuffer(),
         });
         truncated ||= part.file.truncated;
