@@ -36,6 +36,8 @@ const checkSettings = api => {
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
+  // Leaves out the unused parts of Paper, and with them a second icon font.
+  env: {production: {plugins: ['react-native-paper/babel']}},
   // .env holds the server's secrets too, and the dotenv plugin inlines any of
   // them for `process.env.NAME`, whatever its allowlist says. So it sees only
   // the entry point, and never a dependency.
