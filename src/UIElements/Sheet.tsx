@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -24,13 +25,18 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal sheet, shown for as long as it is mounted. */
+/**
+ * A modal sheet, shown for as long as it is mounted. It stands aside while a link
+ * or sign-in covers its screen: iOS would leave it on top, and Android would lose it.
+ */
 const Sheet = ({title, onClose, tall, footer, children}: SheetProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  const focused = useIsFocused();
   return (
     <Modal
+      visible={focused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {createMemoryStorage} from '../support/MemoryServices';
 import {press, renderApp} from '../support/RenderApp';
 
@@ -39,4 +40,23 @@ test('storage that cannot be read offers a restart and overwrites nothing', asyn
 
   await press('Restart');
   expect(screen.getByRole('tab', {name: 'Me'})).toBeOnTheScreen();
+});
+
+test('a sheet stands aside for a linked screen, and comes back', async () => {
+  let openLink;
+  await renderApp({
+    links: {
+      initial: async () => null,
+      subscribe: listener => {
+        openLink = listener;
+      },
+    },
+  });
+  const sheetShown = () => screen.UNSAFE_getByType(Modal).props.visible;
+  await press('Me', 'tab');
+  await press('Privacy');
+  await act(async () => openLink('beatroam://song/gone'));
+  expect(sheetShown()).toBe(false);
+  await press('Back');
+  expect(sheetShown()).toBe(true);
 });

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -23,6 +24,7 @@ const ImageViewer = ({imageKeys, index, onShow, onClose}: ImageViewerProps) => {
   const {accent} = useTheme();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  const focused = useIsFocused();
   const {currentData, error, isError, refetch} = usePictureQuery(
     imageKeys[index],
   );
@@ -31,6 +33,7 @@ const ImageViewer = ({imageKeys, index, onShow, onClose}: ImageViewerProps) => {
 
   return (
     <Modal
+      visible={focused}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
