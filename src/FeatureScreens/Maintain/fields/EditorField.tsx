@@ -10,7 +10,8 @@ export interface EditorFieldProps extends ComponentProps<typeof Field> {
 /** Names and codes are typed here, so the keyboard corrects nothing. */
 const EditorField = ({flex, ...rest}: EditorFieldProps) => (
   <FaultSpot faulty={!!rest.error} style={{flex}}>
-    <Field autoCorrect={false} {...rest} />
+    {/* iOS lifts a multiline field above the keyboard only if it cannot scroll. */}
+    <Field autoCorrect={false} scrollEnabled={!rest.multiline} {...rest} />
   </FaultSpot>
 );
 

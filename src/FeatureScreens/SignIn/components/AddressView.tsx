@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Keyboard, Platform} from 'react-native';
 import {addressSchema} from '../../../../core/accounts/AccountSchema';
 import {useRequestCodeMutation} from '../../../../features/session/AccountApi';
 import {selectLapsed} from '../../../../features/session/LastUserSlice';
@@ -37,6 +38,9 @@ const AddressView = ({email, onSent}: AddressViewProps) => {
           label: t('signIn.address'),
           placeholder: t('signIn.addressExample'),
           icon: 'email-outline',
+          // Android tells a new page nothing of a keyboard that stays up from the
+          // last one, so it would cover the button.
+          autoFocus: Platform.OS !== 'android' || !Keyboard.isVisible(),
           inputMode: 'email',
           autoComplete: 'email',
           autoCapitalize: 'none',
