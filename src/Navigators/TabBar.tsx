@@ -86,7 +86,13 @@ const useStyles = themedStyles(theme => ({
     justifyContent: 'center',
   },
   activeTile: {backgroundColor: theme.accent.fill},
-  name: {fontSize: 10.5, fontWeight: '700'},
+  // With a line height, iOS can shrink fitted text to a speck over a rounding error.
+  name: {
+    fontSize: 10.5,
+    fontWeight: '700',
+    lineHeight: undefined,
+    minHeight: 16,
+  },
 }));
 
 export default TabBar;

@@ -4,7 +4,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import {createContext, useMemo, type ReactNode} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -69,9 +69,14 @@ const ThemeProvider = ({children}: ThemeProviderProps) => {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <PaperTheme theme={paperTheme}>{children}</PaperTheme>
+      {/* Screens fade over this. The window's own ground follows the system. */}
+      <View style={[styles.ground, {backgroundColor: theme.page}]}>
+        <PaperTheme theme={paperTheme}>{children}</PaperTheme>
+      </View>
     </ThemeContext>
   );
 };
+
+const styles = StyleSheet.create({ground: {flex: 1}});
 
 export default ThemeProvider;

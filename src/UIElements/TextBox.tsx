@@ -1,9 +1,13 @@
 import {useState, type ReactNode, type Ref} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import useTheme from '../Hooks/useTheme';
+import {withAlpha} from '../styles/Colour';
 import {FONT, RADIUS, SPACE} from '../styles/Theme';
 import {themedStyles} from '../styles/ThemedStyles';
 import Icon, {type IconName} from './Icon';
+
+// iOS thins the colour behind selected text by itself.
+const SELECTION_ALPHA = Platform.OS === 'android' ? 0.35 : 1;
 
 export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -44,7 +48,9 @@ const TextBox = ({
       )}
       <TextInput
         placeholderTextColor={theme.text3}
-        selectionColor={theme.accent.solid}
+        selectionColor={withAlpha(theme.accent.solid, SELECTION_ALPHA)}
+        cursorColor={theme.accent.solid}
+        selectionHandleColor={theme.accent.solid}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
         {...rest}
