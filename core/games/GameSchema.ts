@@ -9,7 +9,7 @@ export const MAX_PORTALS = 10;
 
 const HEX = /^#?([\da-f]{6}|[\da-f]{3})$/i;
 
-const readColour = (text: string): string | null => {
+const readColor = (text: string): string | null => {
   const digits = HEX.exec(text)?.[1];
   return digits
     ? `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`
@@ -29,7 +29,7 @@ const httpsAddress = readText(500, readAddress, () =>
 
 export const gameSchema = object({
   name: trimmedText(80).required(),
-  color: readText(20, readColour, () => message('catalogue.colour')).required(),
+  color: readText(20, readColor, () => message('catalogue.colour')).required(),
   portalUrl: httpsAddress,
   extraPortals: array(
     object({label: trimmedText(60).required(), url: httpsAddress.required()}),

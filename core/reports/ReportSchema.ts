@@ -5,7 +5,7 @@ import {REPORT_CATEGORIES} from './Report';
 
 export const SHORTEST_REPORT = 10;
 export const LONGEST_TEXT = 2000;
-export const MOST_IMAGES = 4;
+export const MAX_IMAGES = 4;
 export const IMAGE_EDGE = 1600;
 export const IMAGE_MEGABYTES = 5;
 export const IMAGE_BYTES = IMAGE_MEGABYTES * 1024 * 1024;

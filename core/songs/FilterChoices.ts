@@ -3,7 +3,7 @@ import {levelValue} from './Level';
 import type {Song} from './Song';
 
 // Past this many, as with levels in hundredths, only halves are offered.
-const MOST_LEVEL_STEPS = 60;
+const MAX_LEVEL_STEPS = 60;
 
 /** What one game's songs offer the filters. */
 export interface GameChoices {
@@ -82,7 +82,7 @@ export const levelStepsOf = (choices: GameChoices[]): LevelStep[] => {
     .sort((one, other) => one.value - other.value)
     .filter(
       ({value}, at, {length}) =>
-        length <= MOST_LEVEL_STEPS ||
+        length <= MAX_LEVEL_STEPS ||
         Number.isInteger(value * 2) ||
         at === 0 ||
         at === length - 1,

@@ -17,7 +17,7 @@ import {
 import {songsOf, type Ranking, type Tier} from './SongRanking';
 import {titleKey} from './TitleKey';
 
-const MOST_WORDS = 8;
+const MAX_WORDS = 8;
 // With spaces ignored, a mistyped word is often inside a few names by chance.
 const MOST_BY_CHANCE = 10;
 const FROM_START: Tier[] = ['exact', 'prefix'];
@@ -30,7 +30,7 @@ const byWords = (index: SongIndex, text: string): Song[] => {
     .split(/\s+/)
     .map(toQuery)
     .filter(({needle}) => needle && !isLoneLetter(needle));
-  if (words.length < 2 || words.length > MOST_WORDS) {
+  if (words.length < 2 || words.length > MAX_WORDS) {
     return [];
   }
   const [longest, ...others] = sortBy(words, word => -word.needle.length);

@@ -1,4 +1,4 @@
-const MOST_REMEMBERED = 20_000;
+const MAX_REMEMBERED = 20_000;
 
 /**
  * Caches a function of a short text that recurs throughout a catalogue. Unlike
@@ -11,7 +11,7 @@ export const remember = <Result>(
   return text => {
     let result = results.get(text);
     if (result === undefined) {
-      if (results.size === MOST_REMEMBERED) {
+      if (results.size === MAX_REMEMBERED) {
         results.clear();
       }
       result = compute(text);

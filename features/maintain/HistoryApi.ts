@@ -9,7 +9,7 @@ import {baseApi} from '../api/BaseApi';
 import {BY_CURSOR} from '../api/Paging';
 
 // The server holds each call for two seconds, so this is ten minutes.
-const MOST_RESTORE_CALLS = 300;
+const MAX_RESTORE_CALLS = 300;
 
 const historyApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -28,7 +28,7 @@ const historyApi = baseApi.injectEndpoints({
     }),
     restoreEntry: build.mutation<RestoreResult, {id: string; sendKey: string}>({
       queryFn: async ({id, sendKey}, _api, _options, send) => {
-        for (let call = 0; call < MOST_RESTORE_CALLS; call++) {
+        for (let call = 0; call < MAX_RESTORE_CALLS; call++) {
           const {data, error} = await send({
             method: 'POST',
             path: `/history/${id}/restore`,

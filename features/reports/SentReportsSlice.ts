@@ -8,7 +8,7 @@ import {sessionLapsed, signedIn, signedOut} from '../session/SessionSlice';
 import {reportsApi} from './ReportsApi';
 
 // At three bytes each, this stays under what one storage entry may hold.
-const MOST_SAVED_CHARACTERS = 160_000;
+const MAX_SAVED_CHARACTERS = 160_000;
 
 interface SentReportsState {
   /** An answer that was meant for anyone else is left out. */
@@ -28,7 +28,7 @@ export const sentReportsSchema = object({
 
 /** The newest reports that fit in the phone's storage. */
 export const savedPart = (state: SentReportsState): SentReportsState => {
-  let room = MOST_SAVED_CHARACTERS;
+  let room = MAX_SAVED_CHARACTERS;
   const fits = (report: ReportThread): boolean =>
     (room -= JSON.stringify(report).length) > 0;
   return {...state, reports: state.reports && takeWhile(state.reports, fits)};

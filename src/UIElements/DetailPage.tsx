@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type ScrollViewProps} from 'react-native';
 import useTheme from '../Hooks/useTheme';
-import {blend, readableOn} from '../styles/Colour';
+import {blend, readableOn} from '../styles/Color';
 import Fade from './Fade';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';

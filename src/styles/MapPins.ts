@@ -2,7 +2,7 @@ import {featureCollection, point} from '@turf/helpers';
 import memoize from 'lodash/memoize';
 import type {Point} from '../../core/venues/Venue';
 import type {MapLayer, MapViewProps} from '../../services/MapService';
-import {readableOn} from './Colour';
+import {readableOn} from './Color';
 import type {Theme} from './Theme';
 
 export interface MapPin extends Point {

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import type {TextStyle} from 'react-native';
-import {blend, readableOn, withAlpha} from './Colour';
+import {blend, readableOn, withAlpha} from './Color';
 
 /** A colour in its three uses, with the solid that they come from. */
 export interface Trio {

@@ -1,6 +1,6 @@
 import {colord} from 'colord';
 import fc from 'fast-check';
-import {blend, readableOn} from '../../src/styles/Colour';
+import {blend, readableOn} from '../../src/styles/Color';
 import {DARK_THEME, LIGHT_THEME} from '../../src/styles/Theme';
 
 const SURFACES = ['page', 'inset', 'card', 'raised'];
@@ -8,7 +8,7 @@ const TONES = ['accent', 'danger', 'success', 'warning', 'neutral'];
 const RUNS = {seed: 45, numRuns: 500};
 
 const channel = fc.integer({min: 0, max: 255});
-const anyColour = fc
+const anyColor = fc
   .record({r: channel, g: channel, b: channel})
   .map(rgb => colord({...rgb}).toHex());
 
@@ -40,7 +40,7 @@ describe.each([
 
   test('the trio of any game colour', () => {
     fc.assert(
-      fc.property(anyColour, colour => {
+      fc.property(anyColor, colour => {
         expect(faintOn(theme, theme.trioOf(colour))).toEqual([]);
       }),
       RUNS,
@@ -50,7 +50,7 @@ describe.each([
 
 test('any colour is made to read on any ground, such as a wash or a marker', () => {
   fc.assert(
-    fc.property(anyColour, anyColour, (colour, ground) => {
+    fc.property(anyColor, anyColor, (colour, ground) => {
       expect(reads(readableOn(colour, ground), ground)).toBe(true);
     }),
     RUNS,

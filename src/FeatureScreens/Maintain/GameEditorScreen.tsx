@@ -10,10 +10,10 @@ import {blankGame, gameForm} from '../../../features/maintain/forms/GameForm';
 import {useAppSelector} from '../../../redux/hooks';
 import useFeed from '../../Hooks/useFeed';
 import type {ScreenProps} from '../../Navigators/Routes';
-import {GAME_COLOURS} from '../../styles/GameColours';
+import {GAME_COLORS} from '../../styles/GameColors';
 import RecordEditor from './editor/RecordEditor';
 import type {Removal} from './editor/RemovalSheet';
-import ColourField from './fields/ColourField';
+import ColorField from './fields/ColorField';
 import EditorField from './fields/EditorField';
 import FieldGroup from './fields/FieldGroup';
 import ListField from './fields/ListField';
@@ -49,7 +49,7 @@ const GameEditorScreen = ({route}: ScreenProps<'GameEditor'>) => {
       select={gameId ? state => selectGamesById(state).get(gameId) : undefined}
       create={{
         path: gameForm.path,
-        blank: blankGame(GAME_COLOURS[games.length % GAME_COLOURS.length]),
+        blank: blankGame(GAME_COLORS[games.length % GAME_COLORS.length]),
       }}
       describe={facts.game}
       removal={removal}>
@@ -62,7 +62,7 @@ const GameEditorScreen = ({route}: ScreenProps<'GameEditor'>) => {
               label={t('maintain.fields.name')}
               {...form.bind('name')}
             />
-            <ColourField {...form.bind('color')} />
+            <ColorField {...form.bind('color')} />
             <ListField
               commas
               form={form}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {REPORT_STATUSES, type ReportStatus} from '../../../core/reports/Report';
 import {syncOpenFeeds} from '../../../features/catalogue/CatalogueThunks';
-import {useReportQueueInfiniteQuery} from '../../../features/maintain/QueueApi';
+import {useReportQueueInfiniteQuery} from '../../../features/maintain/ReportQueueApi';
 import {useAppDispatch} from '../../../redux/hooks';
 import {SPACE} from '../../styles/Theme';
 import ChipStrip from '../../UIElements/ChipStrip';
@@ -15,7 +15,7 @@ import Page from '../../UIElements/Page';
 import TabHeader from '../../UIElements/TabHeader';
 import FirstSteps from './components/FirstSteps';
 import PagedList from './components/PagedList';
-import QueueCard from './components/QueueCard';
+import QueuedReportCard from './components/QueuedReportCard';
 import ShortcutGrid from './components/ShortcutGrid';
 
 const MaintainScreen = () => {
@@ -56,7 +56,7 @@ const MaintainScreen = () => {
       <PagedList
         source={queue}
         keyOf={report => report.id}
-        renderCard={report => <QueueCard report={report} />}
+        renderCard={report => <QueuedReportCard report={report} />}
         header={
           <>
             <FirstSteps />

@@ -9,17 +9,17 @@ import PushedHeader from '../../UIElements/PushedHeader';
 import RoundButton from '../../UIElements/RoundButton';
 import SearchBox from '../../UIElements/SearchBox';
 import FeedWaitView from './components/FeedWaitView';
-import GameList from './lists/GameList';
-import RegionList from './lists/RegionList';
-import SongList from './lists/SongList';
-import VenueList from './lists/VenueList';
+import GameRecords from './lists/GameRecords';
+import RegionRecords from './lists/RegionRecords';
+import SongRecords from './lists/SongRecords';
+import VenueRecords from './lists/VenueRecords';
 import {EDITORS, KIND_ICONS} from './RecordKinds';
 
 const LISTS = {
-  games: GameList,
-  venues: VenueList,
-  songs: SongList,
-  regions: RegionList,
+  games: GameRecords,
+  venues: VenueRecords,
+  songs: SongRecords,
+  regions: RegionRecords,
 };
 
 /** A searchable list of one kind of record, each opening its editor. */

@@ -3,14 +3,14 @@ import {message} from '../../../../core/messages/Message';
 import {
   IMAGE_BYTES,
   IMAGE_MEGABYTES,
-  MOST_IMAGES,
+  MAX_IMAGES,
   reportSchema,
   type ReportInput,
 } from '../../../../core/reports/ReportSchema';
 import {readForm} from '../../http/Form';
 import {parse, Refusal} from '../../http/Refusal';
 
-const LIMITS = {files: MOST_IMAGES, fileSize: IMAGE_BYTES};
+const LIMITS = {files: MAX_IMAGES, fileSize: IMAGE_BYTES};
 
 export interface ReportUpload extends ReportInput {
   files: Buffer[];
@@ -21,7 +21,7 @@ export const readUpload = async (
 ): Promise<ReportUpload> => {
   const {fields, files} = await readForm(request, LIMITS, {
     tooLarge: message('reports.imageTooHeavy', {max: IMAGE_MEGABYTES}),
-    tooMany: message('reports.tooManyImages', {max: MOST_IMAGES}),
+    tooMany: message('reports.tooManyImages', {max: MAX_IMAGES}),
   });
   // A part without a file name arrives as text, and must not be dropped unsaid.
   if (fields.images) {

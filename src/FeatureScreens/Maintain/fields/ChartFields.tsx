@@ -6,7 +6,7 @@ import type {Game} from '../../../../core/games/Game';
 import type {SongValues} from '../../../../features/maintain/forms/SongForm';
 import type {SchemaForm} from '../../../Hooks/useSchemaForm';
 import useTheme from '../../../Hooks/useTheme';
-import {difficultyColour} from '../../../styles/DifficultyColour';
+import {difficultyColor} from '../../../styles/DifficultyColor';
 import {SPACE} from '../../../styles/Theme';
 import Button from '../../../UIElements/Button';
 import Icon from '../../../UIElements/Icon';
@@ -53,7 +53,7 @@ const ChartFields = ({form, index, game}: ChartFieldsProps) => {
           <View style={styles.tag}>
             <Tag
               label={name}
-              tone={theme.trioOf(difficultyColour(name, game))}
+              tone={theme.trioOf(difficultyColor(name, game))}
             />
           </View>
         </Tappable>

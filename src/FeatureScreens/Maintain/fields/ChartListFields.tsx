@@ -7,7 +7,7 @@ import {
   type SongValues,
 } from '../../../../features/maintain/forms/SongForm';
 import type {SchemaForm} from '../../../Hooks/useSchemaForm';
-import {difficultyColour} from '../../../styles/DifficultyColour';
+import {difficultyColor} from '../../../styles/DifficultyColor';
 import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
 import Card from '../../../UIElements/Card';
@@ -31,7 +31,7 @@ const ChartListFields = ({form, game}: ChartListFieldsProps) => {
   const difficulties = (game?.difficultyNames ?? []).map(name => ({
     value: name,
     label: name,
-    dot: difficultyColour(name, game),
+    dot: difficultyColor(name, game),
   }));
 
   const add = (difficulty: string): void => {

@@ -15,7 +15,7 @@ import type {MapPin} from '../../../styles/MapPins';
 import {RADIUS} from '../../../styles/Theme';
 import Button from '../../../UIElements/Button';
 import Label from '../../../UIElements/Label';
-import MapContainer from '../../../UIElements/MapContainer';
+import PinMapContainer from '../../../UIElements/PinMapContainer';
 import Sheet from '../../../UIElements/Sheet';
 
 interface PinSheetProps {
@@ -74,7 +74,7 @@ const PinSheet = ({start, venueId, onPick, onClose}: PinSheetProps) => {
         />
       }>
       <Label muted>{t('maintain.position.pinLine')}</Label>
-      <MapContainer
+      <PinMapContainer
         camera={camera}
         pins={pins}
         onMove={moved => setCentre(moved)}

@@ -6,7 +6,7 @@ import {
   IMAGE_BYTES,
   IMAGE_EDGE,
   IMAGE_MEGABYTES,
-  MOST_IMAGES,
+  MAX_IMAGES,
 } from '../../../../core/reports/ReportSchema';
 import type {LocalFile} from '../../../../services/LocalFile';
 import useTheme from '../../../Hooks/useTheme';
@@ -54,7 +54,7 @@ const PictureField = ({
   const handleAdd = async (): Promise<void> => {
     onPicking(true);
     const pick = await imagePicking.pick({
-      limit: MOST_IMAGES - total,
+      limit: MAX_IMAGES - total,
       longEdge: IMAGE_EDGE,
     });
     onPicking(false);
@@ -111,7 +111,7 @@ const PictureField = ({
   return (
     <FieldFrame
       label={t('reports.form.pictures')}
-      aside={t('reports.form.counter', {used: total, max: MOST_IMAGES})}>
+      aside={t('reports.form.counter', {used: total, max: MAX_IMAGES})}>
       <PictureRow pictures={[...pictures, adder]} />
       {denied && (
         <Banner tone="warning" text={t('reports.form.photosDenied')}>

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MOST_IMAGES} from '../../../../core/reports/ReportSchema';
+import {MAX_IMAGES} from '../../../../core/reports/ReportSchema';
 
 interface PictureRowProps {
   pictures: ReactNode[];
@@ -10,7 +10,7 @@ interface PictureRowProps {
 /** Four equal slots, so that a picture's size does not depend on their number. */
 const PictureRow = ({pictures}: PictureRowProps) => (
   <View style={styles.row}>
-    {times(MOST_IMAGES, slot => (
+    {times(MAX_IMAGES, slot => (
       <View key={slot} style={styles.slot}>
         {pictures[slot]}
       </View>

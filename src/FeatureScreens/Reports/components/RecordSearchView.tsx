@@ -23,7 +23,7 @@ import useSongWords from '../../Songs/useSongWords';
 import usePlaceSuggestions from '../../Venues/usePlaceSuggestions';
 import {CATEGORY_ICONS} from '../ReportLooks';
 
-const MOST_SONGS = 15;
+const MAX_SONGS = 15;
 
 /** The nearest venues until something is typed; undefined while that is looked up. */
 const useFoundVenues = (
@@ -78,7 +78,7 @@ const RecordSearchView = ({category, onChoose}: RecordSearchViewProps) => {
                 onPress={() => onChoose({venue})}
               />
             ))}
-            {songs?.slice(0, MOST_SONGS).map(song => (
+            {songs?.slice(0, MAX_SONGS).map(song => (
               <SettingRow
                 key={song.id}
                 icon={CATEGORY_ICONS.song}

@@ -14,7 +14,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 const TAP_ZOOM = 2.5;
-const MOST_ZOOM = 6;
+const MAX_ZOOM = 6;
 
 /** Keeps a zoomed picture's edges from being dragged into its frame. */
 const within = (shift: number, length: number, zoom: number): number => {
@@ -37,7 +37,7 @@ const ZoomableImage = ({uri, label}: ZoomableImageProps) => {
 
   const pinch = usePinchGesture({
     onUpdate: ({scaleChange}) => {
-      zoom.set(clamp(zoom.get() * scaleChange, 1, MOST_ZOOM));
+      zoom.set(clamp(zoom.get() * scaleChange, 1, MAX_ZOOM));
     },
   });
   const pan = usePanGesture({

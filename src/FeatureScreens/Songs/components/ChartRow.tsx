@@ -3,7 +3,7 @@ import type {Game} from '../../../../core/games/Game';
 import type {Chart, Song} from '../../../../core/songs/Song';
 import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
-import {difficultyColour} from '../../../styles/DifficultyColour';
+import {difficultyColor} from '../../../styles/DifficultyColor';
 import {RADIUS, SPACE} from '../../../styles/Theme';
 import Icon from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
@@ -22,7 +22,7 @@ const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
   const {t, date, constant} = useSongWords();
   const theme = useTheme();
   const large = useLargeText();
-  const trio = theme.trioOf(difficultyColour(chart.difficulty, game));
+  const trio = theme.trioOf(difficultyColor(chart.difficulty, game));
   const addedAt = chart.addedAt ?? song.addedAt;
 
   const constantFigure = chart.constant !== null && (

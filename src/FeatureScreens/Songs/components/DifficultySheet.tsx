@@ -6,7 +6,7 @@ import {
   selectGamesInView,
 } from '../../../../features/songs/SongSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
-import {difficultyColour} from '../../../styles/DifficultyColour';
+import {difficultyColor} from '../../../styles/DifficultyColor';
 import OptionSheet from '../../../UIElements/OptionSheet';
 
 interface DifficultySheetProps {
@@ -29,7 +29,7 @@ const DifficultySheet = (props: DifficultySheetProps) => {
       options={[...strays, ...names].map(name => ({
         value: name,
         label: name,
-        dot: difficultyColour(name, games.length === 1 ? games[0] : undefined),
+        dot: difficultyColor(name, games.length === 1 ? games[0] : undefined),
       }))}
       {...props}
     />

@@ -6,11 +6,11 @@ import {difficultyParts, inGameOrder} from '../../../../core/songs/Difficulty';
 import {levelValue} from '../../../../core/songs/Level';
 import type {Chart} from '../../../../core/songs/Song';
 import useTheme from '../../../Hooks/useTheme';
-import {difficultyColour} from '../../../styles/DifficultyColour';
+import {difficultyColor} from '../../../styles/DifficultyColor';
 import {RADIUS, type Trio} from '../../../styles/Theme';
 import Label from '../../../UIElements/Label';
 
-const MOST_CHIPS = 12;
+const MAX_CHIPS = 12;
 
 interface LevelChipsProps {
   charts: readonly Chart[];
@@ -35,8 +35,8 @@ const chip = (place: number, text: string, trio: Trio) => (
 const LevelChips = ({charts, game}: LevelChipsProps) => {
   const theme = useTheme();
   const shown =
-    charts.length > MOST_CHIPS
-      ? sortBy(charts, ({level}) => levelValue(level)).slice(1 - MOST_CHIPS)
+    charts.length > MAX_CHIPS
+      ? sortBy(charts, ({level}) => levelValue(level)).slice(1 - MAX_CHIPS)
       : charts;
   const hidden = charts.length - shown.length;
   const lines = Object.entries(
@@ -65,12 +65,12 @@ const LevelChips = ({charts, game}: LevelChipsProps) => {
             chip(
               place,
               `${difficultyParts(difficulty).mark} ${level}`,
-              theme.trioOf(difficultyColour(difficulty, game)),
+              theme.trioOf(difficultyColor(difficulty, game)),
             ),
           )}
           {hidden > 0 &&
             row === lines.length - 1 &&
-            chip(MOST_CHIPS, `+${hidden}`, theme.neutral)}
+            chip(MAX_CHIPS, `+${hidden}`, theme.neutral)}
         </View>
       ))}
     </View>

@@ -17,7 +17,7 @@ import useTheme from '../../../Hooks/useTheme';
 import type {MapPin} from '../../../styles/MapPins';
 import {SPACE} from '../../../styles/Theme';
 import Fade from '../../../UIElements/Fade';
-import MapContainer from '../../../UIElements/MapContainer';
+import PinMapContainer from '../../../UIElements/PinMapContainer';
 import type {MapLayout} from '../useMapLayout';
 import type {VenueFilter} from '../useVenueFilter';
 import SharedSpotSheet from './SharedSpotSheet';
@@ -100,7 +100,7 @@ const VenueMap = ({
 
   return (
     <>
-      <MapContainer
+      <PinMapContainer
         camera={camera}
         pins={pins}
         inset={inset}

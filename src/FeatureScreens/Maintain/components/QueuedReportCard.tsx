@@ -5,12 +5,12 @@ import {themedStyles} from '../../../styles/ThemedStyles';
 import ReportCard from '../../Reports/components/ReportCard';
 import StatusButtons from './StatusButtons';
 
-interface QueueCardProps {
+interface QueuedReportCardProps {
   report: Report;
 }
 
 /** A report on a tray that holds its next statuses. */
-const QueueCard = ({report}: QueueCardProps) => {
+const QueuedReportCard = ({report}: QueuedReportCardProps) => {
   const styles = useStyles();
   return (
     <View testID="queued" style={styles.tray}>
@@ -33,4 +33,4 @@ const useStyles = themedStyles(theme => ({
   buttons: {padding: 8},
 }));
 
-export default QueueCard;
+export default QueuedReportCard;

@@ -13,7 +13,7 @@ import useVenueWords from '../../Venues/useVenueWords';
 import {KIND_ICONS} from '../RecordKinds';
 import RecordList, {type SearchedProps} from './RecordList';
 
-const VenueList = ({query, whenEmpty}: SearchedProps) => {
+const VenueRecords = ({query, whenEmpty}: SearchedProps) => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const words = useVenueWords();
@@ -52,4 +52,4 @@ const VenueList = ({query, whenEmpty}: SearchedProps) => {
   );
 };
 
-export default memo(VenueList);
+export default memo(VenueRecords);

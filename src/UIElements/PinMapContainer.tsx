@@ -24,7 +24,7 @@ const REST_MS = 80;
 const LONGEST_SILENCE_MS = 300;
 const UNCOVERED: MapInset = {top: 0, bottom: 0};
 
-interface MapContainerProps {
+interface PinMapContainerProps {
   /** The map flies to each new object, so keep it in state. */
   camera: Camera;
   pins: readonly MapPin[];
@@ -42,14 +42,14 @@ const onEarth = <Spot extends Point>(spot: Spot): Spot => ({
 });
 
 /** The map with pins on it, or the reason why there is none. */
-const MapContainer = ({
+const PinMapContainer = ({
   camera,
   pins,
   inset = UNCOVERED,
   onMove,
   onPress,
   style,
-}: MapContainerProps) => {
+}: PinMapContainerProps) => {
   const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
@@ -151,4 +151,4 @@ const useStyles = themedStyles(theme => ({
   },
 }));
 
-export default MapContainer;
+export default PinMapContainer;

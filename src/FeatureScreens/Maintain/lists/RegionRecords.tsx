@@ -8,7 +8,7 @@ import ListCard from '../../../UIElements/ListCard';
 import {KIND_ICONS} from '../RecordKinds';
 import RecordList, {type SearchedProps} from './RecordList';
 
-const RegionList = (props: SearchedProps) => {
+const RegionRecords = (props: SearchedProps) => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const regions = useAppSelector(selectRegions);
@@ -30,4 +30,4 @@ const RegionList = (props: SearchedProps) => {
   );
 };
 
-export default memo(RegionList);
+export default memo(RegionRecords);

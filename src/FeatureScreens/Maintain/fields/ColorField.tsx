@@ -1,18 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {GAME_COLOURS} from '../../../styles/GameColours';
+import {GAME_COLORS} from '../../../styles/GameColors';
 import {SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Tappable from '../../../UIElements/Tappable';
 import EditorField from './EditorField';
 
-interface ColourFieldProps {
+interface ColorFieldProps {
   value: string;
   error: string | undefined;
-  onChangeText: (colour: string) => void;
+  onChangeText: (color: string) => void;
 }
 
-const ColourField = (field: ColourFieldProps) => {
+const ColorField = (field: ColorFieldProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const label = t('maintain.fields.color');
@@ -21,18 +21,18 @@ const ColourField = (field: ColourFieldProps) => {
     <View style={styles.field}>
       <EditorField label={label} autoCapitalize="characters" {...field} />
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
-        {GAME_COLOURS.map(colour => {
-          const active = colour === field.value.toUpperCase();
+        {GAME_COLORS.map(color => {
+          const active = color === field.value.toUpperCase();
           return (
             <Tappable
-              key={colour}
+              key={color}
               role="radio"
               aria-checked={active}
-              aria-label={colour}
-              onPress={() => field.onChangeText(colour)}
+              aria-label={color}
+              onPress={() => field.onChangeText(color)}
               style={styles.target}>
               <View style={[styles.ring, active && styles.activeRing]}>
-                <View style={[styles.swatch, {backgroundColor: colour}]} />
+                <View style={[styles.swatch, {backgroundColor: color}]} />
               </View>
             </Tappable>
           );
@@ -56,4 +56,4 @@ const useStyles = themedStyles(theme => ({
   swatch: {width: 30, height: 30, borderRadius: 9},
 }));
 
-export default ColourField;
+export default ColorField;

@@ -41,7 +41,7 @@ const tierOf = (difficulty: string): string =>
   difficultyParts(difficulty).tier.split(/[ +]/)[0];
 
 /** The colour that a difficulty has on that game's cabinet, for `theme.trioOf`. */
-export const difficultyColour = (difficulty: string, game?: Game): string => {
+export const difficultyColor = (difficulty: string, game?: Game): string => {
   const tier = tierOf(difficulty);
   const family = game?.difficultyNames.find(
     name => difficultyParts(name).tier in BY_FAMILY,

@@ -8,7 +8,7 @@ import Skeleton from '../../../UIElements/Skeleton';
 import SongCard from '../../Songs/components/SongCard';
 import RecordList, {type SearchedProps} from './RecordList';
 
-const SongList = ({query, whenEmpty}: SearchedProps) => {
+const SongRecords = ({query, whenEmpty}: SearchedProps) => {
   const navigation = useNavigation();
   const latest = useAppSelector(selectLatestSongs);
   const found = useSongSearch(query);
@@ -29,4 +29,4 @@ const SongList = ({query, whenEmpty}: SearchedProps) => {
   );
 };
 
-export default memo(SongList);
+export default memo(SongRecords);

@@ -8,7 +8,7 @@ import ListCard from '../../../UIElements/ListCard';
 import {KIND_ICONS} from '../RecordKinds';
 import RecordList, {type SearchedProps} from './RecordList';
 
-const GameList = (props: SearchedProps) => {
+const GameRecords = (props: SearchedProps) => {
   const theme = useTheme();
   const {navigate} = useNavigation();
   const games = useAppSelector(selectGames);
@@ -29,4 +29,4 @@ const GameList = (props: SearchedProps) => {
   );
 };
 
-export default memo(GameList);
+export default memo(GameRecords);

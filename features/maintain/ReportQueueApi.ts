@@ -5,7 +5,7 @@ import {BY_CURSOR} from '../api/Paging';
 
 const DOUBLE_TAP_MS = 400;
 
-const queueApi = baseApi.injectEndpoints({
+const reportQueueApi = baseApi.injectEndpoints({
   endpoints: build => ({
     reportQueue: build.infiniteQuery<ReportQueuePage, ReportStatus, string>({
       infiniteQueryOptions: BY_CURSOR,
@@ -30,4 +30,5 @@ const queueApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {useReportQueueInfiniteQuery, useMoveReportMutation} = queueApi;
+export const {useReportQueueInfiniteQuery, useMoveReportMutation} =
+  reportQueueApi;
