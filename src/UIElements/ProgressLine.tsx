@@ -1,6 +1,6 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
+import useFormats from '../Hooks/useFormats';
 import {themedStyles} from '../styles/ThemedStyles';
 import Label from './Label';
 
@@ -15,7 +15,7 @@ interface ProgressLineProps {
 
 /** What is under way, its percentage, and a bar. */
 const ProgressLine = ({label, fraction, style}: ProgressLineProps) => {
-  const {language} = useTranslation().i18n;
+  const {percent} = useFormats();
   const styles = useStyles();
   const moving = !useReducedMotion();
   const hundredths = Math.round(fraction * 100);
@@ -32,9 +32,7 @@ const ProgressLine = ({label, fraction, style}: ProgressLineProps) => {
         <Label variant="meta" muted>
           {label}
         </Label>
-        <Label variant="meta">
-          {fraction.toLocaleString(language, {style: 'percent'})}
-        </Label>
+        <Label variant="meta">{percent(fraction)}</Label>
       </View>
       <View style={styles.track}>
         <Animated.View

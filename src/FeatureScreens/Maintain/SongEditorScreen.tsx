@@ -16,7 +16,7 @@ import {
 import {selectOnlyGame} from '../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../Navigators/Routes';
-import useSongWords from '../Songs/useSongWords';
+import {songTitle} from '../../Translations/SongTitle';
 import RecordEditor from './editor/RecordEditor';
 import ChartListFields from './fields/ChartListFields';
 import DateField from './fields/DateField';
@@ -31,7 +31,6 @@ const SongEditorScreen = ({route}: ScreenProps<'SongEditor'>) => {
   const {songId} = route.params;
   const {t} = useTranslation();
   const facts = useFacts();
-  const words = useSongWords();
   const games = useAppSelector(selectGamesById);
   const onlyGame = useAppSelector(selectOnlyGame);
   const songs = useAppSelector(selectSongs);
@@ -57,7 +56,7 @@ const SongEditorScreen = ({route}: ScreenProps<'SongEditor'>) => {
       warn={warn}
       describe={facts.song}
       removal={song => ({
-        name: words.title(song),
+        name: songTitle(song, t),
         consequence: t('maintain.remove.song', {count: song.charts.length}),
       })}>
       {form => (

@@ -27,8 +27,8 @@ import {
   type Week,
 } from '../../../features/maintain/forms/VenueForm';
 import {useAppSelector} from '../../../redux/hooks';
+import useHoursWords from '../../Hooks/useHoursWords';
 import type words from '../../Translations/en/maintain';
-import useVenueWords from '../Venues/useVenueWords';
 
 interface Describers {
   game: (values: GameValues) => Fact[];
@@ -152,7 +152,7 @@ const describers = (
 const useFacts = (): Describers => {
   const {t} = useTranslation();
   const games = useAppSelector(selectGamesById);
-  return describers(t, games, useVenueWords().week);
+  return describers(t, games, useHoursWords().week);
 };
 
 export default useFacts;

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {describeScale} from '../../../core/text/FixedPoint';
 import {
@@ -17,6 +18,7 @@ import {
   unitChosen,
 } from '../../../features/tools/CreditsSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import useFormats from '../../Hooks/useFormats';
 import useSay from '../../Hooks/useSay';
 import Card from '../../UIElements/Card';
 import ConfirmSheet from '../../UIElements/ConfirmSheet';
@@ -33,7 +35,9 @@ import ToolPage from './components/ToolPage';
 import useToolWords, {NO_FIGURE} from './useToolWords';
 
 const CreditCounterScreen = () => {
-  const {t, amount, number} = useToolWords();
+  const {t} = useTranslation();
+  const {number} = useFormats();
+  const {amount} = useToolWords();
   const say = useSay();
   const dispatch = useAppDispatch();
   const {unit, prices, runs} = useAppSelector(state => state.credits);

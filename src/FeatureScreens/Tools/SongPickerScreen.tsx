@@ -2,6 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import sample from 'lodash/sample';
 import times from 'lodash/times';
 import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Song} from '../../../core/songs/Song';
@@ -13,7 +14,9 @@ import {
 } from '../../../features/tools/PickerSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import useFilteredSongs from '../../Hooks/useFilteredSongs';
+import useFormats from '../../Hooks/useFormats';
 import {SPACE} from '../../styles/Theme';
+import {songTitle} from '../../Translations/SongTitle';
 import ActionBar from '../../UIElements/ActionBar';
 import Button from '../../UIElements/Button';
 import EmptyState from '../../UIElements/EmptyState';
@@ -22,7 +25,6 @@ import RoundButton from '../../UIElements/RoundButton';
 import StatPair from '../../UIElements/StatPair';
 import SongCard from '../Songs/components/SongCard';
 import SongFilterBar from '../Songs/components/SongFilterBar';
-import useSongWords from '../Songs/useSongWords';
 import EmptyPoolView from './components/EmptyPoolView';
 import PickHero from './components/PickHero';
 import ShuffleReel, {REEL_TITLES, SHUFFLE_MS} from './components/ShuffleReel';
@@ -30,7 +32,8 @@ import Stepper from './components/Stepper';
 import ToolPage from './components/ToolPage';
 
 const SongPickerScreen = () => {
-  const {t, number, title} = useSongWords();
+  const {t} = useTranslation();
+  const {number} = useFormats();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const moving = !useReducedMotion();
@@ -56,7 +59,9 @@ const SongPickerScreen = () => {
     dispatch(songsDrawn(draw));
     if (moving) {
       const passing = times(REEL_TITLES - 1, () => sample(pool)!);
-      setReel(songsOf([draw.picks[0], ...passing]).map(title));
+      setReel(
+        songsOf([draw.picks[0], ...passing]).map(song => songTitle(song, t)),
+      );
     }
   };
 

@@ -10,10 +10,10 @@ import {selectSongsById} from '../../../features/catalogue/CatalogueSelectors';
 import {selectEntry} from '../../../features/tools/CalculatorSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import {SPACE} from '../../styles/Theme';
+import {songTitle} from '../../Translations/SongTitle';
 import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
 import TabHeader from '../../UIElements/TabHeader';
-import useSongWords from '../Songs/useSongWords';
 import ToolTile, {type TilePlace} from './components/ToolTile';
 import useQueue from './useQueue';
 import useToolWords from './useToolWords';
@@ -22,7 +22,8 @@ import useToolWords from './useToolWords';
 const WORDS_HEIGHT = 140;
 
 const RatingTile = (place: TilePlace) => {
-  const {t, rating} = useToolWords();
+  const {t} = useTranslation();
+  const {rating} = useToolWords();
   const entry = useAppSelector(selectEntry);
   const formula = FORMULAS[entry.formula];
   const {result} = readPlay(formula, entry);
@@ -60,7 +61,8 @@ const QueueTile = (place: TilePlace) => {
 };
 
 const CreditsTile = (place: TilePlace) => {
-  const {t, amount} = useToolWords();
+  const {t} = useTranslation();
+  const {amount} = useToolWords();
   const runs = useAppSelector(state => state.credits.runs);
   const count = countCredits(runs);
   return (
@@ -76,7 +78,7 @@ const CreditsTile = (place: TilePlace) => {
 };
 
 const PickerTile = (place: TilePlace) => {
-  const {t, title} = useSongWords();
+  const {t} = useTranslation();
   const song = useAppSelector(state => {
     const [id] = state.picker.picks;
     return id ? selectSongsById(state).get(id) : undefined;
@@ -87,7 +89,7 @@ const PickerTile = (place: TilePlace) => {
       route="SongPicker"
       icon="dice-multiple-outline"
       title={t('tools.picker.title')}
-      figure={song ? title(song) : null}
+      figure={song ? songTitle(song, t) : null}
       line={t(song ? 'tools.picker.latest' : 'tools.picker.idle')}
     />
   );

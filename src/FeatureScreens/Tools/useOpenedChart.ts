@@ -1,4 +1,5 @@
 import {useLayoutEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import {chartEntry} from '../../../core/rating/ChartEntry';
 import {
   selectGamesById,
@@ -10,7 +11,7 @@ import {
 } from '../../../features/tools/CalculatorSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import type {StackRoutes} from '../../Navigators/Routes';
-import useSongWords from '../Songs/useSongWords';
+import {songTitle} from '../../Translations/SongTitle';
 
 /**
  * Fills the calculator in from the chart that opened it, and names that chart
@@ -19,7 +20,7 @@ import useSongWords from '../Songs/useSongWords';
 const useOpenedChart = (
   opened: StackRoutes['RatingCalculator'],
 ): string | null => {
-  const {t, title} = useSongWords();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const entry = useAppSelector(selectEntry);
   const song = useAppSelector(
@@ -42,7 +43,7 @@ const useOpenedChart = (
     entry.formula === formula &&
     (!constant || entry.constant === constant)
     ? t('tools.rating.chart', {
-        title: title(song),
+        title: songTitle(song, t),
         difficulty: chart.difficulty,
         level: chart.level,
       })

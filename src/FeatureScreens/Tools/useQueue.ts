@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {
   creditsToWait,
   leftMs,
@@ -7,8 +8,8 @@ import {
   type Queue,
 } from '../../../core/tools/Queue';
 import {useAppSelector} from '../../../redux/hooks';
+import useFormats from '../../Hooks/useFormats';
 import useNow from '../../Hooks/useNow';
-import useToolWords from './useToolWords';
 
 interface LiveQueue {
   queue: Queue;
@@ -23,7 +24,8 @@ interface LiveQueue {
 
 /** The queue at this moment, renewed each second while its screen is on show. */
 const useQueue = (): LiveQueue => {
-  const {t, time} = useToolWords();
+  const {t} = useTranslation();
+  const {time} = useFormats();
   const saved = useAppSelector(state => state.queue);
   useNow(useIsFocused() && saved.phase === 'running' ? 1000 : undefined);
   // Read afresh, since a tap can come long after the latest tick.

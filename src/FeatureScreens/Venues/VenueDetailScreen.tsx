@@ -5,6 +5,7 @@ import {selectVenuesById} from '../../../features/catalogue/CatalogueSelectors';
 import {syncFeed} from '../../../features/catalogue/CatalogueThunks';
 import {selectIsMaintainer} from '../../../features/session/SessionSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import useFormats from '../../Hooks/useFormats';
 import useNow from '../../Hooks/useNow';
 import usePullToRefresh from '../../Hooks/usePullToRefresh';
 import useToast from '../../Hooks/useToast';
@@ -21,7 +22,6 @@ import MachineList from './components/MachineList';
 import MissingVenueView from './components/MissingVenueView';
 import OpenCard from './components/OpenCard';
 import WeekHours from './components/WeekHours';
-import useVenueWords from './useVenueWords';
 
 const VenueDetailScreen = ({route, navigation}: ScreenProps<'VenueDetail'>) => {
   const {venueId} = route.params;
@@ -29,7 +29,7 @@ const VenueDetailScreen = ({route, navigation}: ScreenProps<'VenueDetail'>) => {
   const dispatch = useAppDispatch();
   const {links} = useServices();
   const toast = useToast();
-  const words = useVenueWords();
+  const formats = useFormats();
   const now = useNow();
   const venue = useAppSelector(selectVenuesById).get(venueId);
   const maintainer = useAppSelector(selectIsMaintainer);
@@ -90,7 +90,7 @@ const VenueDetailScreen = ({route, navigation}: ScreenProps<'VenueDetail'>) => {
           }
         />
         <Label variant="meta" muted centered>
-          {t('venues.detail.updated', {date: words.date(venue.updatedAt)})}
+          {t('venues.detail.updated', {date: formats.date(venue.updatedAt)})}
         </Label>
       </View>
     </DetailPage>

@@ -5,13 +5,13 @@ import {selectImportPhase} from '../../../../features/maintain/ImportSlice';
 import {selectRegions} from '../../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
 import useFeed from '../../../Hooks/useFeed';
+import useFormats from '../../../Hooks/useFormats';
 import useTheme from '../../../Hooks/useTheme';
 import type {ToneName} from '../../../styles/Theme';
 import type {Action} from '../../../UIElements/Button';
 import Card from '../../../UIElements/Card';
 import Icon, {type IconName} from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
-import useSongWords from '../../Songs/useSongWords';
 import {KIND_ICONS} from '../RecordKinds';
 
 const LISTS = ['games', 'venues', 'songs', 'regions'] as const;
@@ -36,7 +36,7 @@ const ShortcutGrid = () => {
   const theme = useTheme();
   const {navigate} = useNavigation();
   const {fontScale} = useWindowDimensions();
-  const {number} = useSongWords();
+  const {number} = useFormats();
   const importPhase = useAppSelector(selectImportPhase);
   const venues = useFeed('venues');
   const feeds = {

@@ -11,6 +11,8 @@ import {
   type VenueValues,
   type Week,
 } from '../../../../features/maintain/forms/VenueForm';
+import useFormats from '../../../Hooks/useFormats';
+import useHoursWords from '../../../Hooks/useHoursWords';
 import type {SchemaForm} from '../../../Hooks/useSchemaForm';
 import {SPACE} from '../../../styles/Theme';
 import Banner from '../../../UIElements/Banner';
@@ -21,7 +23,6 @@ import Label from '../../../UIElements/Label';
 import RoundButton from '../../../UIElements/RoundButton';
 import TagRow from '../../../UIElements/TagRow';
 import Tappable from '../../../UIElements/Tappable';
-import useVenueWords from '../../Venues/useVenueWords';
 import {FaultSpot} from '../editor/FaultScroll';
 import EditorField from './EditorField';
 import FieldRow from './FieldRow';
@@ -40,7 +41,8 @@ interface DayFieldsProps {
 /** One weekday's row, which opens onto its periods. */
 const DayFields = ({form, day, open, onToggle}: DayFieldsProps) => {
   const {t} = useTranslation();
-  const words = useVenueWords();
+  const formats = useFormats();
+  const words = useHoursWords();
   const {hours} = form.values;
   const periods = hours[day];
   const path = `hours.${day}`;
@@ -88,7 +90,7 @@ const DayFields = ({form, day, open, onToggle}: DayFieldsProps) => {
     <FaultSpot faulty={!!error}>
       <Tappable aria-expanded={expanded} onPress={onToggle} style={styles.row}>
         <Label variant="chip" style={styles.day}>
-          {words.weekday(day)}
+          {formats.weekday(day)}
         </Label>
         <Label variant="meta" muted={!periods.length} style={styles.periods}>
           {periods.map(wordPeriod).join('\n') ||

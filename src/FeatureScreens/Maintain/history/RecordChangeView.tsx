@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {changesBetween} from '../../../../core/editing/Facts';
 import type {RecordChange} from '../../../../core/history/History';
 import {SPACE} from '../../../styles/Theme';
+import {songTitle} from '../../../Translations/SongTitle';
 import Card from '../../../UIElements/Card';
 import Icon from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
 import Tag from '../../../UIElements/Tag';
 import TagRow from '../../../UIElements/TagRow';
-import useSongWords from '../../Songs/useSongWords';
 import ChangeCard from '../components/ChangeCard';
 import useFacts from '../useFacts';
 
@@ -28,7 +28,6 @@ const RecordChangeView = ({
 }: RecordChangeViewProps) => {
   const {t} = useTranslation();
   const facts = useFacts();
-  const {title} = useSongWords();
   const [open, setOpen] = useRecyclingState(!folded, [recordId]);
   const record = after ?? before;
   const outcome = before ? (after ? 'updated' : 'deleted') : 'added';
@@ -39,7 +38,7 @@ const RecordChangeView = ({
         <Card onPress={() => setOpen(!open)} style={styles.heading}>
           <View style={styles.name}>
             <Label variant="chip">
-              {'title' in record ? title(record) : record.name}
+              {'title' in record ? songTitle(record, t) : record.name}
             </Label>
             <TagRow>
               <Tag

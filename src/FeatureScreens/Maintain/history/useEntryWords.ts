@@ -3,7 +3,7 @@ import type {
   HistoryAction,
   HistoryEntry,
 } from '../../../../core/history/History';
-import useMoment from '../../../Hooks/useMoment';
+import useFormats from '../../../Hooks/useFormats';
 import type {ToneName} from '../../../styles/Theme';
 import type {IconName} from '../../../UIElements/Icon';
 
@@ -29,7 +29,7 @@ interface EntryWords {
 
 const useEntryWords = (entry: HistoryEntry): EntryWords => {
   const {t} = useTranslation();
-  const moment = useMoment();
+  const {moment} = useFormats();
   const {action, authorName, byCommand} = entry;
   return {
     action: {...LOOKS[action], label: t(`maintain.history.actions.${action}`)},

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FeedKind} from '../../../../core/catalogue/Feed';
 import type {ImportSummary} from '../../../../core/imports/Import';
+import useFormats from '../../../Hooks/useFormats';
 import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
-import useSongWords from '../../Songs/useSongWords';
 
 const ROWS = [
   ['added', 'success'],
@@ -26,7 +26,7 @@ const CountsCard = ({kind, summary: {records, parts}}: CountsCardProps) => {
   const {t} = useTranslation();
   const theme = useTheme();
   const nameStyle = useLargeText() ? styles.nameAbove : styles.name;
-  const {number} = useSongWords();
+  const {number} = useFormats();
   const partName = t(
     kind === 'songs' ? 'songs.charts' : 'venues.detail.machines',
   );

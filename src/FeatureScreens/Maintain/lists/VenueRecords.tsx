@@ -5,18 +5,18 @@ import {machineTotal} from '../../../../core/venues/MachineTotal';
 import {selectVenuesById} from '../../../../features/catalogue/CatalogueSelectors';
 import {selectLatestVenues} from '../../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import useFormats from '../../../Hooks/useFormats';
 import useSavedPlaceSearch from '../../../Hooks/useSavedPlaceSearch';
 import ListCard from '../../../UIElements/ListCard';
 import Skeleton from '../../../UIElements/Skeleton';
 import Tag from '../../../UIElements/Tag';
-import useVenueWords from '../../Venues/useVenueWords';
 import {KIND_ICONS} from '../RecordKinds';
 import RecordList, {type SearchedProps} from './RecordList';
 
 const VenueRecords = ({query, whenEmpty}: SearchedProps) => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const words = useVenueWords();
+  const formats = useFormats();
   const latest = useAppSelector(selectLatestVenues);
   const byId = useAppSelector(selectVenuesById);
   const search = useSavedPlaceSearch(query !== '');
@@ -45,7 +45,7 @@ const VenueRecords = ({query, whenEmpty}: SearchedProps) => {
             tone={venue.machines.length ? 'accent' : 'warning'}
             label={t('venues.machineCount', {count: machineTotal(venue, [])})}
           />
-          <Tag icon="update" label={words.date(venue.updatedAt)} />
+          <Tag icon="update" label={formats.date(venue.updatedAt)} />
         </ListCard>
       )}
     />

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ReportReply} from '../../../../core/reports/Report';
-import useMoment from '../../../Hooks/useMoment';
+import useFormats from '../../../Hooks/useFormats';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
@@ -21,7 +21,7 @@ interface MessageCardProps {
 const MessageCard = ({message, own, official, children}: MessageCardProps) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const moment = useMoment();
+  const {moment} = useFormats();
   return (
     <Card style={official && styles.official}>
       <View style={styles.heading}>

@@ -14,12 +14,12 @@ import type {LinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {selectOrigin} from '../../../../features/venues/OriginSlice';
 import {useAppSelector} from '../../../../redux/hooks';
 import useSongSearch from '../../../Hooks/useSongSearch';
+import {songTitle} from '../../../Translations/SongTitle';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
 import SearchBox from '../../../UIElements/SearchBox';
 import SettingRow from '../../../UIElements/SettingRow';
 import Skeleton from '../../../UIElements/Skeleton';
-import useSongWords from '../../Songs/useSongWords';
 import usePlaceSuggestions from '../../Venues/usePlaceSuggestions';
 import {CATEGORY_ICONS} from '../ReportLooks';
 
@@ -51,7 +51,6 @@ interface RecordSearchViewProps {
 
 const RecordSearchView = ({category, onChoose}: RecordSearchViewProps) => {
   const {t} = useTranslation();
-  const songWords = useSongWords();
   const games = useAppSelector(selectGamesById);
   const [query, setQuery] = useState('');
   const kinds = TARGET_KINDS[category];
@@ -82,7 +81,7 @@ const RecordSearchView = ({category, onChoose}: RecordSearchViewProps) => {
               <SettingRow
                 key={song.id}
                 icon={CATEGORY_ICONS.song}
-                title={songWords.title(song)}
+                title={songTitle(song, t)}
                 line={games.get(song.gameId)?.name}
                 onPress={() => onChoose({song})}
               />

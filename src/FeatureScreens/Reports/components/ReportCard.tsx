@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Report} from '../../../../core/reports/Report';
 import {selectHasNews} from '../../../../features/reports/SeenReportsSlice';
 import {useAppSelector} from '../../../../redux/hooks';
-import useMoment from '../../../Hooks/useMoment';
+import useFormats from '../../../Hooks/useFormats';
 import ListCard from '../../../UIElements/ListCard';
 import Tag from '../../../UIElements/Tag';
 import {CATEGORY_ICONS} from '../ReportLooks';
@@ -21,7 +21,7 @@ const ReportCard = ({report, withAuthor}: ReportCardProps) => {
   const {category, imageKeys, replyCount} = report;
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const moment = useMoment();
+  const {moment} = useFormats();
   const news = useAppSelector(
     state => !withAuthor && selectHasNews(state, report),
   );

@@ -1,6 +1,8 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Game} from '../../../../core/games/Game';
 import type {Chart, Song} from '../../../../core/songs/Song';
+import useFormats from '../../../Hooks/useFormats';
 import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {difficultyColor} from '../../../styles/DifficultyColor';
@@ -8,7 +10,6 @@ import {RADIUS, SPACE} from '../../../styles/Theme';
 import Icon from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
 import Tappable from '../../../UIElements/Tappable';
-import useSongWords from '../useSongWords';
 
 interface ChartRowProps {
   chart: Chart;
@@ -19,7 +20,8 @@ interface ChartRowProps {
 
 /** A row of a flush Card. */
 const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
-  const {t, date, constant} = useSongWords();
+  const {t} = useTranslation();
+  const {day, constant} = useFormats();
   const theme = useTheme();
   const large = useLargeText();
   const trio = theme.trioOf(difficultyColor(chart.difficulty, game));
@@ -55,7 +57,7 @@ const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
           )}
           {!!addedAt && (
             <Label variant="meta" color={theme.text3}>
-              {date(addedAt)}
+              {day(addedAt)}
             </Label>
           )}
         </View>

@@ -1,7 +1,8 @@
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import useFormats from '../../../Hooks/useFormats';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Label from '../../../UIElements/Label';
-import useSongWords from '../useSongWords';
 
 interface DayDividerProps {
   day: string;
@@ -9,12 +10,13 @@ interface DayDividerProps {
 }
 
 const DayDivider = ({day, today}: DayDividerProps) => {
-  const {t, weekday} = useSongWords();
+  const {t} = useTranslation();
+  const {longDay} = useFormats();
   const styles = useStyles();
   return (
     <View style={styles.divider}>
       <Label variant="eyebrow" role="heading" muted>
-        {day === today ? t('songs.today') : weekday(day)}
+        {day === today ? t('songs.today') : longDay(day)}
       </Label>
       <View style={styles.rule} />
     </View>

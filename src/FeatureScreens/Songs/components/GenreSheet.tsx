@@ -1,9 +1,10 @@
 import unionBy from 'lodash/unionBy';
 import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {selectGenres} from '../../../../features/songs/SongSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import useFormats from '../../../Hooks/useFormats';
 import OptionSheet from '../../../UIElements/OptionSheet';
-import useSongWords from '../useSongWords';
 
 interface GenreSheetProps {
   chosen: string[];
@@ -12,7 +13,8 @@ interface GenreSheetProps {
 }
 
 const GenreSheet = (props: GenreSheetProps) => {
-  const {t, number} = useSongWords();
+  const {t} = useTranslation();
+  const {number} = useFormats();
   const genres = useAppSelector(selectGenres);
   // These lead, or they would be lost among thousands, or gone with their game.
   const [chosenBefore] = useState(props.chosen);

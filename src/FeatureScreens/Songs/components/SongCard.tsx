@@ -1,15 +1,17 @@
 import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Song} from '../../../../core/songs/Song';
 import type {ChartTest} from '../../../../core/songs/SongFilter';
 import {selectGamesById} from '../../../../features/catalogue/CatalogueSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import useFormats from '../../../Hooks/useFormats';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
+import {songTitle} from '../../../Translations/SongTitle';
 import Card from '../../../UIElements/Card';
 import IconTile from '../../../UIElements/IconTile';
 import Label from '../../../UIElements/Label';
-import useSongWords from '../useSongWords';
 import LevelChips from './LevelChips';
 
 interface SongCardProps {
@@ -21,15 +23,14 @@ interface SongCardProps {
 }
 
 const SongCard = ({song, keepsChart, isNew, onPress}: SongCardProps) => {
-  const words = useSongWords();
+  const {t} = useTranslation();
+  const {day} = useFormats();
   const theme = useTheme();
   const game = useAppSelector(selectGamesById).get(song.gameId);
   const trio = game ? theme.trioOf(game.color) : theme.neutral;
   const charts = keepsChart ? song.charts.filter(keepsChart) : song.charts;
-  const title = words.title(song);
-  const age = isNew
-    ? words.t('songs.new')
-    : song.addedAt && words.date(song.addedAt);
+  const title = songTitle(song, t);
+  const age = isNew ? t('songs.new') : song.addedAt && day(song.addedAt);
   const spoken = [
     title,
     song.artist,

@@ -1,5 +1,6 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isFormulaId} from '../../../../core/rating/Formulas';
 import {inGameOrder} from '../../../../core/songs/Difficulty';
@@ -10,8 +11,10 @@ import {selectGamesById} from '../../../../features/catalogue/CatalogueSelectors
 import {selectIsMaintainer} from '../../../../features/session/SessionSlice';
 import {gamesChosen} from '../../../../features/venues/VenueFilterSlice';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
+import useFormats from '../../../Hooks/useFormats';
 import useToday from '../../../Hooks/useToday';
 import {SPACE} from '../../../styles/Theme';
+import {songTitle} from '../../../Translations/SongTitle';
 import ActionBar from '../../../UIElements/ActionBar';
 import Button from '../../../UIElements/Button';
 import Card from '../../../UIElements/Card';
@@ -21,7 +24,6 @@ import Section from '../../../UIElements/Section';
 import StatPair from '../../../UIElements/StatPair';
 import Tag from '../../../UIElements/Tag';
 import TagRow from '../../../UIElements/TagRow';
-import useSongWords from '../useSongWords';
 import ChartRow from './ChartRow';
 import SongCard from './SongCard';
 
@@ -30,7 +32,8 @@ interface SongViewProps {
 }
 
 const SongView = ({song}: SongViewProps) => {
-  const {t, ...words} = useSongWords();
+  const {t} = useTranslation();
+  const {day, number} = useFormats();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const game = useAppSelector(selectGamesById).get(song.gameId);
@@ -46,7 +49,7 @@ const SongView = ({song}: SongViewProps) => {
 
   const tempo = (max: number): string =>
     bpmMin === null || bpmMin === max
-      ? words.number(max)
+      ? number(max)
       : t('songs.bpmRange', {min: bpmMin, max});
 
   const handleRate = (chart: Chart): void =>
@@ -68,7 +71,7 @@ const SongView = ({song}: SongViewProps) => {
       color={game?.color}
       icon="music-note"
       category={game?.name ?? t('songs.song')}
-      title={words.title(song)}
+      title={songTitle(song, t)}
       byline={song.artist}
       actions={
         maintainer && (
@@ -105,7 +108,7 @@ const SongView = ({song}: SongViewProps) => {
           }}
           right={{
             label: t('songs.added'),
-            value: addedAt ? words.date(addedAt) : t('songs.unknown'),
+            value: addedAt ? day(addedAt) : t('songs.unknown'),
           }}
         />
       </View>

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {
   decimalsOf,
   totalsOf,
@@ -18,7 +19,8 @@ interface CreditTotalsProps {
 }
 
 const CreditTotals = ({runs, unit}: CreditTotalsProps) => {
-  const {t, amount} = useToolWords();
+  const {t} = useTranslation();
+  const {amount} = useToolWords();
   const [first = {unit, thousandths: 0}, ...others] = totalsOf(runs);
   // Counting up to a whole sum passes through whole sums only.
   const step = 10 ** (3 - decimalsOf(first));

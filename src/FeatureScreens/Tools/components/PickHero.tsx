@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Song} from '../../../../core/songs/Song';
 import type {ChartTest} from '../../../../core/songs/SongFilter';
@@ -5,13 +6,13 @@ import {selectGamesById} from '../../../../features/catalogue/CatalogueSelectors
 import {useAppSelector} from '../../../../redux/hooks';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
+import {songTitle} from '../../../Translations/SongTitle';
 import HeroCard from '../../../UIElements/HeroCard';
 import Label from '../../../UIElements/Label';
 import Tag from '../../../UIElements/Tag';
 import TagRow from '../../../UIElements/TagRow';
 import Tappable from '../../../UIElements/Tappable';
 import LevelChips from '../../Songs/components/LevelChips';
-import useSongWords from '../../Songs/useSongWords';
 
 interface PickHeroProps {
   song: Song;
@@ -21,7 +22,7 @@ interface PickHeroProps {
 
 /** A song drawn alone, large enough to read while scrolling the cabinet's list. */
 const PickHero = ({song, keepsChart, onPress}: PickHeroProps) => {
-  const {t, title} = useSongWords();
+  const {t} = useTranslation();
   const {accent, trioOf} = useTheme();
   const game = useAppSelector(selectGamesById).get(song.gameId);
 
@@ -33,7 +34,7 @@ const PickHero = ({song, keepsChart, onPress}: PickHeroProps) => {
           color={accent.text}
           centered
           numberOfLines={4}>
-          {title(song)}
+          {songTitle(song, t)}
         </Label>
         {!!song.artist && (
           <Label muted centered numberOfLines={2}>

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   FORMULAS,
@@ -21,7 +22,8 @@ interface PlayFieldsProps {
 
 /** The constant, score and lamp, as far as the formula has them. */
 const PlayFields = ({entry, reading, onChange}: PlayFieldsProps) => {
-  const {t, play, lamp: lampName} = useToolWords();
+  const {t} = useTranslation();
+  const {play, lamp: lampName} = useToolWords();
   const say = useSay();
   const formula = FORMULAS[entry.formula];
   const {constant, hiddenConstants, score, scoreName, lamps} = formula;

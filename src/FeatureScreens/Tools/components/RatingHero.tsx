@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Result} from '../../../../core/rating/Rating';
 import type {Formula} from '../../../../core/rating/Shapes';
@@ -16,7 +17,8 @@ interface RatingHeroProps {
 }
 
 const RatingHero = ({formula, result, chartName}: RatingHeroProps) => {
-  const {t, play, rating} = useToolWords();
+  const {t} = useTranslation();
+  const {play, rating} = useToolWords();
   const theme = useTheme();
 
   return (

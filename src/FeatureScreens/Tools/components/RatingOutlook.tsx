@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {outlookOf} from '../../../../core/rating/Outlook';
 import {FORMULAS, lampFor, type Result} from '../../../../core/rating/Rating';
@@ -38,7 +39,8 @@ const RatingOutlook = ({
   result,
   onTargetChange,
 }: RatingOutlookProps) => {
-  const {t, play, rating, lamp} = useToolWords();
+  const {t} = useTranslation();
+  const {play, rating, lamp} = useToolWords();
   const say = useSay();
   const {accent} = useTheme();
   const styles = useStyles();

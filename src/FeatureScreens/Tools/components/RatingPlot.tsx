@@ -1,4 +1,5 @@
 import {useId, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import type {Outlook} from '../../../../core/rating/Outlook';
@@ -23,7 +24,8 @@ interface RatingPlotProps {
 
 /** Rating against score, with the play as a dot and the target as a dashed line. */
 const RatingPlot = ({formula, outlook, result, target}: RatingPlotProps) => {
-  const {t, play, rating} = useToolWords();
+  const {t} = useTranslation();
+  const {play, rating} = useToolWords();
   const {accent, success, card, softBorder} = useTheme();
   const gradientId = useId();
   const [width, setWidth] = useState(0);

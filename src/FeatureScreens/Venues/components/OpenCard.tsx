@@ -11,11 +11,12 @@ import {
 import type {Venue} from '../../../../core/venues/Venue';
 import {selectOrigin} from '../../../../features/venues/OriginSlice';
 import {useAppSelector} from '../../../../redux/hooks';
+import useFormats from '../../../Hooks/useFormats';
+import useHoursWords from '../../../Hooks/useHoursWords';
 import Card from '../../../UIElements/Card';
 import Icon, {type IconName} from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
 import Tag from '../../../UIElements/Tag';
-import useVenueWords from '../useVenueWords';
 
 interface OpenCardProps {
   venue: Venue;
@@ -25,7 +26,8 @@ interface OpenCardProps {
 /** Whether it is worth going now: the open badge, the time there and the distance. */
 const OpenCard = ({venue, now}: OpenCardProps) => {
   const {t} = useTranslation();
-  const words = useVenueWords();
+  const formats = useFormats();
+  const words = useHoursWords();
   const origin = useAppSelector(selectOrigin);
   const {hours} = venue;
   const here = words.open(openState(hours, deviceClock(now)));
@@ -56,7 +58,7 @@ const OpenCard = ({venue, now}: OpenCardProps) => {
         renderFact(
           'earth',
           t('venues.hours.there', {
-            day: words.weekday(clock.weekday),
+            day: formats.weekday(clock.weekday),
             time: clock.time,
           }),
           compact([there.now, there.next]).join(' · '),
@@ -66,7 +68,7 @@ const OpenCard = ({venue, now}: OpenCardProps) => {
         renderFact(
           'navigation-variant-outline',
           t(`venues.detail.${origin.label ? 'fromPlace' : 'fromYou'}`, {
-            km: words.km(distanceKm(origin, venue)),
+            km: formats.km(distanceKm(origin, venue)),
             place: origin.label,
           }),
         )}

@@ -7,13 +7,14 @@ import {deviceClock, openState} from '../../../../core/venues/OpeningHours';
 import type {Venue} from '../../../../core/venues/Venue';
 import {selectGames} from '../../../../features/catalogue/CatalogueSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import useFormats from '../../../Hooks/useFormats';
+import useHoursWords from '../../../Hooks/useHoursWords';
 import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {RADIUS, SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Label from '../../../UIElements/Label';
 import Tappable from '../../../UIElements/Tappable';
-import useVenueWords from '../useVenueWords';
 import GameRing from './GameRing';
 
 interface VenueRowProps {
@@ -39,7 +40,8 @@ const VenueRow = ({
   const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const words = useVenueWords();
+  const formats = useFormats();
+  const words = useHoursWords();
   const large = useLargeText();
   const totals = gameTotals(venue, useAppSelector(selectGames), gameIds);
   const count = sumBy(totals, 'count');
@@ -68,7 +70,7 @@ const VenueRow = ({
           {km !== null && (
             <View style={styles.distance}>
               <Label variant="rowFigure" testID="venue-km">
-                {words.km(km)}
+                {formats.km(km)}
               </Label>
               <Label variant="tag" color={theme.text3}>
                 {t('venues.km')}

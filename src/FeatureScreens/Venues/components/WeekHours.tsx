@@ -6,13 +6,14 @@ import {
   type Venue,
   type Weekday,
 } from '../../../../core/venues/Venue';
+import useFormats from '../../../Hooks/useFormats';
+import useHoursWords from '../../../Hooks/useHoursWords';
 import useTheme from '../../../Hooks/useTheme';
 import {SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
 import Section from '../../../UIElements/Section';
-import useVenueWords from '../useVenueWords';
 
 interface WeekHoursProps {
   venue: Venue;
@@ -23,7 +24,8 @@ const WeekHours = ({venue: {hours, hoursNote}, now}: WeekHoursProps) => {
   const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const words = useVenueWords();
+  const formats = useFormats();
+  const words = useHoursWords();
   const known = hasHours(hours);
 
   const renderDay = (day: Weekday) => {
@@ -35,7 +37,7 @@ const WeekHours = ({venue: {hours, hoursNote}, now}: WeekHoursProps) => {
           variant="chip"
           color={today ? theme.accent.text : theme.text2}
           style={styles.name}>
-          {words.weekday(day)}
+          {formats.weekday(day)}
           {today && ` · ${t('venues.hours.today')}`}
         </Label>
         <Label variant="chip" muted={!periods} style={styles.periods}>

@@ -1,15 +1,9 @@
-import memoize from 'lodash/memoize';
 import {useTranslation} from 'react-i18next';
-import {dayRuns} from '../../../core/venues/HoursText';
-import {hasHours, type OpenState} from '../../../core/venues/OpeningHours';
-import {
-  DAY_MINUTES,
-  WEEKDAYS,
-  type Hours,
-  type Period,
-  type Weekday,
-} from '../../../core/venues/Venue';
-import type {ToneName} from '../../styles/Theme';
+import {dayRuns} from '../../core/venues/HoursText';
+import {hasHours, type OpenState} from '../../core/venues/OpeningHours';
+import {DAY_MINUTES, type Hours, type Period} from '../../core/venues/Venue';
+import type {ToneName} from '../styles/Theme';
+import useFormats from './useFormats';
 
 const MIDNIGHT = '00:00';
 const CLOSING_SOON_MINUTES = 60;
@@ -22,43 +16,17 @@ export interface OpenWords {
   next?: string;
 }
 
-interface VenueWords {
-  /** With one decimal place, and without the unit. */
-  km(distance: number): string;
-  weekday(day: Weekday): string;
-  date(instant: string): string;
+interface HoursWords {
   period(period: Period): string;
   /** A line for each run of days; none for unknown hours. */
   week(hours: Hours): string[];
   open(state: OpenState): OpenWords;
 }
 
-// Making a formatter is slow on a phone.
-const formatsFor = memoize((language: string) => {
-  const dayNames = (weekday: 'long' | 'short'): string[] => {
-    const format = new Intl.DateTimeFormat(language, {weekday});
-    // 2023 began on a Sunday.
-    return WEEKDAYS.map(day => format.format(new Date(2023, 0, 1 + day, 12)));
-  };
-  return {
-    days: dayNames('long'),
-    shortDays: dayNames('short'),
-    date: new Intl.DateTimeFormat(language, {
-      year: 'numeric',
-      month: 'short',
-      day: 'numeric',
-    }),
-    km: new Intl.NumberFormat(language, {
-      minimumFractionDigits: 1,
-      maximumFractionDigits: 1,
-    }),
-  };
-});
-
-/** Distances, days and open states in the app's language. */
-const useVenueWords = (): VenueWords => {
-  const {t, i18n} = useTranslation();
-  const formats = formatsFor(i18n.language);
+/** Opening hours and open states in the app's language. */
+const useHoursWords = (): HoursWords => {
+  const {t} = useTranslation();
+  const {shortWeekday} = useFormats();
 
   const period = ({open, close}: Period): string => {
     if (close !== MIDNIGHT) {
@@ -78,8 +46,8 @@ const useVenueWords = (): VenueWords => {
             periods?.map(period).join(' · ') || t('venues.hours.dayOff'),
         ).map(({first, last, times}) =>
           t(`venues.hours.${first === last ? 'onDay' : 'onDays'}`, {
-            day: formats.shortDays[first],
-            last: formats.shortDays[last],
+            day: shortWeekday(first),
+            last: shortWeekday(last),
             times,
           }),
         )
@@ -100,19 +68,12 @@ const useVenueWords = (): VenueWords => {
       tone: kind === 'open' ? openTone : 'danger',
       next: t(`venues.hours.${verb}${soon ? 'At' : 'On'}`, {
         time: tonight ? '24:00' : until.time,
-        day: formats.shortDays[until.weekday],
+        day: shortWeekday(until.weekday),
       }),
     };
   };
 
-  return {
-    km: distance => formats.km.format(distance),
-    weekday: day => formats.days[day],
-    date: instant => formats.date.format(new Date(instant)),
-    period,
-    week,
-    open,
-  };
+  return {period, week, open};
 };
 
-export default useVenueWords;
+export default useHoursWords;
