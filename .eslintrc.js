@@ -1,3 +1,6 @@
+const {readdirSync} = require('node:fs');
+
+const SCREENS = 'src/FeatureScreens';
 const PHONE = ['App.tsx', 'src', 'features', 'redux', 'services', 'core'];
 const zone = (target, from) => ({target, from});
 
@@ -19,6 +22,12 @@ module.exports = {
           zone(['services'], ['src', 'features', 'redux']),
           zone(['features', 'redux'], ['src']),
           zone(['App.tsx', 'src', 'features', 'redux'], ['services/adapters']),
+          zone(['src/UIElements', 'src/Hooks'], [SCREENS]),
+          ...readdirSync(`${__dirname}/${SCREENS}`).map(area => ({
+            ...zone(`${SCREENS}/${area}`, SCREENS),
+            except: [area],
+            message: 'Move it to src/UIElements or src/Hooks.',
+          })),
         ],
       },
     ],

@@ -37,6 +37,12 @@ export type StackRoutes = {
   Import: undefined;
 };
 
+export const EDITORS = {
+  games: 'GameEditor',
+  venues: 'VenueEditor',
+  songs: 'SongEditor',
+} as const;
+
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
 

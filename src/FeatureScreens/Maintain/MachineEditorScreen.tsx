@@ -12,8 +12,8 @@ import {
 import {selectOnlyGame} from '../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../Navigators/Routes';
+import ChipField from '../../UIElements/ChipField';
 import RecordEditor from './editor/RecordEditor';
-import ChipField from './fields/ChipField';
 import CountField from './fields/CountField';
 import EditorField from './fields/EditorField';
 import FieldGroup from './fields/FieldGroup';

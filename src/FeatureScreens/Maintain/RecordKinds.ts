@@ -7,9 +7,3 @@ export const KIND_ICONS: Record<FeedKind | 'regions', IconName> = {
   songs: 'music-note',
   regions: 'earth',
 };
-
-export const EDITORS = {
-  games: 'GameEditor',
-  venues: 'VenueEditor',
-  songs: 'SongEditor',
-} as const;

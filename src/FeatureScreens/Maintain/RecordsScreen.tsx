@@ -1,19 +1,19 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ScreenProps} from '../../Navigators/Routes';
+import {EDITORS, type ScreenProps} from '../../Navigators/Routes';
 import {SPACE} from '../../styles/Theme';
 import EmptyState from '../../UIElements/EmptyState';
+import FeedWaitView from '../../UIElements/FeedWaitView';
 import Page from '../../UIElements/Page';
 import PushedHeader from '../../UIElements/PushedHeader';
 import RoundButton from '../../UIElements/RoundButton';
 import SearchBox from '../../UIElements/SearchBox';
-import FeedWaitView from './components/FeedWaitView';
 import GameRecords from './lists/GameRecords';
 import RegionRecords from './lists/RegionRecords';
 import SongRecords from './lists/SongRecords';
 import VenueRecords from './lists/VenueRecords';
-import {EDITORS, KIND_ICONS} from './RecordKinds';
+import {KIND_ICONS} from './RecordKinds';
 
 const LISTS = {
   games: GameRecords,

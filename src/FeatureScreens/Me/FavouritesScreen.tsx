@@ -27,9 +27,9 @@ import OfflineBanner from '../../UIElements/OfflineBanner';
 import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
 import PushedHeader from '../../UIElements/PushedHeader';
+import SignInNeededView from '../../UIElements/SignInNeededView';
 import Skeleton from '../../UIElements/Skeleton';
-import SignInNeededView from '../SignIn/components/SignInNeededView';
-import VenueRow from '../Venues/components/VenueRow';
+import VenueRow from '../../UIElements/venues/VenueRow';
 
 const FavouritesScreen = ({navigation}: ScreenProps<'Favourites'>) => {
   const {t} = useTranslation();

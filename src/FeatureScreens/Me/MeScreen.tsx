@@ -6,9 +6,9 @@ import {
 import {useAppSelector} from '../../../redux/hooks';
 import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
+import DraftList from '../../UIElements/reports/DraftList';
 import Skeleton from '../../UIElements/Skeleton';
 import TabHeader from '../../UIElements/TabHeader';
-import DraftList from '../Reports/components/DraftList';
 import AccountSection from './components/AccountSection';
 import ActivityLinks from './components/ActivityLinks';
 import AppSection from './components/AppSection';

@@ -6,6 +6,7 @@ import {selectDrafts} from '../../../features/reports/DraftsSlice';
 import {selectSignedIn} from '../../../features/session/SessionSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import usePullToRefresh from '../../Hooks/usePullToRefresh';
+import useSentReports from '../../Hooks/useSentReports';
 import type {ScreenProps} from '../../Navigators/Routes';
 import {SPACE} from '../../styles/Theme';
 import type {Action} from '../../UIElements/Button';
@@ -16,13 +17,12 @@ import Label from '../../UIElements/Label';
 import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
 import PushedHeader from '../../UIElements/PushedHeader';
+import DraftList from '../../UIElements/reports/DraftList';
+import ReportCard from '../../UIElements/reports/ReportCard';
 import RoundButton from '../../UIElements/RoundButton';
+import SignInNeededView from '../../UIElements/SignInNeededView';
 import Skeleton from '../../UIElements/Skeleton';
-import SignInNeededView from '../SignIn/components/SignInNeededView';
-import DraftList from './components/DraftList';
-import ReportCard from './components/ReportCard';
 import StaleNotice from './components/StaleNotice';
-import useSentReports from './useSentReports';
 
 const MyReportsScreen = ({navigation}: ScreenProps<'MyReports'>) => {
   const {t} = useTranslation();

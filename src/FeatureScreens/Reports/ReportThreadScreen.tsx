@@ -13,8 +13,8 @@ import FailureView from '../../UIElements/FailureView';
 import Page from '../../UIElements/Page';
 import PageScroll from '../../UIElements/PageScroll';
 import PushedHeader from '../../UIElements/PushedHeader';
+import SignInNeededView from '../../UIElements/SignInNeededView';
 import Skeleton from '../../UIElements/Skeleton';
-import SignInNeededView from '../SignIn/components/SignInNeededView';
 import DeleteReportButton from './components/DeleteReportButton';
 import ThreadView from './components/ThreadView';
 

@@ -12,8 +12,8 @@ import useToday from '../../Hooks/useToday';
 import {SPACE} from '../../styles/Theme';
 import Page from '../../UIElements/Page';
 import SearchBox from '../../UIElements/SearchBox';
-import NoSongsView from './components/NoSongsView';
-import SongFilterBar from './components/SongFilterBar';
+import NoSongsView from '../../UIElements/songs/NoSongsView';
+import SongFilterBar from '../../UIElements/songs/SongFilterBar';
 import SongList from './components/SongList';
 import SongsHeader from './components/SongsHeader';
 

@@ -17,7 +17,7 @@ import DetailPage from '../../UIElements/DetailPage';
 import Label from '../../UIElements/Label';
 import OfflineBanner from '../../UIElements/OfflineBanner';
 import RoundButton from '../../UIElements/RoundButton';
-import FavouriteButton from '../Me/components/FavouriteButton';
+import FavouriteButton from './components/FavouriteButton';
 import MachineList from './components/MachineList';
 import MissingVenueView from './components/MissingVenueView';
 import OpenCard from './components/OpenCard';

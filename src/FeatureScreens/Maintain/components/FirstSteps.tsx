@@ -4,12 +4,12 @@ import {StyleSheet} from 'react-native';
 import {FEED_KINDS} from '../../../../core/catalogue/Feed';
 import {importSuggested} from '../../../../features/maintain/ImportSlice';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
+import {EDITORS} from '../../../Navigators/Routes';
 import {SPACE} from '../../../styles/Theme';
 import Button from '../../../UIElements/Button';
 import HeroCard from '../../../UIElements/HeroCard';
 import Label from '../../../UIElements/Label';
 import StepTrack from '../../../UIElements/StepTrack';
-import {EDITORS} from '../RecordKinds';
 
 /** Leads through an empty catalogue: games first, since the rest refers to them. */
 const FirstSteps = () => {

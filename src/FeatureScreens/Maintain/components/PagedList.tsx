@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import type {Page} from '../../../../core/api/Envelope';
+import CardList, {type CardListProps} from '../../../UIElements/CardList';
 import FailureView from '../../../UIElements/FailureView';
 import Skeleton from '../../../UIElements/Skeleton';
-import CardList, {type CardListProps} from './CardList';
 
 interface PagedListProps<Item> extends Pick<
   CardListProps<Item>,

@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import type {Report} from '../../../../core/reports/Report';
 import {RADIUS} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
-import ReportCard from '../../Reports/components/ReportCard';
-import StatusButtons from './StatusButtons';
+import ReportCard from '../../../UIElements/reports/ReportCard';
+import StatusButtons from '../../../UIElements/reports/StatusButtons';
 
 interface QueuedReportCardProps {
   report: Report;

@@ -4,12 +4,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Editable} from '../../../../features/maintain/forms/RecordForm';
 import {useAppSelector} from '../../../../redux/hooks';
+import useFreshFeed from '../../../Hooks/useFreshFeed';
 import EmptyState from '../../../UIElements/EmptyState';
+import FeedWaitView from '../../../UIElements/FeedWaitView';
 import Page from '../../../UIElements/Page';
 import PageScroll from '../../../UIElements/PageScroll';
 import PushedHeader from '../../../UIElements/PushedHeader';
-import FeedWaitView from '../components/FeedWaitView';
-import useFreshFeed from '../useFreshFeed';
 import EditorView, {type EditorViewProps} from './EditorView';
 
 /** The frame of every editor. It waits for the record, and then never closes the form. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {syncOpenFeeds} from '../../../../features/catalogue/CatalogueThunks';
 import {useAppDispatch} from '../../../../redux/hooks';
-import CardList, {type CardListProps} from '../components/CardList';
+import CardList, {type CardListProps} from '../../../UIElements/CardList';
 
 export interface SearchedProps {
   query: string;

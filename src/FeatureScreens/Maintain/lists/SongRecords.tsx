@@ -5,7 +5,7 @@ import {selectLatestSongs} from '../../../../features/maintain/MaintainSelectors
 import {useAppSelector} from '../../../../redux/hooks';
 import useSongSearch from '../../../Hooks/useSongSearch';
 import Skeleton from '../../../UIElements/Skeleton';
-import SongCard from '../../Songs/components/SongCard';
+import SongCard from '../../../UIElements/songs/SongCard';
 import RecordList, {type SearchedProps} from './RecordList';
 
 const SongRecords = ({query, whenEmpty}: SearchedProps) => {

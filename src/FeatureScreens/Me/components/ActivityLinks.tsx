@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {selectFavouriteIds} from '../../../../features/favourites/FavouritesSlice';
 import {selectHasNews} from '../../../../features/reports/SeenReportsSlice';
 import {useAppSelector} from '../../../../redux/hooks';
+import useSentReports from '../../../Hooks/useSentReports';
 import Card from '../../../UIElements/Card';
 import SettingRow from '../../../UIElements/SettingRow';
 import Tag from '../../../UIElements/Tag';
-import useSentReports from '../../Reports/useSentReports';
 
 const FRESH_SECONDS = 30;
 

@@ -6,7 +6,7 @@ import {
 } from '../../../../core/reports/Report';
 import ChoiceGrid from '../../../UIElements/ChoiceGrid';
 import FieldFrame from '../../../UIElements/FieldFrame';
-import {CATEGORY_ICONS} from '../ReportLooks';
+import {CATEGORY_ICONS} from '../../../UIElements/reports/ReportLooks';
 import type {ReportForm} from '../useReportForm';
 
 interface CategoryFieldProps {

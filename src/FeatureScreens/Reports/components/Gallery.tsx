@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import Thumbnail from '../../../UIElements/reports/Thumbnail';
 import Tappable from '../../../UIElements/Tappable';
 import ImageViewer from './ImageViewer';
 import PictureRow from './PictureRow';
-import Thumbnail from './Thumbnail';
 
 interface GalleryProps {
   imageKeys: string[];

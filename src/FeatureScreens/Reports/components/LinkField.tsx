@@ -12,9 +12,9 @@ import {themedStyles} from '../../../styles/ThemedStyles';
 import FieldFrame from '../../../UIElements/FieldFrame';
 import Icon from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
+import {CATEGORY_ICONS} from '../../../UIElements/reports/ReportLooks';
 import RoundButton from '../../../UIElements/RoundButton';
 import Tappable from '../../../UIElements/Tappable';
-import {CATEGORY_ICONS} from '../ReportLooks';
 import type {ReportForm} from '../useReportForm';
 import LinkSheet from './LinkSheet';
 

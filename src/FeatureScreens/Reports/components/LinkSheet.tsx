@@ -12,9 +12,9 @@ import useTheme from '../../../Hooks/useTheme';
 import Button from '../../../UIElements/Button';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
+import {CATEGORY_ICONS} from '../../../UIElements/reports/ReportLooks';
 import SettingRow from '../../../UIElements/SettingRow';
 import Sheet from '../../../UIElements/Sheet';
-import {CATEGORY_ICONS} from '../ReportLooks';
 import RecordSearchView from './RecordSearchView';
 
 interface LinkSheetProps {

@@ -4,8 +4,8 @@ import type {Report} from '../../../../core/reports/Report';
 import {selectLinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {useAppSelector} from '../../../../redux/hooks';
 import Card from '../../../UIElements/Card';
+import {CATEGORY_ICONS} from '../../../UIElements/reports/ReportLooks';
 import SettingRow from '../../../UIElements/SettingRow';
-import {CATEGORY_ICONS} from '../ReportLooks';
 
 interface LinkedRecordCardProps {
   report: Report;

@@ -13,15 +13,15 @@ import {
 import type {LinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {selectOrigin} from '../../../../features/venues/OriginSlice';
 import {useAppSelector} from '../../../../redux/hooks';
+import usePlaceSuggestions from '../../../Hooks/usePlaceSuggestions';
 import useSongSearch from '../../../Hooks/useSongSearch';
 import {songTitle} from '../../../Translations/SongTitle';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
+import {CATEGORY_ICONS} from '../../../UIElements/reports/ReportLooks';
 import SearchBox from '../../../UIElements/SearchBox';
 import SettingRow from '../../../UIElements/SettingRow';
 import Skeleton from '../../../UIElements/Skeleton';
-import usePlaceSuggestions from '../../Venues/usePlaceSuggestions';
-import {CATEGORY_ICONS} from '../ReportLooks';
 
 const MAX_SONGS = 15;
 

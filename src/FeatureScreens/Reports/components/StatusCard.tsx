@@ -4,8 +4,8 @@ import type {ReportStatus} from '../../../../core/reports/Report';
 import useTheme from '../../../Hooks/useTheme';
 import Card from '../../../UIElements/Card';
 import Label from '../../../UIElements/Label';
+import {STATUS_LOOKS} from '../../../UIElements/reports/ReportLooks';
 import StepTrack from '../../../UIElements/StepTrack';
-import {STATUS_LOOKS} from '../ReportLooks';
 
 interface StatusCardProps {
   status: ReportStatus;

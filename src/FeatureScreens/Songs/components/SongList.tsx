@@ -20,8 +20,8 @@ import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import usePullToRefresh from '../../../Hooks/usePullToRefresh';
 import {SPACE} from '../../../styles/Theme';
 import Entering from '../../../UIElements/Entering';
+import SongCard from '../../../UIElements/songs/SongCard';
 import DayDivider from './DayDivider';
-import SongCard from './SongCard';
 import SongSyncNotice from './SongSyncNotice';
 
 /** A song, or the day that those below it were added. */

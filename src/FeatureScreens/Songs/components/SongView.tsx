@@ -21,11 +21,11 @@ import Card from '../../../UIElements/Card';
 import DetailPage from '../../../UIElements/DetailPage';
 import RoundButton from '../../../UIElements/RoundButton';
 import Section from '../../../UIElements/Section';
+import SongCard from '../../../UIElements/songs/SongCard';
 import StatPair from '../../../UIElements/StatPair';
 import Tag from '../../../UIElements/Tag';
 import TagRow from '../../../UIElements/TagRow';
 import ChartRow from './ChartRow';
-import SongCard from './SongCard';
 
 interface SongViewProps {
   song: Song;

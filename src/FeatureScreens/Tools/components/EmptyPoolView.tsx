@@ -3,7 +3,7 @@ import {songFilterCleared} from '../../../../features/songs/SongFilterSlice';
 import {selectHasSongs} from '../../../../features/songs/SongSelectors';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import EmptyState from '../../../UIElements/EmptyState';
-import NoSongsView from '../../Songs/components/NoSongsView';
+import NoSongsView from '../../../UIElements/songs/NoSongsView';
 
 const EmptyPoolView = () => {
   const {t} = useTranslation();

@@ -9,10 +9,10 @@ import {SPACE} from '../../../styles/Theme';
 import {songTitle} from '../../../Translations/SongTitle';
 import HeroCard from '../../../UIElements/HeroCard';
 import Label from '../../../UIElements/Label';
+import LevelChips from '../../../UIElements/songs/LevelChips';
 import Tag from '../../../UIElements/Tag';
 import TagRow from '../../../UIElements/TagRow';
 import Tappable from '../../../UIElements/Tappable';
-import LevelChips from '../../Songs/components/LevelChips';
 
 interface PickHeroProps {
   song: Song;

@@ -13,8 +13,8 @@ import FailureView from '../../../UIElements/FailureView';
 import Label from '../../../UIElements/Label';
 import RoundButton from '../../../UIElements/RoundButton';
 import Skeleton from '../../../UIElements/Skeleton';
+import VenueRow from '../../../UIElements/venues/VenueRow';
 import type {VenueFilter} from '../useVenueFilter';
-import VenueRow from './VenueRow';
 
 interface NearestListProps {
   nearest: NearVenue[];

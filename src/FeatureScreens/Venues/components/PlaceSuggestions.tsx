@@ -1,13 +1,13 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Place} from '../../../../core/venues/Venue';
+import usePlaceSuggestions from '../../../Hooks/usePlaceSuggestions';
 import Card from '../../../UIElements/Card';
 import FailureView from '../../../UIElements/FailureView';
 import Label from '../../../UIElements/Label';
 import PageScroll from '../../../UIElements/PageScroll';
 import SettingRow from '../../../UIElements/SettingRow';
 import Skeleton from '../../../UIElements/Skeleton';
-import usePlaceSuggestions from '../usePlaceSuggestions';
 
 interface PlaceSuggestionsProps {
   query: string;

@@ -4,7 +4,7 @@ import {byName} from '../../../../core/venues/Nearest';
 import type {Venue} from '../../../../core/venues/Venue';
 import useNow from '../../../Hooks/useNow';
 import Sheet from '../../../UIElements/Sheet';
-import VenueRow from './VenueRow';
+import VenueRow from '../../../UIElements/venues/VenueRow';
 
 interface SharedSpotSheetProps {
   venues: readonly Venue[];

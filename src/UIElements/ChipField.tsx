@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import FieldFrame from '../../../UIElements/FieldFrame';
-import FilterChip from '../../../UIElements/FilterChip';
+import FieldFrame from './FieldFrame';
+import FilterChip from './FilterChip';
 
 interface ChipFieldProps<Value> {
   label: string;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {ReportStatus} from '../../../../core/reports/Report';
-import Tag from '../../../UIElements/Tag';
-import {STATUS_LOOKS} from '../ReportLooks';
+import type {ReportStatus} from '../../../core/reports/Report';
+import Tag from '../Tag';
+import {STATUS_LOOKS} from './ReportLooks';
 
 interface StatusTagProps {
   status: ReportStatus;

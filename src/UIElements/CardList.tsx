@@ -8,10 +8,10 @@ import {
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import usePullToRefresh from '../../../Hooks/usePullToRefresh';
-import {SPACE} from '../../../styles/Theme';
-import Entering from '../../../UIElements/Entering';
-import OfflineBanner from '../../../UIElements/OfflineBanner';
+import usePullToRefresh from '../Hooks/usePullToRefresh';
+import {SPACE} from '../styles/Theme';
+import Entering from './Entering';
+import OfflineBanner from './OfflineBanner';
 
 // A row that a save moves to the top must not take the list along.
 const UNANCHORED = {disabled: true};

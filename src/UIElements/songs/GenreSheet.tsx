@@ -1,10 +1,10 @@
 import unionBy from 'lodash/unionBy';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectGenres} from '../../../../features/songs/SongSelectors';
-import {useAppSelector} from '../../../../redux/hooks';
-import useFormats from '../../../Hooks/useFormats';
-import OptionSheet from '../../../UIElements/OptionSheet';
+import {selectGenres} from '../../../features/songs/SongSelectors';
+import {useAppSelector} from '../../../redux/hooks';
+import useFormats from '../../Hooks/useFormats';
+import OptionSheet from '../OptionSheet';
 
 interface GenreSheetProps {
   chosen: string[];

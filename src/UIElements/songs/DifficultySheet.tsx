@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {
   selectDifficulties,
   selectGamesInView,
-} from '../../../../features/songs/SongSelectors';
-import {useAppSelector} from '../../../../redux/hooks';
-import {difficultyColor} from '../../../styles/DifficultyColor';
-import OptionSheet from '../../../UIElements/OptionSheet';
+} from '../../../features/songs/SongSelectors';
+import {useAppSelector} from '../../../redux/hooks';
+import {difficultyColor} from '../../styles/DifficultyColor';
+import OptionSheet from '../OptionSheet';
 
 interface DifficultySheetProps {
   chosen: string[];

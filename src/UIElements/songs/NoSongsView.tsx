@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {refreshAll} from '../../../../features/device/DeviceThunks';
-import {songFilterCleared} from '../../../../features/songs/SongFilterSlice';
-import {selectHasSongs} from '../../../../features/songs/SongSelectors';
-import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
-import useFilteredSongs from '../../../Hooks/useFilteredSongs';
-import type {Action} from '../../../UIElements/Button';
-import EmptyState from '../../../UIElements/EmptyState';
-import FailureView from '../../../UIElements/FailureView';
-import Skeleton from '../../../UIElements/Skeleton';
+import {refreshAll} from '../../../features/device/DeviceThunks';
+import {songFilterCleared} from '../../../features/songs/SongFilterSlice';
+import {selectHasSongs} from '../../../features/songs/SongSelectors';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import useFilteredSongs from '../../Hooks/useFilteredSongs';
+import type {Action} from '../Button';
+import EmptyState from '../EmptyState';
+import FailureView from '../FailureView';
+import Skeleton from '../Skeleton';
 
 interface NoSongsViewProps {
   /** The search cannot answer yet. */

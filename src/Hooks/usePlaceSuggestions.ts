@@ -1,11 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo, useState} from 'react';
-import type {Place} from '../../../core/venues/Venue';
-import {selectVenues} from '../../../features/catalogue/CatalogueSelectors';
-import {selectOnline} from '../../../features/device/DeviceSlice';
-import {usePlacesQuery} from '../../../features/venues/PlacesApi';
-import {useAppSelector} from '../../../redux/hooks';
-import useSavedPlaceSearch from '../../Hooks/useSavedPlaceSearch';
+import type {Place} from '../../core/venues/Venue';
+import {selectVenues} from '../../features/catalogue/CatalogueSelectors';
+import {selectOnline} from '../../features/device/DeviceSlice';
+import {usePlacesQuery} from '../../features/venues/PlacesApi';
+import {useAppSelector} from '../../redux/hooks';
+import useSavedPlaceSearch from './useSavedPlaceSearch';
 
 const TYPING_PAUSE_MS = 120;
 const PATIENCE_MS = 1500;

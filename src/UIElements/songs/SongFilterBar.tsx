@@ -1,27 +1,27 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {levelLabel} from '../../../../core/songs/FilterChoices';
-import type {SongFilter} from '../../../../core/songs/SongFilter';
+import {levelLabel} from '../../../core/songs/FilterChoices';
+import type {SongFilter} from '../../../core/songs/SongFilter';
 import {
   songFilterChanged,
   songFilterCleared,
-} from '../../../../features/songs/SongFilterSlice';
+} from '../../../features/songs/SongFilterSlice';
 import {
   selectGamesWithSongs,
   selectHasGenres,
   selectLevelSteps,
   selectSongFilter,
   selectSongTest,
-} from '../../../../features/songs/SongSelectors';
-import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
-import useToday from '../../../Hooks/useToday';
-import {SPACE} from '../../../styles/Theme';
-import {themedStyles} from '../../../styles/ThemedStyles';
-import ChipStrip from '../../../UIElements/ChipStrip';
-import FilterChip from '../../../UIElements/FilterChip';
-import GameChips from '../../../UIElements/GameChips';
-import RoundButton from '../../../UIElements/RoundButton';
+} from '../../../features/songs/SongSelectors';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import useToday from '../../Hooks/useToday';
+import {SPACE} from '../../styles/Theme';
+import {themedStyles} from '../../styles/ThemedStyles';
+import ChipStrip from '../ChipStrip';
+import FilterChip from '../FilterChip';
+import GameChips from '../GameChips';
+import RoundButton from '../RoundButton';
 import DifficultySheet from './DifficultySheet';
 import GenreSheet from './GenreSheet';
 import LevelSheet from './LevelSheet';

@@ -1,19 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {levelLabel, type LevelStep} from '../../../../core/songs/FilterChoices';
+import {levelLabel, type LevelStep} from '../../../core/songs/FilterChoices';
 import {
   NO_FILTER,
   withLevelEnd,
   type LevelRange,
-} from '../../../../core/songs/SongFilter';
-import useTheme from '../../../Hooks/useTheme';
-import {RADIUS, SPACE} from '../../../styles/Theme';
-import {themedStyles} from '../../../styles/ThemedStyles';
-import Button from '../../../UIElements/Button';
-import Label from '../../../UIElements/Label';
-import Sheet from '../../../UIElements/Sheet';
-import Tappable from '../../../UIElements/Tappable';
+} from '../../../core/songs/SongFilter';
+import useTheme from '../../Hooks/useTheme';
+import {RADIUS, SPACE} from '../../styles/Theme';
+import {themedStyles} from '../../styles/ThemedStyles';
+import Button from '../Button';
+import Label from '../Label';
+import Sheet from '../Sheet';
+import Tappable from '../Tappable';
 
 const ENDS = ['min', 'max'] as const;
 

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Report} from '../../../../core/reports/Report';
-import {selectHasNews} from '../../../../features/reports/SeenReportsSlice';
-import {useAppSelector} from '../../../../redux/hooks';
-import useFormats from '../../../Hooks/useFormats';
-import ListCard from '../../../UIElements/ListCard';
-import Tag from '../../../UIElements/Tag';
-import {CATEGORY_ICONS} from '../ReportLooks';
+import type {Report} from '../../../core/reports/Report';
+import {selectHasNews} from '../../../features/reports/SeenReportsSlice';
+import {useAppSelector} from '../../../redux/hooks';
+import useFormats from '../../Hooks/useFormats';
+import ListCard from '../ListCard';
+import Tag from '../Tag';
+import {CATEGORY_ICONS} from './ReportLooks';
 import StatusTag from './StatusTag';
 import Thumbnail from './Thumbnail';
 

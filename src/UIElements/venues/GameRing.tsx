@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import type {GameTotal} from '../../../../core/venues/MachineTotal';
-import useTheme from '../../../Hooks/useTheme';
-import Label from '../../../UIElements/Label';
+import type {GameTotal} from '../../../core/venues/MachineTotal';
+import useTheme from '../../Hooks/useTheme';
+import Label from '../Label';
 
 const SIZE = 42;
 const STROKE = 4;

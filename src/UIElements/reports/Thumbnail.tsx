@@ -1,8 +1,8 @@
 import {Image, StyleSheet, View, type DimensionValue} from 'react-native';
-import {useThumbnailQuery} from '../../../../features/reports/PicturesApi';
-import {RADIUS} from '../../../styles/Theme';
-import {themedStyles} from '../../../styles/ThemedStyles';
-import Icon from '../../../UIElements/Icon';
+import {useThumbnailQuery} from '../../../features/reports/PicturesApi';
+import {RADIUS} from '../../styles/Theme';
+import {themedStyles} from '../../styles/ThemedStyles';
+import Icon from '../Icon';
 
 interface ThumbnailProps {
   imageKey: string;

@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
-import type {ReportThread} from '../../../core/reports/Report';
+import type {ReportThread} from '../../core/reports/Report';
 import {
   useMyReportsInfiniteQuery,
   usePrefetch,
-} from '../../../features/reports/ReportsApi';
-import {selectSentReports} from '../../../features/reports/SentReportsSlice';
-import {selectUserId} from '../../../features/session/SessionSlice';
-import {useAppSelector} from '../../../redux/hooks';
+} from '../../features/reports/ReportsApi';
+import {selectSentReports} from '../../features/reports/SentReportsSlice';
+import {selectUserId} from '../../features/session/SessionSlice';
+import {useAppSelector} from '../../redux/hooks';
 
 const READ_AHEAD = 20;
 

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {Report} from '../../../../core/reports/Report';
 import {selectLinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {useAppSelector} from '../../../../redux/hooks';
+import useFreshFeed from '../../../Hooks/useFreshFeed';
+import {EDITORS} from '../../../Navigators/Routes';
 import Button, {type Action} from '../../../UIElements/Button';
-import {EDITORS} from '../RecordKinds';
-import useFreshFeed from '../useFreshFeed';
 
 interface FixButtonProps {
   report: Report;

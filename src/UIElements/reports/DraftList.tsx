@@ -1,12 +1,12 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import truncate from 'lodash/truncate';
 import {useTranslation} from 'react-i18next';
-import {linkOf} from '../../../../features/reports/Draft';
-import {selectDrafts} from '../../../../features/reports/DraftsSlice';
-import {useAppSelector} from '../../../../redux/hooks';
-import Card from '../../../UIElements/Card';
-import Section from '../../../UIElements/Section';
-import SettingRow from '../../../UIElements/SettingRow';
+import {linkOf} from '../../../features/reports/Draft';
+import {selectDrafts} from '../../../features/reports/DraftsSlice';
+import {useAppSelector} from '../../../redux/hooks';
+import Card from '../Card';
+import Section from '../Section';
+import SettingRow from '../SettingRow';
 
 const EXCERPT = {length: 60, omission: '…'};
 

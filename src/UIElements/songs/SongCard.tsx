@@ -1,17 +1,17 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Song} from '../../../../core/songs/Song';
-import type {ChartTest} from '../../../../core/songs/SongFilter';
-import {selectGamesById} from '../../../../features/catalogue/CatalogueSelectors';
-import {useAppSelector} from '../../../../redux/hooks';
-import useFormats from '../../../Hooks/useFormats';
-import useTheme from '../../../Hooks/useTheme';
-import {SPACE} from '../../../styles/Theme';
-import {songTitle} from '../../../Translations/SongTitle';
-import Card from '../../../UIElements/Card';
-import IconTile from '../../../UIElements/IconTile';
-import Label from '../../../UIElements/Label';
+import type {Song} from '../../../core/songs/Song';
+import type {ChartTest} from '../../../core/songs/SongFilter';
+import {selectGamesById} from '../../../features/catalogue/CatalogueSelectors';
+import {useAppSelector} from '../../../redux/hooks';
+import useFormats from '../../Hooks/useFormats';
+import useTheme from '../../Hooks/useTheme';
+import {SPACE} from '../../styles/Theme';
+import {songTitle} from '../../Translations/SongTitle';
+import Card from '../Card';
+import IconTile from '../IconTile';
+import Label from '../Label';
 import LevelChips from './LevelChips';
 
 interface SongCardProps {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import type {FeedKind} from '../../../../core/catalogue/Feed';
-import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
-import {useAppDispatch} from '../../../../redux/hooks';
-import useFeed from '../../../Hooks/useFeed';
-import FailureView from '../../../UIElements/FailureView';
-import Skeleton from '../../../UIElements/Skeleton';
+import type {FeedKind} from '../../core/catalogue/Feed';
+import {syncFeed} from '../../features/catalogue/CatalogueThunks';
+import {useAppDispatch} from '../../redux/hooks';
+import useFeed from '../Hooks/useFeed';
+import FailureView from './FailureView';
+import Skeleton from './Skeleton';
 
 interface FeedWaitViewProps {
   kind: FeedKind;

@@ -1,6 +1,6 @@
 import type {ReportCategory, ReportStatus} from '../../../core/reports/Report';
 import type {ToneName} from '../../styles/Theme';
-import type {IconName} from '../../UIElements/Icon';
+import type {IconName} from '../Icon';
 
 export const CATEGORY_ICONS: Record<ReportCategory, IconName> = {
   venue: 'map-marker-outline',

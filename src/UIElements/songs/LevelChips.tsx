@@ -1,14 +1,14 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import {StyleSheet, View} from 'react-native';
-import type {Game} from '../../../../core/games/Game';
-import {difficultyParts, inGameOrder} from '../../../../core/songs/Difficulty';
-import {levelValue} from '../../../../core/songs/Level';
-import type {Chart} from '../../../../core/songs/Song';
-import useTheme from '../../../Hooks/useTheme';
-import {difficultyColor} from '../../../styles/DifficultyColor';
-import {RADIUS, type Trio} from '../../../styles/Theme';
-import Label from '../../../UIElements/Label';
+import type {Game} from '../../../core/games/Game';
+import {difficultyParts, inGameOrder} from '../../../core/songs/Difficulty';
+import {levelValue} from '../../../core/songs/Level';
+import type {Chart} from '../../../core/songs/Song';
+import useTheme from '../../Hooks/useTheme';
+import {difficultyColor} from '../../styles/DifficultyColor';
+import {RADIUS, type Trio} from '../../styles/Theme';
+import Label from '../Label';
 
 const MAX_CHIPS = 12;
 

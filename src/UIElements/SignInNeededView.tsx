@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../../../UIElements/EmptyState';
+import EmptyState from './EmptyState';
 
 /** Stands in for a member's list while nobody is signed in. */
 const SignInNeededView = () => {

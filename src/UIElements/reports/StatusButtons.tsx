@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import type {Report, ReportStatus} from '../../../../core/reports/Report';
-import {isSettled, NEXT_STATUSES} from '../../../../core/reports/ReportStatus';
-import {useMoveReportMutation} from '../../../../features/maintain/ReportQueueApi';
-import useToast from '../../../Hooks/useToast';
-import Button from '../../../UIElements/Button';
-import {STATUS_LOOKS} from '../../Reports/ReportLooks';
+import type {Report, ReportStatus} from '../../../core/reports/Report';
+import {isSettled, NEXT_STATUSES} from '../../../core/reports/ReportStatus';
+import {useMoveReportMutation} from '../../../features/maintain/ReportQueueApi';
+import useToast from '../../Hooks/useToast';
+import Button from '../Button';
+import {STATUS_LOOKS} from './ReportLooks';
 
 type Move = Exclude<ReportStatus, 'open'>;
 
