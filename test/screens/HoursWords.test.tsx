@@ -1,7 +1,7 @@
 import {renderHook} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {readHours} from '../../core/venues/HoursText';
-import useVenueWords from '../../src/FeatureScreens/Venues/useVenueWords';
+import useHoursWords from '../../src/Hooks/useHoursWords';
 import {createTranslator} from '../../src/Translations/Translator';
 
 test.each([
@@ -9,7 +9,7 @@ test.each([
   ['ja', ['月 定休日', '火～日 10:00～翌01:00']],
 ])('a week’s hours are worded in %s', (language, lines) => {
   const translator = createTranslator(language);
-  const {week} = renderHook(useVenueWords, {
+  const {week} = renderHook(useHoursWords, {
     wrapper: props => <I18nextProvider i18n={translator} {...props} />,
   }).result.current;
 
