@@ -1,6 +1,11 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  useCallback,
   useLayoutEffect,
   useRef,
   type ReactElement,
@@ -13,32 +18,41 @@ import {SPACE} from '../styles/Theme';
 import Entering from './Entering';
 import OfflineBanner from './OfflineBanner';
 
-// A row that a save moves to the top must not take the list along.
+// A row that a save or a new search moves must not take the list along.
 const UNANCHORED = {disabled: true};
 
 export interface CardListProps<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   renderCard: (item: Item) => ReactNode;
+  /** Tells rows of different shapes apart, so that each recycles its like. */
+  typeOf?: (item: Item) => string;
+  /** Says why the rows may be out of date, in place of the offline banner. */
+  notice?: ReactNode;
   header?: ReactNode;
   footer?: ReactElement;
   whenEmpty?: ReactElement;
   /** The list goes back to its top when this changes. */
-  query?: string;
+  resetKey?: string;
   onRefresh: () => unknown;
   onEndReached?: () => void;
+  testID?: string;
 }
 
+/** Every long list: cards that enter in turn, with pull to refresh. */
 const CardList = <Item,>({
   items,
   keyOf,
   renderCard,
+  typeOf,
+  notice = items.length > 0 && <OfflineBanner style={styles.banner} />,
   header,
   footer,
   whenEmpty,
-  query,
+  resetKey,
   onRefresh,
   onEndReached,
+  testID = 'cards',
 }: CardListProps<Item>) => {
   const {bottom} = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -46,7 +60,16 @@ const CardList = <Item,>({
   useScrollToTop(list);
   useLayoutEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
+  }, [resetKey]);
+
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({item, index}) => (
+      <Entering index={index} style={styles.row}>
+        {renderCard(item)}
+      </Entering>
+    ),
+    [renderCard],
+  );
 
   return (
     <FlashList
@@ -55,11 +78,8 @@ const CardList = <Item,>({
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({item, index}) => (
-        <Entering index={index} style={styles.row}>
-          {renderCard(item)}
-        </Entering>
-      )}
+      getItemType={typeOf}
+      renderItem={renderRow}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -67,7 +87,7 @@ const CardList = <Item,>({
       onEndReached={onEndReached}
       ListHeaderComponent={
         <View>
-          {items.length > 0 && <OfflineBanner style={styles.banner} />}
+          {notice}
           {header}
         </View>
       }

@@ -1,9 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet} from 'react-native';
 import {distanceKm} from '../../../core/venues/Geography';
 import type {Venue} from '../../../core/venues/Venue';
 import type {ApiError} from '../../../features/api/ApiError';
@@ -16,16 +14,12 @@ import {selectOrigin} from '../../../features/venues/OriginSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import useFeed from '../../Hooks/useFeed';
 import useNow from '../../Hooks/useNow';
-import usePullToRefresh from '../../Hooks/usePullToRefresh';
 import type {ScreenProps} from '../../Navigators/Routes';
-import {SPACE} from '../../styles/Theme';
+import CardList from '../../UIElements/CardList';
 import EmptyState from '../../UIElements/EmptyState';
-import Entering from '../../UIElements/Entering';
 import FailureView from '../../UIElements/FailureView';
 import Label from '../../UIElements/Label';
-import OfflineBanner from '../../UIElements/OfflineBanner';
 import Page from '../../UIElements/Page';
-import PageScroll from '../../UIElements/PageScroll';
 import PushedHeader from '../../UIElements/PushedHeader';
 import SignInNeededView from '../../UIElements/SignInNeededView';
 import Skeleton from '../../UIElements/Skeleton';
@@ -34,7 +28,6 @@ import VenueRow from '../../UIElements/venues/VenueRow';
 const FavouritesScreen = ({navigation}: ScreenProps<'Favourites'>) => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {bottom} = useSafeAreaInsets();
   const now = useNow();
   const feed = useFeed('venues');
   const signedIn = useAppSelector(selectSignedIn);
@@ -49,7 +42,6 @@ const FavouritesScreen = ({navigation}: ScreenProps<'Favourites'>) => {
     dispatch(syncFeed('venues'));
     setError(await dispatch(refreshFavourites()));
   }, [dispatch]);
-  const refreshControl = usePullToRefresh(handleRefresh);
 
   useEffect(() => {
     if (signedIn) {
@@ -100,43 +92,25 @@ const FavouritesScreen = ({navigation}: ScreenProps<'Favourites'>) => {
   return (
     <Page>
       <PushedHeader title={t('favourites.title')} />
-      {rows.length ? (
-        <FlashList
-          data={rows}
-          extraData={now}
-          keyExtractor={({venue}) => venue.id}
-          maintainVisibleContentPosition={{disabled: true}}
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.list, {paddingBottom: bottom}]}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <OfflineBanner />
-              {!!origin?.label && (
-                <Label variant="meta" muted>
-                  {t('favourites.from', {place: origin.label})}
-                </Label>
-              )}
-            </View>
-          }
-          renderItem={({item, index}) => (
-            <Entering index={index} style={styles.row}>
-              <VenueRow {...item} now={now} onPress={handleOpen} />
-            </Entering>
-          )}
-        />
-      ) : (
-        <PageScroll refreshControl={refreshControl}>
-          {renderNoRows()}
-        </PageScroll>
-      )}
+      <CardList
+        items={rows}
+        keyOf={({venue}) => venue.id}
+        renderCard={row => <VenueRow {...row} now={now} onPress={handleOpen} />}
+        header={
+          rows.length > 0 &&
+          !!origin?.label && (
+            <Label variant="meta" muted style={styles.from}>
+              {t('favourites.from', {place: origin.label})}
+            </Label>
+          )
+        }
+        whenEmpty={renderNoRows()}
+        onRefresh={handleRefresh}
+      />
     </Page>
   );
 };
 
-const styles = StyleSheet.create({
-  list: {paddingHorizontal: SPACE.gutter},
-  header: {gap: 10, paddingBottom: 10},
-  row: {paddingBottom: 10},
-});
+const styles = StyleSheet.create({from: {marginBottom: 10}});
 
 export default FavouritesScreen;

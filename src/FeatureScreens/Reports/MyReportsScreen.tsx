@@ -1,21 +1,17 @@
-import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {selectDrafts} from '../../../features/reports/DraftsSlice';
 import {selectSignedIn} from '../../../features/session/SessionSlice';
 import {useAppSelector} from '../../../redux/hooks';
-import usePullToRefresh from '../../Hooks/usePullToRefresh';
 import useSentReports from '../../Hooks/useSentReports';
 import type {ScreenProps} from '../../Navigators/Routes';
 import {SPACE} from '../../styles/Theme';
 import type {Action} from '../../UIElements/Button';
+import CardList from '../../UIElements/CardList';
 import EmptyState from '../../UIElements/EmptyState';
-import Entering from '../../UIElements/Entering';
 import FailureView from '../../UIElements/FailureView';
 import Label from '../../UIElements/Label';
 import Page from '../../UIElements/Page';
-import PageScroll from '../../UIElements/PageScroll';
 import PushedHeader from '../../UIElements/PushedHeader';
 import DraftList from '../../UIElements/reports/DraftList';
 import ReportCard from '../../UIElements/reports/ReportCard';
@@ -26,12 +22,11 @@ import StaleNotice from './components/StaleNotice';
 
 const MyReportsScreen = ({navigation}: ScreenProps<'MyReports'>) => {
   const {t} = useTranslation();
-  const {bottom} = useSafeAreaInsets();
   const signedIn = useAppSelector(selectSignedIn);
   const drafting = useAppSelector(state => selectDrafts(state).length > 0);
   const {reports, error, isUninitialized, hasNextPage, fetchNextPage, refetch} =
     useSentReports(true);
-  const refreshControl = usePullToRefresh(() => isUninitialized || refetch());
+  const sent = reports ?? [];
   const report = {
     icon: 'plus',
     label: t('reports.report'),
@@ -60,51 +55,37 @@ const MyReportsScreen = ({navigation}: ScreenProps<'MyReports'>) => {
   return (
     <Page>
       <PushedHeader title={t('reports.list.title')}>
-        {!!reports?.length && <RoundButton look="solid" {...report} />}
+        {sent.length > 0 && <RoundButton look="solid" {...report} />}
       </PushedHeader>
-      {reports?.length ? (
-        <FlashList
-          data={reports}
-          keyExtractor={({id}) => id}
-          maintainVisibleContentPosition={{disabled: true}}
-          refreshControl={refreshControl}
-          onEndReached={hasNextPage ? fetchNextPage : undefined}
-          contentContainerStyle={[styles.list, {paddingBottom: bottom}]}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <StaleNotice error={error} />
+      <CardList
+        items={sent}
+        keyOf={({id}) => id}
+        renderCard={item => <ReportCard report={item} />}
+        notice={reports && <StaleNotice error={error} style={styles.notice} />}
+        header={
+          drafting && (
+            <View style={styles.drafts}>
               <DraftList />
-              {drafting && (
+              {sent.length > 0 && (
                 <Label variant="eyebrow" role="heading" muted>
                   {t('reports.list.sent')}
                 </Label>
               )}
             </View>
-          }
-          ListFooterComponent={
-            hasNextPage && !error ? <Skeleton rows={1} /> : null
-          }
-          renderItem={({item, index}) => (
-            <Entering index={index} style={styles.row}>
-              <ReportCard report={item} />
-            </Entering>
-          )}
-        />
-      ) : (
-        <PageScroll refreshControl={refreshControl}>
-          {reports && <StaleNotice error={error} />}
-          <DraftList />
-          {renderNoReports()}
-        </PageScroll>
-      )}
+          )
+        }
+        footer={hasNextPage && !error ? <Skeleton rows={1} /> : undefined}
+        whenEmpty={renderNoReports()}
+        onRefresh={() => isUninitialized || refetch()}
+        onEndReached={hasNextPage ? fetchNextPage : undefined}
+      />
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
-  list: {paddingHorizontal: SPACE.gutter},
-  header: {gap: SPACE.gutter, paddingBottom: 10},
-  row: {paddingBottom: SPACE.between},
+  notice: {marginBottom: 10},
+  drafts: {gap: SPACE.gutter, paddingBottom: 10},
 });
 
 export default MyReportsScreen;

@@ -13,13 +13,15 @@ type RecordListProps<Item> = SearchedProps &
 
 const idOf = ({id}: {id: string}): string => id;
 
-const RecordList = <Item extends {id: string}>(
-  props: RecordListProps<Item>,
-) => {
+const RecordList = <Item extends {id: string}>({
+  query,
+  ...rest
+}: RecordListProps<Item>) => {
   const dispatch = useAppDispatch();
   return (
     <CardList
-      {...props}
+      {...rest}
+      resetKey={query}
       keyOf={idOf}
       onRefresh={() => dispatch(syncOpenFeeds())}
     />

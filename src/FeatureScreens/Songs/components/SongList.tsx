@@ -1,25 +1,10 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
-import {StyleSheet} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {memo, useCallback, useMemo, type ReactElement} from 'react';
 import type {Song} from '../../../../core/songs/Song';
 import {newTest, type ChartTest} from '../../../../core/songs/SongFilter';
 import {refreshAll} from '../../../../features/device/DeviceThunks';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
-import usePullToRefresh from '../../../Hooks/usePullToRefresh';
-import {SPACE} from '../../../styles/Theme';
-import Entering from '../../../UIElements/Entering';
+import CardList from '../../../UIElements/CardList';
 import SongCard from '../../../UIElements/songs/SongCard';
 import DayDivider from './DayDivider';
 import SongSyncNotice from './SongSyncNotice';
@@ -37,8 +22,6 @@ interface SongListProps {
 }
 
 const NOTICE = <SongSyncNotice />;
-// A row that outlives a new search must not hold the list away from its top.
-const UNANCHORED = {disabled: true};
 
 const keyOf = (row: Row): string => (typeof row === 'string' ? row : row.id);
 const typeOf = (row: Row): string => typeof row;
@@ -60,12 +43,6 @@ const SongList = ({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {filter, sort} = useAppSelector(state => state.songFilter);
-  const refreshControl = usePullToRefresh(() => dispatch(refreshAll()));
-  const list = useRef<FlashListRef<Row>>(null);
-  useScrollToTop(list);
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [filter, sort, query]);
 
   const byDay = filter.onlyNew && sort === 'newest' && !query;
   const rows = useMemo(() => (byDay ? withDays(songs) : songs), [byDay, songs]);
@@ -76,46 +53,34 @@ const SongList = ({
     [navigation],
   );
 
-  const renderRow = useCallback<ListRenderItem<Row>>(
-    ({item, index}) => (
-      <Entering index={index} style={styles.row}>
-        {typeof item === 'string' ? (
-          <DayDivider day={item} today={today} />
-        ) : (
-          <SongCard
-            song={item}
-            keepsChart={keepsChart}
-            isNew={isNew(item)}
-            onPress={handleOpen}
-          />
-        )}
-      </Entering>
-    ),
+  const renderRow = useCallback(
+    (row: Row) =>
+      typeof row === 'string' ? (
+        <DayDivider day={row} today={today} />
+      ) : (
+        <SongCard
+          song={row}
+          keepsChart={keepsChart}
+          isNew={isNew(row)}
+          onPress={handleOpen}
+        />
+      ),
     [handleOpen, isNew, keepsChart, today],
   );
 
   return (
-    <FlashList
-      ref={list}
+    <CardList
       testID="songs"
-      data={rows}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      renderItem={renderRow}
-      maintainVisibleContentPosition={UNANCHORED}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={refreshControl}
-      ListHeaderComponent={NOTICE}
-      ListEmptyComponent={whenEmpty}
-      contentContainerStyle={styles.rows}
+      items={rows}
+      keyOf={keyOf}
+      typeOf={typeOf}
+      renderCard={renderRow}
+      notice={NOTICE}
+      whenEmpty={whenEmpty}
+      resetKey={JSON.stringify([filter, sort, query])}
+      onRefresh={() => dispatch(refreshAll())}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  rows: {flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingTop: 4},
-  row: {paddingBottom: 10},
-});
 
 export default memo(SongList);
