@@ -6,7 +6,7 @@ import type {IconName} from './Icon';
 import IconTile from './IconTile';
 import Label from './Label';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   tone?: ToneName;
   title: string;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {FeedKind} from '../../core/catalogue/Feed';
-import {syncFeed} from '../../features/catalogue/CatalogueThunks';
+import {syncOpenFeeds} from '../../features/catalogue/CatalogueThunks';
 import {useAppDispatch} from '../../redux/hooks';
 import useFeed from '../Hooks/useFeed';
 import FailureView from './FailureView';
@@ -19,7 +19,7 @@ const FeedWaitView = ({kind, children}: FeedWaitViewProps) => {
     return <Skeleton />;
   }
   return error ? (
-    <FailureView error={error} onRetry={() => dispatch(syncFeed(kind))} />
+    <FailureView error={error} onRetry={() => dispatch(syncOpenFeeds())} />
   ) : (
     children
   );

@@ -172,3 +172,22 @@ test('Song Detail shows every chart, and says when its song was deleted offline'
   await type('千本');
   expect(rows()).toEqual(["千本桜, pop'n music, EX 41"]);
 });
+
+test('a link to a song newer than the saved ones fetches it before it says gone', async () => {
+  const backend = createMemoryBackend({games, songs});
+  const links = {initial: async () => null, subscribe: jest.fn()};
+  await renderApp({backend, links});
+  await press('Songs', 'tab');
+  const follow = async id => {
+    act(() => links.subscribe.mock.lastCall[0](`beatroam://song/${id}`));
+    await settle();
+  };
+
+  const latest = aSong({title: 'Out Today'});
+  backend.routes['GET /songs'] = answer([latest]);
+  await follow(latest.id);
+  expect(screen.getByRole('heading', {name: 'Out Today'})).toBeOnTheScreen();
+
+  await follow('unlisted');
+  expect(screen.getByText('This song is gone')).toBeOnTheScreen();
+});

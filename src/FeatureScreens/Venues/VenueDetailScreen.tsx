@@ -15,11 +15,11 @@ import ActionBar from '../../UIElements/ActionBar';
 import Button from '../../UIElements/Button';
 import DetailPage from '../../UIElements/DetailPage';
 import Label from '../../UIElements/Label';
+import MissingRecordView from '../../UIElements/MissingRecordView';
 import OfflineBanner from '../../UIElements/OfflineBanner';
 import RoundButton from '../../UIElements/RoundButton';
 import FavouriteButton from './components/FavouriteButton';
 import MachineList from './components/MachineList';
-import MissingVenueView from './components/MissingVenueView';
 import OpenCard from './components/OpenCard';
 import WeekHours from './components/WeekHours';
 
@@ -36,7 +36,18 @@ const VenueDetailScreen = ({route, navigation}: ScreenProps<'VenueDetail'>) => {
   const refreshControl = usePullToRefresh(() => dispatch(syncFeed('venues')));
 
   if (!venue) {
-    return <MissingVenueView />;
+    return (
+      <MissingRecordView
+        kind="venues"
+        icon="map-marker-off-outline"
+        title={t('venues.detail.goneTitle')}
+        line={t('venues.detail.goneLine')}
+        action={{
+          label: t('venues.detail.toMap'),
+          onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
+        }}
+      />
+    );
   }
 
   const handleDirections = (): Promise<void> =>

@@ -5,11 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {Editable} from '../../../../features/maintain/forms/RecordForm';
 import {useAppSelector} from '../../../../redux/hooks';
 import useFreshFeed from '../../../Hooks/useFreshFeed';
-import EmptyState from '../../../UIElements/EmptyState';
-import FeedWaitView from '../../../UIElements/FeedWaitView';
-import Page from '../../../UIElements/Page';
-import PageScroll from '../../../UIElements/PageScroll';
-import PushedHeader from '../../../UIElements/PushedHeader';
+import MissingRecordView from '../../../UIElements/MissingRecordView';
 import EditorView, {type EditorViewProps} from './EditorView';
 
 /** The frame of every editor. It waits for the record, and then never closes the form. */
@@ -33,23 +29,18 @@ const RecordEditor = <
   return opened ? (
     <EditorView {...props} />
   ) : (
-    <Page>
-      <PushedHeader title={title} />
-      <PageScroll>
-        <FeedWaitView kind={kind.feed}>
-          <EmptyState
-            icon="delete-outline"
-            title={t('maintain.editor.goneTitle')}
-            line={t('maintain.editor.restorable')}
-            action={{
-              label: t('maintain.history.title'),
-              icon: 'history',
-              onPress: () => navigation.navigate('History'),
-            }}
-          />
-        </FeedWaitView>
-      </PageScroll>
-    </Page>
+    <MissingRecordView
+      kind={kind.feed}
+      heading={title}
+      icon="delete-outline"
+      title={t('maintain.editor.goneTitle')}
+      line={t('maintain.editor.restorable')}
+      action={{
+        label: t('maintain.history.title'),
+        icon: 'history',
+        onPress: () => navigation.navigate('History'),
+      }}
+    />
   );
 };
 
