@@ -19,7 +19,7 @@ interface SchemaFormOptions<Values, Schema extends AnySchema> {
   onSubmit: (input: InferType<Schema>) => Promise<unknown>;
 }
 
-interface FieldBinding {
+export interface FieldBinding {
   value: string;
   error: string | undefined;
   onChangeText: (text: string) => void;

@@ -1,10 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import FieldFrame from './FieldFrame';
+import FieldFrame, {type FieldFrameProps} from './FieldFrame';
 import FilterChip from './FilterChip';
 
-interface ChipFieldProps<Value> {
-  label: string;
-  hint?: string;
+interface ChipFieldProps<Value> extends Omit<FieldFrameProps, 'children'> {
   choices: readonly Value[];
   nameOf: (value: Value) => string;
   value: Value | undefined;

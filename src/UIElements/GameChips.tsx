@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {Game} from '../../core/games/Game';
 import FilterChip from './FilterChip';
 import OptionSheet from './OptionSheet';
+import {gameOption} from './RecordOptions';
 
 interface GameChipsProps {
   games: readonly Game[];
@@ -62,11 +63,7 @@ const GameChips = ({games, chosen, compact, onChange}: GameChipsProps) => {
         <OptionSheet
           multiple
           title={t('venues.games')}
-          options={games.map(({id, name, color}) => ({
-            value: id,
-            label: name,
-            dot: color,
-          }))}
+          options={games.map(gameOption)}
           chosen={chosen}
           onChange={onChange}
           onClose={() => setListing(false)}

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {RADIUS, SPACE} from '../styles/Theme';
+import {inputBox} from '../styles/InputBox';
+import {SPACE} from '../styles/Theme';
 import {themedStyles} from '../styles/ThemedStyles';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
@@ -38,7 +39,7 @@ const SelectField = <Value extends string>({
         <Tappable
           aria-label={`${frame.label}: ${shown}`}
           onPress={() => setPicking(true)}
-          style={[styles.box, !!frame.error && styles.invalid]}>
+          style={[styles.box, styles.opener, !!frame.error && styles.invalid]}>
           {!!chosen?.dot && (
             <View style={[styles.dot, {backgroundColor: chosen.dot}]} />
           )}
@@ -62,19 +63,13 @@ const SelectField = <Value extends string>({
 };
 
 const useStyles = themedStyles(theme => ({
-  box: {
+  ...inputBox(theme),
+  opener: {
     minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     paddingHorizontal: SPACE.card,
     paddingVertical: 8,
-    backgroundColor: theme.inset,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: theme.border,
   },
-  invalid: {borderColor: theme.danger.solid},
   dot: {width: 12, height: 12, borderRadius: 6},
   value: {flex: 1, fontSize: 16},
 }));

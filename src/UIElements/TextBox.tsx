@@ -1,8 +1,9 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {Platform, TextInput, View, type TextInputProps} from 'react-native';
 import useTheme from '../Hooks/useTheme';
-import {withAlpha} from '../styles/Colour';
-import {FONT, RADIUS, SPACE} from '../styles/Theme';
+import {withAlpha} from '../styles/Color';
+import {inputBox} from '../styles/InputBox';
+import {FONT, SPACE} from '../styles/Theme';
 import {themedStyles} from '../styles/ThemedStyles';
 import Icon, {type IconName} from './Icon';
 
@@ -75,17 +76,9 @@ const TextBox = ({
 };
 
 const useStyles = themedStyles(theme => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: theme.inset,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: theme.border,
-  },
+  ...inputBox(theme),
   floating: {backgroundColor: theme.card},
   focused: {borderColor: theme.accent.solid},
-  invalid: {borderColor: theme.danger.solid},
   icon: {paddingLeft: 14},
   // The box's border shows focus in place of the outline.
   input: {

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Game} from '../../../core/games/Game';
 import {usesOf} from '../../../core/games/GameUses';
-import {FORMULA_IDS, FORMULA_NAMES} from '../../../core/rating/Formulas';
 import {
   selectGames,
   selectGamesById,
@@ -11,6 +10,7 @@ import {useAppSelector} from '../../../redux/hooks';
 import useFeed from '../../Hooks/useFeed';
 import type {ScreenProps} from '../../Navigators/Routes';
 import {GAME_COLORS} from '../../styles/GameColors';
+import {FORMULA_OPTIONS} from '../../UIElements/RecordOptions';
 import RecordEditor from './editor/RecordEditor';
 import type {Removal} from './editor/RemovalSheet';
 import ColorField from './fields/ColorField';
@@ -20,8 +20,6 @@ import ListField from './fields/ListField';
 import PickerField from './fields/PickerField';
 import PortalFields from './fields/PortalFields';
 import useFacts from './useFacts';
-
-const FORMULAS = FORMULA_IDS.map(id => ({value: id, label: FORMULA_NAMES[id]}));
 
 const GameEditorScreen = ({route}: ScreenProps<'GameEditor'>) => {
   const {gameId} = route.params;
@@ -76,7 +74,7 @@ const GameEditorScreen = ({route}: ScreenProps<'GameEditor'>) => {
               label={t('maintain.fields.ratingFormula')}
               options={[
                 {value: '', label: t('maintain.editor.none')},
-                ...FORMULAS,
+                ...FORMULA_OPTIONS,
               ]}
               value={form.values.ratingFormula}
               error={form.errorAt('ratingFormula')}

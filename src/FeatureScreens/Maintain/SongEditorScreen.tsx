@@ -17,12 +17,12 @@ import {selectOnlyGame} from '../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../Navigators/Routes';
 import {songTitle} from '../../Translations/SongTitle';
+import FieldRow from '../../UIElements/FieldRow';
 import RecordEditor from './editor/RecordEditor';
 import ChartListFields from './fields/ChartListFields';
 import DateField from './fields/DateField';
 import EditorField from './fields/EditorField';
 import FieldGroup from './fields/FieldGroup';
-import FieldRow from './fields/FieldRow';
 import GameField from './fields/GameField';
 import ListField from './fields/ListField';
 import useFacts from './useFacts';
@@ -91,13 +91,11 @@ const SongEditorScreen = ({route}: ScreenProps<'SongEditor'>) => {
             />
             <FieldRow>
               <EditorField
-                flex={1}
                 label={t('maintain.fields.bpm')}
                 inputMode="decimal"
                 {...form.bind('bpm')}
               />
               <EditorField
-                flex={1}
                 label={t('maintain.fields.bpmMin')}
                 placeholder={t('maintain.hints.bpmMin')}
                 inputMode="decimal"

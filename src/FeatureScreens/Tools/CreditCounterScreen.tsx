@@ -22,13 +22,13 @@ import useFormats from '../../Hooks/useFormats';
 import useSay from '../../Hooks/useSay';
 import Card from '../../UIElements/Card';
 import ConfirmSheet from '../../UIElements/ConfirmSheet';
+import FieldRow from '../../UIElements/FieldRow';
 import Label from '../../UIElements/Label';
 import Section from '../../UIElements/Section';
 import SelectField from '../../UIElements/SelectField';
 import StatPair from '../../UIElements/StatPair';
 import ControlBar from './components/ControlBar';
 import CreditTotals from './components/CreditTotals';
-import FieldPair from './components/FieldPair';
 import FigureField from './components/FigureField';
 import FigureRow from './components/FigureRow';
 import ToolPage from './components/ToolPage';
@@ -98,7 +98,7 @@ const CreditCounterScreen = () => {
         }}
       />
       <View style={styles.price}>
-        <FieldPair>
+        <FieldRow>
           <FigureField
             ref={priceBox}
             label={t('tools.credits.price')}
@@ -116,7 +116,7 @@ const CreditCounterScreen = () => {
             value={unit}
             onChange={chosen => dispatch(unitChosen(chosen))}
           />
-        </FieldPair>
+        </FieldRow>
         <Label variant="meta" muted>
           {t('tools.credits.priceHint')}
         </Label>

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {FORMULA_IDS, FORMULA_NAMES} from '../../../core/rating/Formulas';
 import {FORMULAS, readPlay} from '../../../core/rating/Rating';
 import {
   entryChanged,
@@ -9,14 +8,13 @@ import {
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../Navigators/Routes';
 import Banner from '../../UIElements/Banner';
+import {FORMULA_OPTIONS} from '../../UIElements/RecordOptions';
 import SelectField from '../../UIElements/SelectField';
 import PlayFields from './components/PlayFields';
 import RatingHero from './components/RatingHero';
 import RatingOutlook from './components/RatingOutlook';
 import ToolPage from './components/ToolPage';
 import useOpenedChart from './useOpenedChart';
-
-const GAMES = FORMULA_IDS.map(value => ({value, label: FORMULA_NAMES[value]}));
 
 const RatingCalculatorScreen = ({route}: ScreenProps<'RatingCalculator'>) => {
   const {t} = useTranslation();
@@ -34,7 +32,7 @@ const RatingCalculatorScreen = ({route}: ScreenProps<'RatingCalculator'>) => {
     <ToolPage title={t('tools.rating.title')}>
       <SelectField
         label={t('tools.rating.game')}
-        options={GAMES}
+        options={FORMULA_OPTIONS}
         value={entry.formula}
         onChange={chosen => handleChange({formula: chosen})}
       />

@@ -9,6 +9,7 @@ import useTheme from '../../../Hooks/useTheme';
 import {difficultyColor} from '../../../styles/DifficultyColor';
 import {SPACE} from '../../../styles/Theme';
 import Button from '../../../UIElements/Button';
+import FieldRow from '../../../UIElements/FieldRow';
 import Icon from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
 import Tag from '../../../UIElements/Tag';
@@ -17,7 +18,6 @@ import TextBox from '../../../UIElements/TextBox';
 import {FaultSpot} from '../editor/FaultScroll';
 import DateField from './DateField';
 import EditorField from './EditorField';
-import FieldRow from './FieldRow';
 
 const FOLDED_FIELDS = ['difficulty', 'constant', 'notes', 'addedAt'];
 
@@ -88,13 +88,11 @@ const ChartFields = ({form, index, game}: ChartFieldsProps) => {
           />
           <FieldRow>
             <EditorField
-              flex={1}
               label={t('maintain.fields.constant')}
               inputMode="decimal"
               {...bind('constant')}
             />
             <EditorField
-              flex={1}
               label={t('maintain.fields.notes')}
               inputMode="numeric"
               {...bind('notes')}

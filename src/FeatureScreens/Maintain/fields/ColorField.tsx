@@ -1,18 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {FieldBinding} from '../../../Hooks/useSchemaForm';
 import {GAME_COLORS} from '../../../styles/GameColors';
 import {SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Tappable from '../../../UIElements/Tappable';
 import EditorField from './EditorField';
 
-interface ColorFieldProps {
-  value: string;
-  error: string | undefined;
-  onChangeText: (color: string) => void;
-}
-
-const ColorField = (field: ColorFieldProps) => {
+const ColorField = (field: FieldBinding) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const label = t('maintain.fields.color');

@@ -3,18 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {readWholeNumber} from '../../../../core/text/TypedNumber';
 import {MAX_COUNT} from '../../../../core/venues/VenueSchema';
+import type {FieldBinding} from '../../../Hooks/useSchemaForm';
 import {TYPE} from '../../../styles/Theme';
 import RoundButton from '../../../UIElements/RoundButton';
 import EditorField from './EditorField';
 
-interface CountFieldProps {
-  value: string;
-  error: string | undefined;
-  onChangeText: (text: string) => void;
-}
-
 /** A machine count, typed or stepped. */
-const CountField = (field: CountFieldProps) => {
+const CountField = (field: FieldBinding) => {
   const {t} = useTranslation();
   const count = Math.round(readWholeNumber(field.value) ?? 0);
   const step = (by: number): void =>

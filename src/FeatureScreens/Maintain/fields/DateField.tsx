@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import type {FieldBinding} from '../../../Hooks/useSchemaForm';
 import useToday from '../../../Hooks/useToday';
 import Button from '../../../UIElements/Button';
 import EditorField from './EditorField';
 
-interface DateFieldProps {
+interface DateFieldProps extends FieldBinding {
   hint: string;
-  value: string;
-  error: string | undefined;
-  onChangeText: (text: string) => void;
 }
 
 const DateField = (field: DateFieldProps) => {

@@ -17,6 +17,7 @@ import type {SchemaForm} from '../../../Hooks/useSchemaForm';
 import {SPACE} from '../../../styles/Theme';
 import Banner from '../../../UIElements/Banner';
 import Button from '../../../UIElements/Button';
+import FieldRow from '../../../UIElements/FieldRow';
 import FilterChip from '../../../UIElements/FilterChip';
 import Icon from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
@@ -25,7 +26,6 @@ import TagRow from '../../../UIElements/TagRow';
 import Tappable from '../../../UIElements/Tappable';
 import {FaultSpot} from '../editor/FaultScroll';
 import EditorField from './EditorField';
-import FieldRow from './FieldRow';
 
 const ALL_DAY: Period[] = [{open: '00:00', close: '00:00'}];
 const EXAMPLE: Period = {open: '10:00', close: '24:00'};
@@ -74,7 +74,6 @@ const DayFields = ({form, day, open, onToggle}: DayFieldsProps) => {
       {ENDS.map(end => (
         <EditorField
           key={end}
-          flex={1}
           label={t(`maintain.hours.${end}`)}
           placeholder={EXAMPLE[end]}
           keyboardType="numbers-and-punctuation"

@@ -2,19 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {selectGames} from '../../../../features/catalogue/CatalogueSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import type {FieldBinding} from '../../../Hooks/useSchemaForm';
 import Button from '../../../UIElements/Button';
 import FieldFrame from '../../../UIElements/FieldFrame';
+import {gameOption} from '../../../UIElements/RecordOptions';
 import {FaultSpot} from '../editor/FaultScroll';
 import PickerField from './PickerField';
 
-interface GameFieldProps {
-  value: string;
-  error: string | undefined;
-  onChangeText: (gameId: string) => void;
-}
-
 /** Picks a game, or leads to adding the first. */
-const GameField = ({value, error, onChangeText}: GameFieldProps) => {
+const GameField = ({value, error, onChangeText}: FieldBinding) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const games = useAppSelector(selectGames);
@@ -23,11 +19,7 @@ const GameField = ({value, error, onChangeText}: GameFieldProps) => {
   return games.length ? (
     <PickerField
       {...frame}
-      options={games.map(({id, name, color}) => ({
-        value: id,
-        label: name,
-        dot: color,
-      }))}
+      options={games.map(gameOption)}
       value={value}
       onChange={onChangeText}
     />

@@ -5,10 +5,10 @@ import type {GameValues} from '../../../../features/maintain/forms/GameForm';
 import type {SchemaForm} from '../../../Hooks/useSchemaForm';
 import Button from '../../../UIElements/Button';
 import Card from '../../../UIElements/Card';
+import FieldRow from '../../../UIElements/FieldRow';
 import RoundButton from '../../../UIElements/RoundButton';
 import EditorField from './EditorField';
 import FieldGroup from './FieldGroup';
-import FieldRow from './FieldRow';
 
 const ADDRESS = {
   inputMode: 'url',
@@ -45,7 +45,6 @@ const PortalFields = ({form}: PortalFieldsProps) => {
               />
             }>
             <EditorField
-              flex={1}
               label={t('maintain.portals.label')}
               placeholder={t('maintain.portals.example')}
               {...form.bind(`extraPortals[${at}].label`)}

@@ -13,11 +13,11 @@ import type {SchemaForm} from '../../../Hooks/useSchemaForm';
 import useToast from '../../../Hooks/useToast';
 import {useServices} from '../../../Providers/ServicesProvider';
 import Button from '../../../UIElements/Button';
+import FieldRow from '../../../UIElements/FieldRow';
 import {sameFields} from '../editor/SameFields';
 import DatumField from './DatumField';
 import EditorField from './EditorField';
 import FieldGroup from './FieldGroup';
-import FieldRow from './FieldRow';
 import PinSheet from './PinSheet';
 
 const AXES = ['lat', 'lon'] as const;
@@ -89,7 +89,6 @@ const PositionFields = ({form, venueId}: PositionFieldsProps) => {
         {AXES.map((axis, at) => (
           <EditorField
             key={axis}
-            flex={1}
             label={t(`maintain.position.${axis}`)}
             placeholder={at ? undefined : t('maintain.position.paste')}
             keyboardType="numbers-and-punctuation"

@@ -4,20 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {findByName} from '../../../../core/text/FindByName';
 import {selectRegions} from '../../../../features/maintain/MaintainSelectors';
 import {useAppSelector} from '../../../../redux/hooks';
+import type {FieldBinding} from '../../../Hooks/useSchemaForm';
 import FilterChip from '../../../UIElements/FilterChip';
 import TagRow from '../../../UIElements/TagRow';
 import EditorField from './EditorField';
 
 const SUGGESTED = 3;
 
-interface RegionFieldProps {
-  value: string;
-  error: string | undefined;
-  onChangeText: (text: string) => void;
-}
-
 /** Suggests the regions in use, so that `Tokyo` does not start a second 東京都. */
-const RegionField = (field: RegionFieldProps) => {
+const RegionField = (field: FieldBinding) => {
   const {t} = useTranslation();
   const regions = useAppSelector(selectRegions);
   const typed = field.value.trim();

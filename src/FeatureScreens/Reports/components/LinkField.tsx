@@ -7,7 +7,7 @@ import {linksTo, type Link} from '../../../../features/reports/Draft';
 import type {LinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {useAppSelector} from '../../../../redux/hooks';
 import useTheme from '../../../Hooks/useTheme';
-import {RADIUS} from '../../../styles/Theme';
+import {inputBox} from '../../../styles/InputBox';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import FieldFrame from '../../../UIElements/FieldFrame';
 import Icon from '../../../UIElements/Icon';
@@ -82,15 +82,7 @@ const LinkField = ({category, link, error, onEdit}: LinkFieldProps) => {
 };
 
 const useStyles = themedStyles(theme => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: theme.inset,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: theme.border,
-  },
-  invalid: {borderColor: theme.danger.solid},
+  ...inputBox(theme),
   opener: {
     flex: 1,
     minHeight: 48,

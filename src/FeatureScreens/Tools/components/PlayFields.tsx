@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {
   FORMULAS,
   impliedLamp,
@@ -8,10 +7,9 @@ import {
 import {writeFixed} from '../../../../core/text/FixedPoint';
 import type {CalculatorEntry} from '../../../../features/tools/CalculatorSlice';
 import useSay from '../../../Hooks/useSay';
-import FieldFrame from '../../../UIElements/FieldFrame';
-import FilterChip from '../../../UIElements/FilterChip';
+import ChipField from '../../../UIElements/ChipField';
+import FieldRow from '../../../UIElements/FieldRow';
 import useToolWords from '../useToolWords';
-import FieldPair from './FieldPair';
 import FigureField from './FigureField';
 
 interface PlayFieldsProps {
@@ -30,11 +28,10 @@ const PlayFields = ({entry, reading, onChange}: PlayFieldsProps) => {
   const {faults} = reading;
   const implied = impliedLamp(formula, reading.score);
   const chosen = faults.lamp ? entry.lamp : reading.lamp;
-  const lampLabel = t(score ? 'tools.rating.lamp' : 'tools.rating.flare');
 
   return (
     <>
-      <FieldPair>
+      <FieldRow>
         <FigureField
           label={t(
             hiddenConstants ? 'tools.rating.constant' : 'tools.rating.level',
@@ -62,31 +59,20 @@ const PlayFields = ({entry, reading, onChange}: PlayFieldsProps) => {
             onChangeText={text => onChange({score: text})}
           />
         )}
-      </FieldPair>
+      </FieldRow>
       {lamps && (
-        <FieldFrame
-          label={lampLabel}
+        <ChipField
+          label={t(score ? 'tools.rating.lamp' : 'tools.rating.flare')}
           hint={implied && t('tools.rating.topLamp', {lamp: lampName(implied)})}
-          error={faults.lamp && say(faults.lamp)}>
-          <View role="radiogroup" aria-label={lampLabel} style={styles.lamps}>
-            {(implied ? [implied] : Object.keys(lamps)).map(lamp => (
-              <FilterChip
-                key={lamp}
-                role="radio"
-                label={lampName(lamp)}
-                active={lamp === chosen}
-                onPress={() => onChange({lamp})}
-              />
-            ))}
-          </View>
-        </FieldFrame>
+          error={faults.lamp && say(faults.lamp)}
+          choices={implied ? [implied] : Object.keys(lamps)}
+          nameOf={lampName}
+          value={chosen}
+          onChange={lamp => onChange({lamp})}
+        />
       )}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  lamps: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
-});
 
 export default PlayFields;

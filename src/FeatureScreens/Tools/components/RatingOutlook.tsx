@@ -15,11 +15,11 @@ import {themedStyles} from '../../../styles/ThemedStyles';
 import Banner from '../../../UIElements/Banner';
 import Card from '../../../UIElements/Card';
 import FieldFrame from '../../../UIElements/FieldFrame';
+import FieldRow from '../../../UIElements/FieldRow';
 import Label from '../../../UIElements/Label';
 import Section from '../../../UIElements/Section';
 import Tag from '../../../UIElements/Tag';
 import useToolWords, {NO_FIGURE} from '../useToolWords';
-import FieldPair from './FieldPair';
 import FigureField from './FigureField';
 import FigureRow from './FigureRow';
 import RatingPlot from './RatingPlot';
@@ -66,7 +66,7 @@ const RatingOutlook = ({
 
   return (
     <View style={styles.sections}>
-      <FieldPair>
+      <FieldRow>
         <FigureField
           label={t('tools.rating.target')}
           placeholder={t('tools.rating.upTo', {
@@ -94,7 +94,7 @@ const RatingOutlook = ({
             </Label>
           </View>
         </FieldFrame>
-      </FieldPair>
+      </FieldRow>
       <Section
         title={t(score ? 'tools.rating.plot' : 'tools.rating.plotByFlare')}>
         <RatingPlot
