@@ -1,18 +1,17 @@
 import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import useForeground from './useForeground';
 
 /** The device's time, renewed at each whole step and on foreground. */
 const useNow = (stepMs = 60_000): Date => {
   const [now, setNow] = useState(() => new Date());
 
+  useForeground(() => setNow(new Date()));
   useEffect(() => {
-    const renew = (): void => setNow(new Date());
-    const timer = setTimeout(renew, stepMs - (Date.now() % stepMs));
-    const foreground = AppState.addEventListener('change', renew);
-    return () => {
-      clearTimeout(timer);
-      foreground.remove();
-    };
+    const timer = setTimeout(
+      () => setNow(new Date()),
+      stepMs - (Date.now() % stepMs),
+    );
+    return () => clearTimeout(timer);
   }, [now, stepMs]);
 
   return now;

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import {openFeed} from '../../features/catalogue/CatalogueThunks';
 import {
   catchUp,
@@ -9,6 +8,7 @@ import {
 } from '../../features/device/DeviceThunks';
 import {useAppDispatch} from '../../redux/hooks';
 import {useServices} from '../Providers/ServicesProvider';
+import useForeground from './useForeground';
 
 // Songs wait until the Map has drawn, unless a screen asks for them sooner.
 const SONGS_DELAY_MS = 2000;
@@ -20,21 +20,19 @@ const useStayCurrent = (): void => {
   const dispatch = useAppDispatch();
   const {connectivity} = useServices();
 
+  useForeground(() => {
+    dispatch(readLanguage());
+    dispatch(refreshAll());
+  });
+
   useEffect(() => {
     const timer = setTimeout(() => dispatch(openFeed('songs')), SONGS_DELAY_MS);
     const unsubscribe = connectivity.subscribe(connected =>
       dispatch(connectionChanged(connected)),
     );
-    const foreground = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        dispatch(readLanguage());
-        dispatch(refreshAll());
-      }
-    });
     return () => {
       clearTimeout(timer);
       unsubscribe();
-      foreground.remove();
     };
   }, [connectivity, dispatch]);
 

@@ -1,11 +1,12 @@
+import xor from 'lodash/xor';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {fold} from '../../core/text/Fold';
 import useTheme from '../Hooks/useTheme';
-import {RADIUS, SPACE} from '../styles/Theme';
+import {RADIUS} from '../styles/Theme';
 import {themedStyles} from '../styles/ThemedStyles';
-import Button from './Button';
+import ClearDoneButtons from './ClearDoneButtons';
 import Icon from './Icon';
 import Label from './Label';
 import SearchBox from './SearchBox';
@@ -65,11 +66,7 @@ const OptionSheet = <Value extends string>({
 
   const handlePress = (value: Value): void => {
     if (multiple) {
-      onChange(
-        chosen.includes(value)
-          ? chosen.filter(other => other !== value)
-          : [...chosen, value],
-      );
+      onChange(xor(chosen, [value]));
     } else {
       onChange([value]);
       onClose();
@@ -110,20 +107,11 @@ const OptionSheet = <Value extends string>({
       tall={long}
       footer={
         multiple && (
-          <View style={styles.buttons}>
-            <Button
-              look="plain"
-              label={t('common.clear')}
-              disabled={!chosen.length}
-              onPress={() => onChange([])}
-              style={styles.grow}
-            />
-            <Button
-              label={t('common.done')}
-              onPress={onClose}
-              style={styles.grow}
-            />
-          </View>
+          <ClearDoneButtons
+            clearable={chosen.length > 0}
+            onClear={() => onChange([])}
+            onDone={onClose}
+          />
         )
       }>
       {long ? (
@@ -172,7 +160,6 @@ const useStyles = themedStyles(theme => ({
   },
   dot: {width: 12, height: 12, borderRadius: 6},
   grow: {flex: 1},
-  buttons: {flexDirection: 'row', gap: SPACE.between},
 }));
 
 export default OptionSheet;

@@ -1,5 +1,4 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {AppState} from 'react-native';
 import {distanceKm} from '../../../core/venues/Geography';
 import {
   positionChosen,
@@ -9,6 +8,7 @@ import {
 } from '../../../features/venues/OriginSlice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import type {PositionResult} from '../../../services/PositionService';
+import useForeground from '../../Hooks/useForeground';
 import {useServices} from '../../Providers/ServicesProvider';
 
 // A fix wanders this much while the phone lies still.
@@ -73,17 +73,10 @@ const useLocation = (onFollowed: () => void): Location => {
   };
 
   const handleStart = useEffectEvent(follow);
-  const handleReturn = useEffectEvent(locate);
-
   useEffect(() => {
     handleStart();
-    const foreground = AppState.addEventListener('change', state => {
-      if (state === 'active' && askOnReturn.current) {
-        handleReturn();
-      }
-    });
-    return () => foreground.remove();
   }, []);
+  useForeground(() => askOnReturn.current && locate());
 
   return {
     outcome,

@@ -10,7 +10,7 @@ import {
 import useTheme from '../../Hooks/useTheme';
 import {RADIUS, SPACE} from '../../styles/Theme';
 import {themedStyles} from '../../styles/ThemedStyles';
-import Button from '../Button';
+import ClearDoneButtons from '../ClearDoneButtons';
 import Label from '../Label';
 import Sheet from '../Sheet';
 import Tappable from '../Tappable';
@@ -96,20 +96,11 @@ const LevelSheet = ({steps, range, onChange, onClose}: LevelSheetProps) => {
             style={styles.pair}>
             {ENDS.map(renderEnd)}
           </View>
-          <View style={styles.pair}>
-            <Button
-              look="plain"
-              label={t('common.clear')}
-              disabled={open}
-              onPress={handleClear}
-              style={styles.grow}
-            />
-            <Button
-              label={t('common.done')}
-              onPress={onClose}
-              style={styles.grow}
-            />
-          </View>
+          <ClearDoneButtons
+            clearable={!open}
+            onClear={handleClear}
+            onDone={onClose}
+          />
         </>
       }>
       <View style={styles.grid}>{steps.map(renderStep)}</View>
@@ -119,7 +110,6 @@ const LevelSheet = ({steps, range, onChange, onClose}: LevelSheetProps) => {
 
 const useStyles = themedStyles(theme => ({
   pair: {flexDirection: 'row', gap: SPACE.between},
-  grow: {flex: 1},
   grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3},
   cell: {width: '20%', padding: 3},
   tile: {

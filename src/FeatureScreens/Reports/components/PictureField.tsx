@@ -1,6 +1,6 @@
-import {memo, useEffect, useState} from 'react';
+import {memo, useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, AppState, Image, View} from 'react-native';
+import {ActivityIndicator, Image, View} from 'react-native';
 import {message} from '../../../../core/messages/Message';
 import {
   IMAGE_BYTES,
@@ -9,6 +9,7 @@ import {
   MAX_IMAGES,
 } from '../../../../core/reports/ReportSchema';
 import type {LocalFile} from '../../../../services/LocalFile';
+import useForeground from '../../../Hooks/useForeground';
 import useTheme from '../../../Hooks/useTheme';
 import useToast from '../../../Hooks/useToast';
 import {useServices} from '../../../Providers/ServicesProvider';
@@ -44,12 +45,11 @@ const PictureField = ({
   const [denied, setDenied] = useState(false);
   const total = images.length;
 
-  useEffect(() => {
-    const check = () => photoLibrary.isDenied().then(setDenied);
-    check();
-    const foreground = AppState.addEventListener('change', check);
-    return () => foreground.remove();
+  const checkAccess = useCallback(() => {
+    photoLibrary.isDenied().then(setDenied);
   }, [photoLibrary]);
+  useEffect(checkAccess, [checkAccess]);
+  useForeground(checkAccess);
 
   const handleAdd = async (): Promise<void> => {
     onPicking(true);

@@ -6,7 +6,8 @@ import useFormats from '../../../Hooks/useFormats';
 import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
 import {difficultyColor} from '../../../styles/DifficultyColor';
-import {RADIUS, SPACE} from '../../../styles/Theme';
+import {SPACE} from '../../../styles/Theme';
+import FigureTile from '../../../UIElements/FigureTile';
 import Icon from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
 import Tappable from '../../../UIElements/Tappable';
@@ -38,15 +39,12 @@ const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
 
   const content = (
     <>
-      <View
-        style={[
-          styles.level,
-          {backgroundColor: trio.fill, borderColor: trio.border},
-        ]}>
-        <Label variant="rowFigure" color={trio.text}>
-          {chart.level}
-        </Label>
-      </View>
+      <FigureTile
+        figure={chart.level}
+        variant="rowFigure"
+        trio={trio}
+        style={styles.level}
+      />
       <View style={styles.texts}>
         <Label variant="chip">{chart.difficulty}</Label>
         <View style={styles.facts}>
@@ -87,16 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.between,
     paddingVertical: 10,
   },
-  level: {
-    minWidth: 52,
-    maxWidth: '40%',
-    minHeight: SPACE.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    borderRadius: RADIUS.tile,
-    borderWidth: 1,
-  },
+  level: {minWidth: 52, maxWidth: '40%'},
   texts: {flex: 1, paddingLeft: 8},
   facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
   constant: {alignItems: 'flex-end'},

@@ -5,7 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Game} from '../../../../core/games/Game';
 import type {Machine, QueueMode} from '../../../../core/venues/Venue';
 import useTheme from '../../../Hooks/useTheme';
-import {RADIUS, SPACE} from '../../../styles/Theme';
+import {SPACE} from '../../../styles/Theme';
+import FigureTile from '../../../UIElements/FigureTile';
 import type {IconName} from '../../../UIElements/Icon';
 import Label from '../../../UIElements/Label';
 import RoundButton from '../../../UIElements/RoundButton';
@@ -50,18 +51,14 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
   return (
     <View testID="machine-row" style={styles.row}>
       <View style={styles.line}>
-        <View
+        <FigureTile
           accessible
           role="img"
           aria-label={t('venues.machineCount', {count})}
-          style={[
-            styles.count,
-            {backgroundColor: trio.fill, borderColor: trio.border},
-          ]}>
-          <Label variant="cardTitle" color={trio.text}>
-            {t('venues.detail.times', {number: count})}
-          </Label>
-        </View>
+          figure={t('venues.detail.times', {number: count})}
+          variant="cardTitle"
+          trio={trio}
+        />
         <View style={styles.names}>
           <Label variant="chip">{title}</Label>
           {!!subline && (
@@ -130,15 +127,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.between,
   },
   line: {flexDirection: 'row', alignItems: 'center'},
-  count: {
-    minWidth: SPACE.touch,
-    minHeight: SPACE.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    borderRadius: RADIUS.tile,
-    borderWidth: 1,
-  },
+
   names: {flex: 1, marginLeft: SPACE.between},
   tags: {flex: 1},
 });
