@@ -44,7 +44,7 @@ const tourSongs = async (guide: Guide): Promise<void> => {
   await stop('calculator', 'tools.rating.higher');
   await sheet('formulas', 'tools.rating.game');
   await back(2);
-  await tap('songs.clearFilters');
+  await tap('common.clearFilters');
 };
 
 const tourScores = async ({tap, stop, sheet}: Guide): Promise<void> => {

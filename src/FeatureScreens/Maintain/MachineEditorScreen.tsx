@@ -72,7 +72,7 @@ const MachineEditorScreen = ({route}: ScreenProps<'MachineEditor'>) => {
             nameOf={mode =>
               t(
                 mode === 'unknown'
-                  ? 'songs.unknown'
+                  ? 'common.unknown'
                   : `venues.queueModes.${mode}`,
               )
             }
@@ -85,7 +85,7 @@ const MachineEditorScreen = ({route}: ScreenProps<'MachineEditor'>) => {
             nameOf={state =>
               t(
                 state === 'unknown'
-                  ? 'songs.unknown'
+                  ? 'common.unknown'
                   : `venues.conditions.${state}`,
               )
             }

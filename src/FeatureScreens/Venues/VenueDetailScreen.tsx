@@ -92,7 +92,7 @@ const VenueDetailScreen = ({route, navigation}: ScreenProps<'VenueDetail'>) => {
           small
           look="plain"
           icon="flag-outline"
-          label={t('venues.detail.report')}
+          label={t('common.reportError')}
           onPress={() =>
             navigation.navigate('ReportForm', {
               category: 'venue',

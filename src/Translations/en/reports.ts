@@ -52,7 +52,6 @@ export default {
     addPictures: 'Add pictures',
     removePicture: 'Remove picture {{number}}',
     photosDenied: 'Allow photo access in Settings to attach pictures',
-    openSettings: 'Open Settings',
     pickFailed: 'Those pictures could not be read. Try others.',
     picturesLost_one: 'A picture is no longer on this phone. Add it again.',
     picturesLost_other:

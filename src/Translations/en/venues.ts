@@ -26,7 +26,6 @@ export default {
     deniedTitle: 'Location is off',
     deniedLine:
       'Allow location in Settings to see the venues nearest to you. Your position is never sent to our server.',
-    settings: 'Open Settings',
   },
   list: {
     locating: 'Finding your location…',
@@ -44,7 +43,6 @@ export default {
     reportMissing: 'Report a missing venue',
     noMatchTitle: 'No venue matches',
     noMatchLine: 'Try other games or fewer filters.',
-    clearFilters: 'Clear filters',
     here_one: '{{count, number}} venue here',
     here_other: '{{count, number}} venues here',
   },
@@ -58,7 +56,6 @@ export default {
     opensAt: 'Opens at {{time}}',
     opensOn: 'Opens {{day}} at {{time}}',
     title: 'Opening hours',
-    today: 'Today',
     allDay: '24 hours',
     dayOff: 'Closed',
     onDay: '{{day}} {{times}}',
@@ -77,7 +74,6 @@ export default {
     directions: 'Directions',
     noMapsApp: 'No maps app could open the directions.',
     updated: 'Last updated {{date}}',
-    report: 'Report error',
     reportMachine: 'Report an error in {{machine}}',
     edit: 'Edit venue',
     editMachine: 'Edit {{machine}}',

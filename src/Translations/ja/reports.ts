@@ -51,7 +51,6 @@ export default {
     removePicture: '画像{{number}}を外す',
     photosDenied:
       '画像を添付するには、設定で写真へのアクセスを許可してください',
-    openSettings: '設定を開く',
     pickFailed: '画像を読み込めませんでした。別の画像をお試しください。',
     picturesLost_other:
       '画像{{count}}枚がこの端末に見つかりません。もう一度追加してください。',

@@ -27,7 +27,6 @@ export default {
     deniedTitle: '位置情報がオフです',
     deniedLine:
       '近くの店舗を表示するには、設定で位置情報を許可してください。現在地がBeatroamのサーバーに送られることはありません。',
-    settings: '設定を開く',
   },
   list: {
     locating: '現在地を取得中…',
@@ -46,7 +45,6 @@ export default {
     reportMissing: '未掲載の店舗を報告',
     noMatchTitle: '該当する店舗がありません',
     noMatchLine: 'ゲームを変えるか、条件を減らしてください。',
-    clearFilters: '絞り込みを解除',
     here_other: 'この場所の{{count, number}}店舗',
   },
   hours: {
@@ -59,7 +57,6 @@ export default {
     opensAt: '{{time}}開店',
     opensOn: '{{day}}曜{{time}}開店',
     title: '営業時間',
-    today: '今日',
     allDay: '24時間',
     dayOff: '定休日',
     onDay: '{{day}} {{times}}',
@@ -78,7 +75,6 @@ export default {
     directions: '経路案内',
     noMapsApp: '経路を開ける地図アプリがありません。',
     updated: '最終更新：{{date}}',
-    report: '誤りを報告',
     reportMachine: '{{machine}}の誤りを報告',
     edit: '店舗を編集',
     editMachine: '{{machine}}を編集',

@@ -50,7 +50,6 @@ export default {
     addPictures: '사진 추가',
     removePicture: '{{number}}번 사진 삭제',
     photosDenied: '사진을 첨부하려면 설정에서 사진 접근을 허용해 주세요',
-    openSettings: '설정 열기',
     pickFailed: '사진을 읽지 못했어요. 다른 사진을 골라 주세요.',
     picturesLost_other:
       '사진 {{count}}장이 이 휴대폰에 없어요. 다시 추가해 주세요.',

@@ -27,7 +27,6 @@ export default {
     deniedTitle: '위치가 꺼져 있어요',
     deniedLine:
       '가까운 오락실을 보려면 설정에서 위치 접근을 허용해 주세요. 내 위치는 Beatroam 서버로 전송되지 않아요.',
-    settings: '설정 열기',
   },
   list: {
     locating: '위치 찾는 중…',
@@ -45,7 +44,6 @@ export default {
     reportMissing: '빠진 오락실 제보',
     noMatchTitle: '조건에 맞는 곳이 없어요',
     noMatchLine: '다른 게임을 고르거나 필터를 줄여 보세요.',
-    clearFilters: '필터 초기화',
     here_other: '이 위치의 오락실 {{count, number}}곳',
   },
   hours: {
@@ -58,7 +56,6 @@ export default {
     opensAt: '{{time}} 오픈',
     opensOn: '{{day}}요일 {{time}} 오픈',
     title: '영업시간',
-    today: '오늘',
     allDay: '24시간',
     dayOff: '휴무',
     onDay: '{{day}} {{times}}',
@@ -77,7 +74,6 @@ export default {
     directions: '길찾기',
     noMapsApp: '길찾기를 열 수 있는 지도 앱이 없어요.',
     updated: '최종 업데이트: {{date}}',
-    report: '오류 제보',
     reportMachine: '{{machine}} 오류 제보',
     edit: '오락실 편집',
     editMachine: '{{machine}} 편집',

@@ -50,7 +50,6 @@ export default {
     addPictures: '添加图片',
     removePicture: '移除第 {{number}} 张图片',
     photosDenied: '请在“设置”中允许访问照片，才能添加图片',
-    openSettings: '打开设置',
     pickFailed: '无法读取这些图片，请换其他图片。',
     picturesLost_other: '有 {{count}} 张图片已不在本机，请重新添加。',
     send: '提交反馈',

@@ -27,7 +27,6 @@ export default {
     deniedTitle: '定位未开启',
     deniedLine:
       '请在“设置”中允许定位，才能查看离你最近的机厅。你的位置不会发送到我们的服务器。',
-    settings: '打开设置',
   },
   list: {
     locating: '正在定位…',
@@ -45,7 +44,6 @@ export default {
     reportMissing: '反馈未收录的机厅',
     noMatchTitle: '没有符合的机厅',
     noMatchLine: '试试其他游戏，或减少筛选条件。',
-    clearFilters: '清除筛选',
     here_other: '这里有 {{count, number}} 家机厅',
   },
   hours: {
@@ -58,7 +56,6 @@ export default {
     opensAt: '{{time}} 开门',
     opensOn: '{{day}} {{time}} 开门',
     title: '营业时间',
-    today: '今天',
     allDay: '24 小时',
     dayOff: '不营业',
     onDay: '{{day}} {{times}}',
@@ -77,7 +74,6 @@ export default {
     directions: '导航',
     noMapsApp: '没有地图应用能打开路线。',
     updated: '最后更新：{{date}}',
-    report: '反馈错误',
     reportMachine: '反馈 {{machine}} 的错误',
     edit: '编辑机厅',
     editMachine: '编辑 {{machine}}',

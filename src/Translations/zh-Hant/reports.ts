@@ -50,7 +50,6 @@ export default {
     addPictures: '新增圖片',
     removePicture: '移除第 {{number}} 張圖片',
     photosDenied: '請在「設定」中允許取用照片，才能附加圖片',
-    openSettings: '開啟設定',
     pickFailed: '無法讀取這些圖片，請改選其他圖片。',
     picturesLost_other: '有 {{count}} 張圖片已不在這支手機上，請重新加入。',
     send: '送出回報',

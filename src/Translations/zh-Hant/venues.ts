@@ -27,7 +27,6 @@ export default {
     deniedTitle: '定位未開啟',
     deniedLine:
       '請在「設定」中允許定位，才能查看離你最近的店家。你的位置不會傳到我們的伺服器。',
-    settings: '開啟設定',
   },
   list: {
     locating: '正在定位…',
@@ -45,7 +44,6 @@ export default {
     reportMissing: '回報未收錄的店家',
     noMatchTitle: '沒有符合的店家',
     noMatchLine: '試試其他遊戲，或減少篩選條件。',
-    clearFilters: '清除篩選',
     here_other: '這裡有 {{count, number}} 家店',
   },
   hours: {
@@ -58,7 +56,6 @@ export default {
     opensAt: '{{time}} 開門',
     opensOn: '{{day}} {{time}} 開門',
     title: '營業時間',
-    today: '今天',
     allDay: '24 小時',
     dayOff: '公休',
     onDay: '{{day}} {{times}}',
@@ -77,7 +74,6 @@ export default {
     directions: '規劃路線',
     noMapsApp: '沒有地圖 App 能開啟路線。',
     updated: '最後更新：{{date}}',
-    report: '回報錯誤',
     reportMachine: '回報 {{machine}} 的錯誤',
     edit: '編輯店家',
     editMachine: '編輯 {{machine}}',

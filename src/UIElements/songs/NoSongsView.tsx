@@ -36,7 +36,7 @@ const NoSongsView = ({indexing, filtering}: NoSongsViewProps) => {
     onPress: () => navigation.navigate('ReportForm', {category: 'song'}),
   };
   const clear: Action = {
-    label: t('songs.clearFilters'),
+    label: t('common.clearFilters'),
     icon: 'filter-remove-outline',
     onPress: () => dispatch(songFilterCleared()),
   };

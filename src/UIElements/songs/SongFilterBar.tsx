@@ -105,7 +105,7 @@ const SongFilterBar = () => {
         <View style={styles.clear}>
           <RoundButton
             icon="filter-remove-outline"
-            label={t('songs.clearFilters')}
+            label={t('common.clearFilters')}
             onPress={() => dispatch(songFilterCleared())}
           />
         </View>

@@ -22,7 +22,7 @@ const DateField = (field: DateFieldProps) => {
           small
           look="soft"
           style={styles.today}
-          label={t('songs.today')}
+          label={t('common.today')}
           onPress={() => field.onChangeText(today)}
         />
       }

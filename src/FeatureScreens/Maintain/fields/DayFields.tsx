@@ -93,7 +93,7 @@ const DayFields = ({form, day, open, onToggle}: DayFieldsProps) => {
         </Label>
         <Label variant="meta" muted={!periods.length} style={styles.periods}>
           {periods.map(wordPeriod).join('\n') ||
-            t(hasHours(hours) ? 'venues.hours.dayOff' : 'songs.unknown')}
+            t(hasHours(hours) ? 'venues.hours.dayOff' : 'common.unknown')}
         </Label>
         <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
       </Tappable>

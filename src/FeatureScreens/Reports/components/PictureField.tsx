@@ -118,7 +118,7 @@ const PictureField = ({
           <RoundButton
             look="bare"
             icon="cog-outline"
-            label={t('reports.form.openSettings')}
+            label={t('common.openSettings')}
             onPress={links.openSettings}
           />
         </Banner>

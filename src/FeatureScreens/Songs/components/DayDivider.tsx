@@ -16,7 +16,7 @@ const DayDivider = ({day, today}: DayDividerProps) => {
   return (
     <View style={styles.divider}>
       <Label variant="eyebrow" role="heading" muted>
-        {day === today ? t('songs.today') : longDay(day)}
+        {day === today ? t('common.today') : longDay(day)}
       </Label>
       <View style={styles.rule} />
     </View>

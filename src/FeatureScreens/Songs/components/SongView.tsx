@@ -104,11 +104,11 @@ const SongView = ({song}: SongViewProps) => {
           uneven
           left={{
             label: t('songs.bpm'),
-            value: bpm === null ? t('songs.unknown') : tempo(bpm),
+            value: bpm === null ? t('common.unknown') : tempo(bpm),
           }}
           right={{
             label: t('songs.added'),
-            value: addedAt ? day(addedAt) : t('songs.unknown'),
+            value: addedAt ? day(addedAt) : t('common.unknown'),
           }}
         />
       </View>
@@ -138,7 +138,7 @@ const SongView = ({song}: SongViewProps) => {
         small
         look="plain"
         icon="flag-outline"
-        label={t('songs.report')}
+        label={t('common.reportError')}
         onPress={handleReport}
       />
     </DetailPage>

@@ -14,7 +14,7 @@ const EmptyPoolView = () => {
       title={t('tools.picker.emptyTitle')}
       line={t('tools.picker.emptyLine')}
       action={{
-        label: t('songs.clearFilters'),
+        label: t('common.clearFilters'),
         icon: 'filter-remove-outline',
         onPress: () => dispatch(songFilterCleared()),
       }}

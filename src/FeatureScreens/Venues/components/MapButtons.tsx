@@ -79,7 +79,7 @@ const MapButtons = ({
           look="solid"
           question={t('venues.location.deniedTitle')}
           consequence={t('venues.location.deniedLine')}
-          confirmLabel={t('venues.location.settings')}
+          confirmLabel={t('common.openSettings')}
           onConfirm={() =>
             location.openSettings().then(() => setExplaining(false))
           }

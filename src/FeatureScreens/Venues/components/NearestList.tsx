@@ -65,7 +65,7 @@ const NearestList = ({
         line={t(
           `venues.list.${filter.openNow ? 'unknownHidden' : 'noMatchLine'}`,
         )}
-        action={{label: t('venues.list.clearFilters'), onPress: filter.clear}}
+        action={{label: t('common.clearFilters'), onPress: filter.clear}}
       />
     );
   }

@@ -38,7 +38,7 @@ const WeekHours = ({venue: {hours, hoursNote}, now}: WeekHoursProps) => {
           color={today ? theme.accent.text : theme.text2}
           style={styles.name}>
           {formats.weekday(day)}
-          {today && ` · ${t('venues.hours.today')}`}
+          {today && ` · ${t('common.today')}`}
         </Label>
         <Label variant="chip" muted={!periods} style={styles.periods}>
           {periods || t('venues.hours.dayOff')}
