@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {createAccountBackend, signInAs, type} from '../support/MemoryAccounts';
+import {createAccountBackend, signInAs} from '../support/MemoryAccounts';
 import {refusal} from '../support/MemoryBackend';
 import {aVenue} from '../support/Records';
-import {press, renderApp, settle} from '../support/RenderApp';
+import {press, renderApp, restartApp, settle, type} from '../support/RenderApp';
 
 const EMAIL = 'mika@example.test';
 const orbit = aVenue({name: 'Game Orbit'});
@@ -10,8 +10,7 @@ const orbit = aVenue({name: 'Game Orbit'});
 let backend, services;
 const saved = () => [...services.storage.entries.values()].join();
 const restart = async (link = null) => {
-  screen.unmount();
-  await renderApp({
+  await restartApp({
     ...services,
     links: {...services.links, initial: async () => link},
   });

@@ -6,7 +6,7 @@ import {RAISED} from '../../src/FeatureScreens/Venues/useMapLayout';
 import {createMemoryBackend, feedPage, refusal} from '../support/MemoryBackend';
 import {createMemoryServices} from '../support/MemoryServices';
 import {aGame, aVenue} from '../support/Records';
-import {press, renderApp, settle} from '../support/RenderApp';
+import {press, renderApp, restartApp, settle} from '../support/RenderApp';
 
 const PROMPT = 'Search a place to see nearby venues';
 const OFFLINE = 'Offline – showing saved data';
@@ -49,10 +49,6 @@ const answering = (result, afterMs = 0) => ({
   ),
 });
 const open = overrides => renderApp({backend: backendOf(), ...overrides});
-const restart = services => {
-  screen.unmount();
-  return renderApp(services);
-};
 
 const map = () => screen.getByTestId('map');
 const listed = () =>
@@ -101,7 +97,7 @@ describe('location', () => {
     await pickOsaka();
     expect(screen.queryByText(PROMPT)).toBeNull();
 
-    await restart(services);
+    await restartApp(services);
     expect(map().props.camera).toMatchObject({lat: 34.67, lon: 135.5});
     expect(screen.getByText('Near Osaka')).toBeOnTheScreen();
   });
@@ -131,7 +127,7 @@ describe('location', () => {
 
   test('the last position lists venues before any fix, and a late fix leaves a searched place alone', async () => {
     const services = await open();
-    await restart({
+    await restartApp({
       ...services,
       position: answering({status: 'found', point: HERE}, 5000),
     });
@@ -192,7 +188,7 @@ describe('filters', () => {
     });
     services.backend.routes['GET /games'] = deleting('wacca');
     services.backend.routes['GET /venues'] = deleting(akiba.id);
-    await restart(services);
+    await restartApp(services);
     expect(listed()).toEqual(['Namba']);
   });
 });
@@ -243,7 +239,7 @@ describe('when something is missing', () => {
       const services = await open();
       const {backend} = services;
       backend.failure = failure;
-      await restart(services);
+      await restartApp(services);
       backend.requests.length = 0;
       await settle(40_000);
       expect(screen.getByText(OFFLINE)).toBeOnTheScreen();

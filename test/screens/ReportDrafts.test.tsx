@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {createAccountBackend, signInAs, type} from '../support/MemoryAccounts';
+import {createAccountBackend, signInAs} from '../support/MemoryAccounts';
 import {refusal} from '../support/MemoryBackend';
 import {aGame, aSong, aVenue} from '../support/Records';
-import {press, renderApp, settle} from '../support/RenderApp';
+import {press, renderApp, restartApp, settle, type} from '../support/RenderApp';
 
 const TEXT = 'It closes at 22:00 now.';
 const game = aGame();
@@ -19,17 +19,13 @@ const picture = (name, size = 1000) => ({
 let backend, services;
 const body = () => screen.getByLabelText('What is wrong?');
 const write = text => type('What is wrong?', text);
-const restart = async () => {
-  screen.unmount();
-  await renderApp(services);
-};
 const openFromMe = async () => {
   await press('Me', 'tab');
   await press('Report an error');
 };
 const openFromVenue = async ({id}) => {
   services.links.initial = async () => `beatroam://venue/${id}`;
-  await restart();
+  await restartApp(services);
   await press('Report error');
 };
 const attach = async (...images) => {
@@ -122,7 +118,7 @@ test('a 401 leads to sign-in, and back to the draft', async () => {
 test('a lapsed account’s draft waits for it, unseen by a guest or another account', async () => {
   await writeAsMika();
   backend.sessions.clear();
-  await restart();
+  await restartApp(services);
   await press('Me', 'tab');
   expect(screen.queryByText(TEXT)).toBeNull();
   await press('Report an error');
@@ -161,7 +157,7 @@ test('a picture that is too large or was purged is told, and the rest is sent', 
 
   const purged = ['a'];
   services.imagePicking.exists = async ({name}) => !purged.includes(name);
-  await restart();
+  await restartApp(services);
   await openFromMe();
   expect(screen.getByText(/no longer on this phone/)).toBeOnTheScreen();
 

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import times from 'lodash/times';
-import {createAccountBackend, signInAs, type} from '../support/MemoryAccounts';
+import {createAccountBackend, signInAs} from '../support/MemoryAccounts';
 import {refusal} from '../support/MemoryBackend';
-import {press, renderApp, settle} from '../support/RenderApp';
+import {press, renderApp, restartApp, settle, type} from '../support/RenderApp';
 
 const THUMBNAIL = 'data:image/jpeg;base64,private';
 
@@ -15,8 +15,7 @@ const openList = async () => {
 };
 const restart = async failure => {
   backend.failure = failure;
-  screen.unmount();
-  await renderApp(services);
+  await restartApp(services);
   await openList();
 };
 /** The signal is lost as soon as this route has answered. */

@@ -1,15 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {createMemoryStorage} from '../support/MemoryServices';
-import {press, renderApp} from '../support/RenderApp';
+import {press, renderApp, restartApp} from '../support/RenderApp';
 
 test('the chosen theme is there after a restart', async () => {
   const services = await renderApp();
   await press('Me', 'tab');
   await press('Dark', 'radio');
-  screen.unmount();
 
-  await renderApp(services);
+  await restartApp(services);
   await press('Me', 'tab');
   expect(screen.getByRole('radio', {name: 'Dark'})).toBeChecked();
 });

@@ -1,8 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 import {createMemoryBackend, feedPage, refusal} from '../support/MemoryBackend';
 import {aGame, aSong} from '../support/Records';
-import {press, renderApp, settle} from '../support/RenderApp';
+import {press, renderApp, settle, type} from '../support/RenderApp';
 
 const games = [
   aGame({id: 'game', name: 'CHUNITHM'}),
@@ -44,10 +44,7 @@ const rows = () =>
   screen.queryAllByTestId('song').map(row => row.props.accessibilityLabel);
 const titles = () => rows().map(label => label.split(', ')[0]);
 
-const type = async (text, box = 'Search titles and artists') => {
-  fireEvent.changeText(screen.getByLabelText(box), text);
-  await settle();
-};
+const search = text => type('Search titles and artists', text);
 
 const answer = (items, fields) => () => ({
   status: 200,
@@ -65,13 +62,13 @@ test('the list keeps twins, a blank title and a level with no value', async () =
   ]);
   expect(screen.getByText('5 songs')).toBeOnTheScreen();
 
-  await type('x0o');
+  await search('x0o');
   expect(titles()).toEqual(['(blank title)']);
 });
 
 test('filters narrow a search, follow the chosen game and outlive a restart', async () => {
   const services = await openSongs();
-  await type('senbon');
+  await search('senbon');
   expect(titles()).toEqual(['千本桜', '千本桜']);
 
   await press('All games');
@@ -101,13 +98,13 @@ test('one of 1,800 genres is found by typing', async () => {
   backend.delayMs = 2000;
   await openSongs(backend);
   // With no layout to go by, the list would draw all 1,800 as they arrive.
-  await type('xyzzy');
+  await search('xyzzy');
   await settle(2000);
   await press('Genre');
-  await type('じゃんる1799', 'Search');
+  await type('Search', 'じゃんる1799');
   await press('ジャンル1799', 'checkbox');
   await press('Done');
-  await type('');
+  await search('');
   expect(titles()).toEqual([many[1799].title]);
 });
 
@@ -120,11 +117,11 @@ test('a first sync shows progress, is searchable, and goes on after a cut', asyn
       : answer(songs.slice(0, 2), {cursor: 'two', more: true, total: 5})();
   await openSongs(backend);
   expect(screen.getByText('40%')).toBeOnTheScreen();
-  await type('circle');
+  await search('circle');
   expect(titles()).toEqual(['Link']);
 
   finishSecondPage(refusal(500, 'Broken'));
-  await type('senbon');
+  await search('senbon');
   expect(screen.getByText('Some songs have not arrived yet')).toBeOnTheScreen();
   await press('Try again');
   finishSecondPage(answer(songs.slice(2), {total: 5})());
@@ -169,7 +166,7 @@ test('Song Detail shows every chart, and says when its song was deleted offline'
   await settle();
   expect(screen.getByText('This song is gone')).toBeOnTheScreen();
   await press('Browse songs');
-  await type('千本');
+  await search('千本');
   expect(rows()).toEqual(["千本桜, pop'n music, EX 41"]);
 });
 

@@ -1,8 +1,7 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {fireEvent, screen} from '@testing-library/react-native';
 import omit from 'lodash/omit';
 import {createMemoryBackend, refusal} from './MemoryBackend';
-import {press, settle} from './RenderApp';
+import {press, settle, type} from './RenderApp';
 
 const ok = data => ({status: 200, data});
 const DONE = {status: 204};
@@ -127,11 +126,6 @@ export const createAccountBackend = (lists = {}) => {
     addReport,
     addReply,
   });
-};
-
-export const type = async (label, text) => {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
 };
 
 /** Goes through the open sign-in screen. */

@@ -30,7 +30,17 @@ export const renderApp = async (overrides = {}) => {
   return services;
 };
 
+export const restartApp = services => {
+  screen.unmount();
+  return renderApp(services);
+};
+
 export const press = async (name, role = 'button') => {
   fireEvent.press(screen.getByRole(role, {name}));
+  await settle();
+};
+
+export const type = async (label, text) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();
 };
