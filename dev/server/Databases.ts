@@ -61,13 +61,18 @@ export interface ScratchDatabase {
 
 /** A new empty database beside the development one, for a test or benchmark. */
 export const createScratchDatabase = async (): Promise<ScratchDatabase> => {
-  const url = siblingUrl(`beatroam_scratch_${randomBytes(6).toString('hex')}`);
+  const name = `beatroam_scratch_${randomBytes(6).toString('hex')}`;
+  const url = siblingUrl(name);
   await createDatabase(url);
-  const drop = (): Promise<void> =>
-    run(
+  // `with (force)` takes a superuser whenever autovacuum happens to be at work.
+  const drop = async (): Promise<void> => {
+    await run(
       siblingUrl('postgres'),
-      `drop database ${quotedName(url)} with (force)`,
+      `select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = '${name}' and backend_type = 'client backend'`,
     );
+    await run(siblingUrl('postgres'), `drop database ${name}`);
+  };
   return {
     url,
     drop,
