@@ -47,6 +47,41 @@ test('a sync that was cut resumes from its last page after a restart', async () 
   });
 });
 
+test.each([1, 2, 3, 4, 5, 6])(
+  'an app killed before write %i of a sync ends with each song once',
+  async fatal => {
+    const [kept, edited, deleted, ...added] = songs(5);
+    const renamed = {...edited, title: 'Renamed'};
+    pages = {start: feedPage([kept, edited, deleted], {cursor: 'a'})};
+    await launch();
+    pages = {
+      a: feedPage([added[0]], {
+        cursor: 'b',
+        more: true,
+        deletedIds: [deleted.id],
+      }),
+      b: feedPage([renamed], {cursor: 'c', more: true}),
+      c: feedPage([added[1]]),
+      end: feedPage([]),
+    };
+    let writes = 0;
+    const untilKilled = write => what =>
+      ++writes < fatal ? write(what) : new Promise(() => {});
+    const cache = {
+      ...services.cache,
+      setMany: untilKilled(services.cache.setMany),
+      removeMany: untilKilled(services.cache.removeMany),
+    };
+    await sync(createStore({...services, cache}));
+    expect(writes).toBe(fatal);
+
+    expect(await launch()).toMatchObject({
+      items: [kept, added[0], renamed, added[1]],
+      error: null,
+    });
+  },
+);
+
 test('20 MB are stored in small chunks, load offline, and one edit rewrites one chunk', async () => {
   const all = songs(7000, {title: '桜'.repeat(1000)});
   pages = {start: feedPage(all, {cursor: 'a'})};
@@ -89,19 +124,26 @@ test('after a reset the old copy shows until the new one is whole', async () => 
   expect(services.cache.entries.size).toBe(2);
 });
 
-test.each(['[{"id":', '[]', 'null', undefined])(
-  'a chunk damaged to %j is fetched again',
-  async damage => {
-    const all = songs(3);
-    pages = {start: feedPage(all)};
-    await launch();
-    services.cache.entries.set(
-      [...services.cache.entries.keys()].find(key => key.includes('/')),
-      damage,
-    );
-    expect(await launch()).toMatchObject({items: all, error: null});
-  },
-);
+describe.each([
+  ['chunk', /^songs\//],
+  ['list of chunks', /^songs$/],
+])('a %s', (_name, keys) => {
+  test.each(['[{"id":', '[]', '{"format":1}', 'null', undefined])(
+    'damaged to %j is fetched again, and saved anew',
+    async damage => {
+      const all = songs(3);
+      pages = {start: feedPage(all)};
+      await launch();
+      const {entries} = services.cache;
+      const damaged = [...entries.keys()].filter(key => keys.test(key));
+      expect(damaged).toHaveLength(1);
+      entries.set(damaged[0], damage);
+      expect(await launch()).toMatchObject({items: all, error: null});
+      pages = {};
+      expect((await launch()).items).toEqual(all);
+    },
+  );
+});
 
 test('with storage full the songs still show, and are saved once there is room', async () => {
   const all = songs(3);

@@ -77,6 +77,7 @@ test('a send that fails keeps the draft and its key, and a change takes a new ke
   await writeAsMika();
   for (const [failure, words] of [
     ['offline', /No connection/],
+    [{status: 200, data: '<html>Sign in to Wi-Fi</html>'}, /No connection/],
     ['silent', /took too long/],
     [refusal(429, 'Slow down.'), 'Slow down.'],
   ]) {
@@ -95,7 +96,13 @@ test('a send that fails keeps the draft and its key, and a change takes a new ke
   const keys = backend.requests.flatMap(
     ({headers}) => headers['Idempotency-Key'] ?? [],
   );
-  expect(keys.map(key => key === keys[0])).toEqual([true, true, true, false]);
+  expect(keys.map(key => key === keys[0])).toEqual([
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
   expect(screen.getByRole('heading', {name: 'My Reports'})).toBeOnTheScreen();
   expect(services.storage.entries.get('drafts')).not.toContain(TEXT);
 });

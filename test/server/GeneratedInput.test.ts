@@ -223,7 +223,7 @@ test('no generated call fails the server, and a refused one writes nothing', asy
   for (const [index, kind] of FEED_KINDS.entries()) {
     expect(readers[index].records()).toEqual(await storedRecords(server, kind));
   }
-}, 180_000);
+});
 
 test('any cursor gives a page from which a sync ends', async () => {
   await seedCatalogue(server.db, {venues: [aVenue()]});

@@ -21,6 +21,15 @@ test('docs/api.md lists every route with who may call it, and no other', () => {
   );
 });
 
+test('an unknown route answers in the error format', async () => {
+  const answer = await server.call('GET', '/nowhere');
+  expect(answer.statusCode).toBe(404);
+  expect(answer.json()).toEqual({
+    code: 'not_found',
+    message: 'This no longer exists.',
+  });
+});
+
 test.each(['/venues', '/history', '/nowhere'])(
   '%s carries the security headers',
   async url => {

@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import writeExcelFile from 'write-excel-file/universal';
 import {readGrids} from '../../server/src/features/imports/files/Table';
+import {Refusal} from '../../server/src/http/Refusal';
 import {
   bringIn,
   contentOf,
@@ -275,4 +277,33 @@ test('so is one with a stray cell in its far corner', async () => {
   await expect(
     songs(zipSync({'xl/worksheets/sheet1.xml': sheet})),
   ).rejects.toThrow('strayCells');
+});
+
+test('a workbook damaged anywhere is read, or refused with nothing written', async () => {
+  const grid = GRID.with(1, GRID[1].with(2, new Date(0)).with(5, 13.7));
+  const parts = unzipSync(new Uint8Array(await workbook({Songs: grid})));
+  const damage = fc.tuple(
+    fc.constantFrom(
+      ...Object.keys(parts)
+        .filter(name => name.startsWith('xl/'))
+        .sort(),
+    ),
+    fc.nat(),
+    fc.nat(9),
+    fc.constantFrom('', '<', '"', '&', '\0', '-1', '1e999', '999999999'),
+  );
+  await fc.assert(
+    fc.asyncProperty(damage, async ([name, place, length, text]) => {
+      const xml = [...strFromU8(parts[name])];
+      xml.splice(place % xml.length, length, text);
+      const before = await contentOf(server.db, 'songs');
+      const {status} = await songs(
+        zipSync({...parts, [name]: strToU8(xml.join(''))}),
+      ).catch(error => (error instanceof Refusal ? {} : Promise.reject(error)));
+      if (status !== 'done') {
+        expect(await contentOf(server.db, 'songs')).toEqual(before);
+      }
+    }),
+    {seed: 5, numRuns: 100, unbiased: true, endOnFailure: true},
+  );
 });

@@ -10,6 +10,7 @@ import {
 import {startTestServer} from '../support/TestServer';
 
 const HEADERS = {
+  games: 'name,color,portal_url,difficulties,rating_formula',
   venues: 'name,address,lat,lon,game,version,count,queue_mode,hours',
   songs: 'game,title,artist,difficulty,level,notes,added_at,bpm,genre',
 };
@@ -229,6 +230,10 @@ test('imports at the same time add a record once', async () => {
 });
 
 test.each([
+  [
+    'games',
+    'A|a|B|Total: 2,#F00|00ff00|,https://a.example|http://a|,EASY|HARD|,chunithm|',
+  ],
   [
     'venues',
     'A|B,1|,35.7|0,139.7|0,CHUNITHM|gitadora|,NEW|SUN|,2|3|,card|,24/7|10-22 祝9-22|ask|',

@@ -2,7 +2,10 @@ import {once} from 'node:events';
 import times from 'lodash/times';
 import {createScratchDatabase} from '../../dev/server/Databases';
 import {openDeadPort, startServerProcess} from '../../dev/server/ServerProcess';
+import journal from '../../server/migrations/meta/_journal.json';
+import {openDatabase} from '../../server/src/database/Database';
 import {readSettings} from '../../server/src/Settings';
+import {countRows} from '../support/DatabaseDump';
 import {meddleWith} from '../support/DatabaseFaults';
 import {storedRecords} from '../support/FeedReader';
 import {aVenue} from '../support/Records';
@@ -40,13 +43,23 @@ test('says so and exits when PostgreSQL does not answer', async () => {
 
 test('four copies start at once on an empty database', async () => {
   const scratch = await createScratchDatabase();
-  cleanUps.push(scratch.drop);
+  const meddler = await meddleWith(scratch.url);
+  const db = openDatabase(scratch.url);
+  cleanUps.push(scratch.drop, meddler.end, () => db.$client.end());
+  // However long each takes to load, all four go into the migrations together.
+  await meddler.holdMigrations();
   const starts = times(4, () => start(scratch.url));
-  await Promise.allSettled(starts);
+  await Promise.allSettled([
+    ...starts,
+    meddler.untilSomeoneWaits(4).then(meddler.release),
+  ]);
   for (const {url} of await Promise.all(starts)) {
     const page = await (await fetch(`${url}/venues`)).json();
     expect(page).toMatchObject({items: [], more: false});
   }
+  expect(await countRows(db, 'drizzle.__drizzle_migrations')).toBe(
+    journal.entries.length,
+  );
 });
 
 test('SIGTERM lets a call finish, and takes no new one', async () => {

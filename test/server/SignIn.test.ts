@@ -4,6 +4,7 @@ import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 import {SMTPServer} from 'smtp-server';
 import {createDevServer} from '../../dev/server/DevServer';
+import {openDeadPort} from '../../dev/server/ServerProcess';
 import {deleteExpired} from '../../server/src/features/accounts/Expiry';
 import {createSmtpMailer} from '../../server/src/mail/SmtpMailer';
 import {countRows, dumpDatabase} from '../support/DatabaseDump';
@@ -171,6 +172,20 @@ test('while mail is down, no code is lost and no limit spent', async () => {
   expect(await statuses(times(5, () => ask()))).toEqual({204: 4, 429: 1});
   expect(server.logs.join()).toContain('mail failed');
   expect(server.logs.join()).not.toContain(EMAIL);
+});
+
+test('a mail server that hangs up gives 503, and the earlier code stays good', async () => {
+  const code = await askForCode();
+  const copy = await anotherCopy({
+    mailer: createSmtpMailer(
+      `smtp://127.0.0.1:${await openDeadPort()}`,
+      'codes@example.test',
+    ),
+  });
+  const answer = await ask(EMAIL, copy);
+  await copy.close();
+  expect([answer.statusCode, answer.json().code]).toEqual([503, 'mail_down']);
+  expect((await redeem(code)).statusCode).toBe(200);
 });
 
 test('a code sent by SMTP signs in', async () => {

@@ -8,22 +8,31 @@ const OTHERS = `from pg_stat_activity where datname = current_database()
 export const meddleWith = async url => {
   const client = new Client(url);
   await client.connect();
-  const ask = async statement => {
-    await client.query('select pg_stat_clear_snapshot()');
-    return client.query(statement);
+  const until = async (which, isEnough) => {
+    for (;;) {
+      await client.query('select pg_stat_clear_snapshot()');
+      const {rowCount} = await client.query(`select ${OTHERS} and ${which}`);
+      if (isEnough(rowCount)) {
+        return;
+      }
+      await pause(10);
+    }
   };
   return {
     /** Whoever writes to the table waits there until `release`. */
     hold: table => client.query(`begin; lock ${table} in exclusive mode`),
-    untilSomeoneWaits: async () => {
-      while (
-        !(await ask(`select ${OTHERS} and wait_event_type = 'Lock'`)).rowCount
-      ) {
-        await pause(10);
-      }
-    },
+    /** On an empty database, a migration's first step waits until `release`. */
+    holdMigrations: () => client.query('begin; create schema drizzle'),
+    untilSomeoneWaits: (count = 1) =>
+      until("wait_event_type = 'Lock'", waiting => waiting >= count),
     release: () => client.query('rollback'),
-    cutConnections: () => ask(`select pg_terminate_backend(pid) ${OTHERS}`),
+    cutConnections: async () => {
+      await client.query('select pg_stat_clear_snapshot()');
+      const {rows} = await client.query(
+        `select pid, pg_terminate_backend(pid) ${OTHERS}`,
+      );
+      await until(`pid = any('{${rows.map(row => row.pid)}}')`, left => !left);
+    },
     end: () => client.end(),
   };
 };

@@ -1,21 +1,17 @@
 import sortBy from 'lodash/sortBy';
+import {FeedCache} from '../../features/catalogue/FeedCache';
 import {readRecords} from '../../server/src/features/catalogue/CatalogueReader';
 
-/** A client's copy of one feed. Any page may come from any server. */
+/** A phone's copy of one feed, unsaved. Any page may come from any server. */
 export const createFeedReader = kind => {
-  const copy = new Map();
-  let cursor = '';
+  const cache = new FeedCache(null, kind);
 
   const pull = async ({app}) => {
+    const {cursor = ''} = cache.filling;
     const answer = await app.inject(`/${kind}?updatedSince=${cursor}`);
     expect(answer.statusCode).toBe(200);
     const page = answer.json();
-    if (page.reset) {
-      copy.clear();
-    }
-    page.deletedIds.forEach(id => copy.delete(id));
-    page.items.forEach(item => copy.set(item.id, item));
-    cursor = page.cursor;
+    await cache.apply(page);
     return page;
   };
 
@@ -25,7 +21,7 @@ export const createFeedReader = kind => {
     return page.more ? [page, ...(await sync(server))] : [page];
   };
 
-  return {pull, sync, records: () => sortBy([...copy.values()], 'id')};
+  return {pull, sync, records: () => sortBy(cache.shown.items(), 'id')};
 };
 
 export const storedRecords = async ({db}, kind) =>
