@@ -5,13 +5,19 @@ type Failure = NodeJS.ErrnoException & {port?: number};
 const NO_ANSWER =
   /^(ECONNREFUSED|ECONNRESET|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|E\w+UNREACH|57P03)$/;
 
+/** The error beneath Drizzle's, whose message holds the query's parameters. */
+export const causeOf = (error: Error): Failure =>
+  (error instanceof DrizzleQueryError && error.cause) || error;
+
+/** For the log: without the message, which can quote what a user sent. */
+export const traceOf = (error: Error): object => {
+  const {name, code, stack, message} = causeOf(error);
+  return {kind: name, code, at: stack?.replace(message, '')};
+};
+
 /** Why an entry point could not go on, in words for whoever started it. */
-export const explainFailure = (error: Failure): string => {
-  // Drizzle's own message holds every parameter of the query.
-  if (error instanceof DrizzleQueryError && error.cause) {
-    return explainFailure(error.cause);
-  }
-  const {code = '', message, port} = error;
+export const explainFailure = (error: Error): string => {
+  const {code = '', message, port} = causeOf(error);
   if (code === 'EADDRINUSE') {
     return `Port ${port} is taken. Stop what uses it, or set PORT to another.`;
   }

@@ -17,7 +17,7 @@ import {closeConnectionsOnceAnswered} from './http/Draining';
 import {allowEmptyBody} from './http/EmptyBody';
 import {handleError} from './http/ErrorHandler';
 import {logAnswer, loggingOptions} from './http/Logging';
-import {guardPath} from './http/PathGuard';
+import {guardPath} from './http/Path';
 import {Refusal} from './http/Refusal';
 import type {ServerContext} from './ServerContext';
 

@@ -165,7 +165,7 @@ const callsTo = ({method, url}, {name, body}) =>
 
 // prettier-ignore
 const TABLES = [
-  'revision_counter', 'games', 'venues', 'machines', 'songs', 'charts', 'deletions', 'history_entries',
+  'games', 'venues', 'machines', 'songs', 'charts', 'deletions', 'history_entries',
   'history_records', 'users', 'favourites', 'reports', 'report_replies', 'report_images',
 ];
 const digest = async () => {

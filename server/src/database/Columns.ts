@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {customType} from 'drizzle-orm/pg-core';
 
 /** An id, compared by its bytes: fast, and the same under every locale. */
@@ -10,3 +11,8 @@ export const isoTimestamp = customType<{data: string; driverData: string}>({
   dataType: () => 'timestamp with time zone',
   fromDriver: value => new Date(value).toISOString(),
 });
+
+export const timeOfWriting = () =>
+  isoTimestamp()
+    .notNull()
+    .default(sql`now()`);

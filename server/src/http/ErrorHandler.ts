@@ -1,13 +1,13 @@
-import {DrizzleQueryError} from 'drizzle-orm';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import mapValues from 'lodash/mapValues';
 import snakeCase from 'lodash/snakeCase';
 import type {ErrorBody} from '../../../core/api/Envelope';
 import {message} from '../../../core/messages/Message';
+import {causeOf, traceOf} from '../Failure';
 import {Refusal} from './Refusal';
 import {languageOf, sayIn} from './Wording';
 
-type Thrown = Error & {code?: string; statusCode?: number};
+type Thrown = Error & {statusCode?: number};
 
 // Socket errors, and PostgreSQL's connection, deadlock, resource, lock and
 // shutdown classes.
@@ -25,21 +25,10 @@ const toRefusal = (thrown: Thrown, request: FastifyRequest): Refusal => {
   if (thrown.statusCode && thrown.statusCode < 500) {
     return new Refusal(422, message('errors.unreadable'));
   }
-  const error: Thrown =
-    (thrown instanceof DrizzleQueryError && thrown.cause) || thrown;
-  // Messages can hold query parameters, so only the kind and place are logged.
-  request.log.error(
-    {
-      kind: error.name,
-      code: error.code,
-      at: error.stack?.replace(error.message, ''),
-    },
-    'request failed',
-  );
+  request.log.error(traceOf(thrown), 'request failed');
+  const {code = '', message: text} = causeOf(thrown);
   return new Refusal(
-    OUTAGE_CODE.test(error.code ?? '') || OUTAGE_TEXT.test(error.message)
-      ? 503
-      : 500,
+    OUTAGE_CODE.test(code) || OUTAGE_TEXT.test(text) ? 503 : 500,
   );
 };
 

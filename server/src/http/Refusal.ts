@@ -33,6 +33,16 @@ export class Refusal extends Error {
   }
 }
 
+export const faultIn = (field: string, reason: Message): Refusal =>
+  new Refusal(422, reason, {[field]: reason});
+
+export const orNotFound = <Item>(item: Item | undefined): Item => {
+  if (item === undefined) {
+    throw new Refusal(404);
+  }
+  return item;
+};
+
 /** The input cast by its schema, or a 422 that names each faulty field. */
 export const parse = <Schema extends AnySchema>(
   schema: Schema,

@@ -1,29 +1,23 @@
-import {
-  bigint,
-  index,
-  integer,
-  pgTable,
-  text,
-  timestamp,
-} from 'drizzle-orm/pg-core';
+import {bigint, index, integer, pgTable, text} from 'drizzle-orm/pg-core';
 import type {Role} from '../../../../core/accounts/User';
+import {isoTimestamp, key, timeOfWriting} from '../../database/Columns';
 
 export const users = pgTable('users', {
-  id: text().primaryKey(),
+  id: key().primaryKey(),
   authId: text().notNull().unique('users_auth_id'),
   displayName: text().notNull(),
   role: text().$type<Role>().notNull().default('player'),
-  createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+  createdAt: timeOfWriting(),
 });
 
 export const tokens = pgTable(
   'tokens',
   {
     hash: text().primaryKey(),
-    userId: text()
+    userId: key()
       .notNull()
       .references(() => users.id, {onDelete: 'cascade'}),
-    usedAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+    usedAt: timeOfWriting(),
   },
   table => [index('tokens_user').on(table.userId)],
 );
@@ -33,7 +27,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   addressHash: text().primaryKey(),
   codeHash: text().notNull(),
   tries: integer().notNull(),
-  expiresAt: timestamp({withTimezone: true}).notNull(),
+  expiresAt: isoTimestamp().notNull(),
 });
 
 /** The columns, and their order, are the ones rate-limiter-flexible writes. */

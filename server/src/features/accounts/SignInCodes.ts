@@ -6,7 +6,7 @@ import {
 } from '../../../../core/accounts/AccountSchema';
 import type {Session} from '../../../../core/accounts/User';
 import {message, type Say} from '../../../../core/messages/Message';
-import {Refusal} from '../../http/Refusal';
+import {faultIn, Refusal} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {signInCodes} from './AccountTables';
 import {withinHourlyLimits} from './HourlyLimits';
@@ -71,10 +71,8 @@ export const sendCode = (
   );
 };
 
-const refuseCode = (why: 'wrongCode' | 'lapsedCode'): Refusal => {
-  const reason = message(`accounts.${why}`);
-  return new Refusal(422, reason, {code: reason});
-};
+const refuseCode = (why: 'wrongCode' | 'lapsedCode'): Refusal =>
+  faultIn('code', message(`accounts.${why}`));
 
 export const redeemCode = async (
   {db, codeSecret}: ServerContext,

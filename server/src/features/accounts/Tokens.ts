@@ -3,7 +3,6 @@ import {and, eq, not, sql} from 'drizzle-orm';
 import type {User} from '../../../../core/accounts/User';
 import type {Queryable} from '../../database/Database';
 import {tokens, users} from './AccountTables';
-import {toUser} from './Users';
 
 export const TOKEN_LAPSED = sql`${tokens.usedAt} < now() - interval '90 days'`;
 // Noting every use would turn each read into a write.
@@ -38,7 +37,7 @@ export const holderOf = async (
       .set({usedAt: sql`now()`})
       .where(isToken);
   }
-  return found ? toUser(found.user) : null;
+  return found?.user ?? null;
 };
 
 export const revokeToken = async (

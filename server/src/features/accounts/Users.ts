@@ -6,11 +6,6 @@ import {randomId} from '../../database/Ids';
 import {Refusal} from '../../http/Refusal';
 import {users} from './AccountTables';
 
-export const toUser = (row: typeof users.$inferSelect): User => ({
-  ...row,
-  createdAt: row.createdAt.toISOString(),
-});
-
 /** The address's account, made if need be. Without a role it keeps its own. */
 export const ensureUser = async (
   db: Queryable,
@@ -19,12 +14,12 @@ export const ensureUser = async (
 ): Promise<User> => {
   // Others see the name, so the first one tells nothing of the address.
   const displayName = `Player ${randomInt(1000, 10_000)}`;
-  const [row] = await db
+  const [user] = await db
     .insert(users)
     .values({id: randomId(), authId, displayName, role})
     .onConflictDoUpdate({target: users.authId, set: {authId, role}})
     .returning();
-  return toUser(row);
+  return user;
 };
 
 /** False when the address has no account. */

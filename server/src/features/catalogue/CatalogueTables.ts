@@ -13,12 +13,6 @@ import type {Portal} from '../../../../core/games/Game';
 import type {Condition, Hours, QueueMode} from '../../../../core/venues/Venue';
 import {isoTimestamp, key} from '../../database/Columns';
 
-/** One row. A writer holds it until it commits, so revisions commit in order. */
-export const revisionCounter = pgTable('revision_counter', {
-  id: integer().primaryKey(),
-  revision: integer().notNull(),
-});
-
 export const games = pgTable(
   'games',
   {

@@ -5,16 +5,13 @@ import type {FeedKind, FeedRecords} from '../../../../core/catalogue/Feed';
 import {message} from '../../../../core/messages/Message';
 import type {Database, Queryable, Transaction} from '../../database/Database';
 import {callerOf} from '../../http/Access';
-import {parse, Refusal} from '../../http/Refusal';
+import {orNotFound, parse, Refusal} from '../../http/Refusal';
+import {callKeyOf, findEarlier} from '../../http/Repeats';
 import {readChanges} from '../history/HistoryReader';
-import {callKeyOf, findEntryOf} from '../history/Repeats';
+import {historyEntries} from '../history/HistoryTables';
 import {readRecord} from './CatalogueReader';
 import {editCatalogue} from './CatalogueWriter';
 import type {Drafts} from './Drafts';
-
-export interface ById {
-  Params: {id: string};
-}
 
 const mayHaveRevision = object({revision: number().integer()});
 const hasRevision = object({revision: number().integer().required()});
@@ -29,13 +26,7 @@ export const requireRecord = async <Kind extends FeedKind>(
   db: Queryable,
   kind: Kind,
   id: string,
-): Promise<FeedRecords[Kind]> => {
-  const record = await readRecord(db, kind, id);
-  if (!record) {
-    throw new Refusal(404);
-  }
-  return record;
-};
+): Promise<FeedRecords[Kind]> => orNotFound(await readRecord(db, kind, id));
 
 /** A PUT's body over the stored record, so that a field left out is kept. */
 export const bodyOver = (stored: object, {body}: FastifyRequest): object => {
@@ -64,6 +55,16 @@ export const refuseStaleDelete = (
 export const nameOf = (record: Drafts[FeedKind]): string =>
   'title' in record ? record.title : record.name;
 
+/** A record as an earlier sending of the call left it, if there was one. */
+const recordLeftBy = async <Kind extends FeedKind>(
+  tx: Transaction,
+  callKey: string | undefined,
+): Promise<FeedRecords[Kind] | undefined> => {
+  const entry = await findEarlier(tx, historyEntries, callKey);
+  const [change] = entry ? await readChanges(tx, entry, '', 1) : [];
+  return change?.after as FeedRecords[Kind] | undefined;
+};
+
 /**
  * Writes one record in the caller's name, and gives it as stored. A repeated
  * call writes nothing, and gives the record as the first one left it.
@@ -76,10 +77,9 @@ export const saveRecord = <Kind extends FeedKind>(
 ): Promise<FeedRecords[Kind]> =>
   editCatalogue(db, async ({tx, write}) => {
     const callKey = callKeyOf(request);
-    const earlier = await findEntryOf(tx, callKey);
+    const earlier = await recordLeftBy<Kind>(tx, callKey);
     if (earlier) {
-      const [{after}] = await readChanges(tx, earlier, '', 1);
-      return after as FeedRecords[Kind];
+      return earlier;
     }
     const draft = await makeDraft(tx);
     const {records} = await write({

@@ -14,6 +14,7 @@ import {
 } from '../../../../core/venues/VenueSchema';
 import type {Database} from '../../database/Database';
 import {callerOf, FOR_MAINTAINERS} from '../../http/Access';
+import type {ById} from '../../http/Path';
 import {parse} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {withOwnIds} from '../songs/SongRules';
@@ -25,7 +26,6 @@ import {
   requireRecord,
   revised,
   saveRecord,
-  type ById,
 } from './Editing';
 
 const newVenueSchema = venueSchema.shape({

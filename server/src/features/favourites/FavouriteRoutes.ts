@@ -2,6 +2,7 @@ import {and, desc, eq} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import type {Favourite} from '../../../../core/accounts/User';
 import type {List} from '../../../../core/api/Envelope';
+import {causeOf} from '../../Failure';
 import {callerOf, FOR_MEMBERS} from '../../http/Access';
 import {Refusal} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
@@ -39,7 +40,7 @@ export const addFavouriteRoutes = (
         })
         .onConflictDoNothing()
         .catch(error => {
-          throw error.cause?.code === FOREIGN_KEY_VIOLATION
+          throw causeOf(error).code === FOREIGN_KEY_VIOLATION
             ? new Refusal(404)
             : error;
         });

@@ -1,7 +1,7 @@
 import {message} from '../../../../core/messages/Message';
 import {isAnyOf} from '../../database/Bulk';
 import type {Transaction} from '../../database/Database';
-import {Refusal} from '../../http/Refusal';
+import {faultIn, Refusal} from '../../http/Refusal';
 import {games, machines, songs} from '../catalogue/CatalogueTables';
 import type {GameDraft, WriteRules} from '../catalogue/Drafts';
 
@@ -11,8 +11,7 @@ export const requireGames = async (
 ): Promise<void> => {
   const ids = [...new Set(users.map(user => user.gameId))];
   if ((await tx.$count(games, isAnyOf(games.id, ids))) < ids.length) {
-    const reason = message('catalogue.unknownGame');
-    throw new Refusal(422, reason, {gameId: reason});
+    throw faultIn('gameId', message('catalogue.unknownGame'));
   }
 };
 
@@ -36,8 +35,7 @@ const requireDistinctNames = (
   const seen = new Set<string>();
   for (const {name} of all) {
     if (seen.has(name.toLowerCase())) {
-      const reason = message('catalogue.gameNameTaken', {name});
-      throw new Refusal(422, reason, {name: reason});
+      throw faultIn('name', message('catalogue.gameNameTaken', {name}));
     }
     seen.add(name.toLowerCase());
   }

@@ -6,13 +6,13 @@ import type {
   RecordChange,
 } from '../../../../core/history/History';
 import type {Transaction} from '../../database/Database';
-import {Refusal} from '../../http/Refusal';
+import {orNotFound} from '../../http/Refusal';
 import {users} from '../accounts/AccountTables';
 import {readRecordsById} from '../catalogue/CatalogueReader';
 import {sameContent} from '../catalogue/Drafts';
 import {historyEntries, historyRecords} from './HistoryTables';
 
-export type EntryRow = typeof historyEntries.$inferSelect;
+type EntryRow = typeof historyEntries.$inferSelect;
 
 const later = alias(historyRecords, 'later');
 
@@ -80,10 +80,7 @@ export const requireEntry = async (
     .select()
     .from(historyEntries)
     .where(eq(historyEntries.id, id));
-  if (!entry) {
-    throw new Refusal(404);
-  }
-  return entry;
+  return orNotFound(entry);
 };
 
 /** By revision, the change of each entry that has just one. */

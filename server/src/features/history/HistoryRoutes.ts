@@ -1,6 +1,5 @@
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import {object} from 'yup';
-import type {Page} from '../../../../core/api/Envelope';
 import type {
   RestoreAnswer,
   RestoreResult,
@@ -10,12 +9,13 @@ import {textOrEmpty} from '../../../../core/validation/Fields';
 import {inSnapshot, type Transaction} from '../../database/Database';
 import {callerOf, FOR_MAINTAINERS} from '../../http/Access';
 import {packJson, sendPacked} from '../../http/PackedJson';
+import {readPage} from '../../http/Paging';
+import type {ById} from '../../http/Path';
 import {parse} from '../../http/Refusal';
+import {callKeyOf} from '../../http/Repeats';
 import type {ServerContext} from '../../ServerContext';
 import {editCatalogue} from '../catalogue/CatalogueWriter';
-import type {ById} from '../catalogue/Editing';
 import {readChanges, readEntries, requireEntry} from './HistoryReader';
-import {callKeyOf} from './Repeats';
 import {restoreEntry} from './Restore';
 
 const PAGE_SIZE = 30;
@@ -33,13 +33,9 @@ export const addHistoryRoutes = (
     cursorAfter: (item: Item) => string,
   ): Promise<FastifyReply> => {
     const {cursor} = parse(querySchema, reply.request.query);
-    const items = await inSnapshot(db, tx => read(tx, cursor, PAGE_SIZE + 1));
-    const more = items.length > PAGE_SIZE;
-    const page: Page<Item> = {
-      items: items.slice(0, PAGE_SIZE),
-      cursor: more ? cursorAfter(items[PAGE_SIZE - 1]) : null,
-      more,
-    };
+    const page = await inSnapshot(db, tx =>
+      readPage(PAGE_SIZE, limit => read(tx, cursor, limit), cursorAfter),
+    );
     return sendPacked(reply, await packJson(page));
   };
 

@@ -21,9 +21,8 @@ export const historyEntries = pgTable(
     kind: text().$type<FeedKind>().notNull(),
     action: text().$type<HistoryAction>().notNull(),
     label: text().notNull(),
-    authorId: text().references(() => users.id, {onDelete: 'set null'}),
+    authorId: key().references(() => users.id, {onDelete: 'set null'}),
     byCommand: boolean().notNull(),
-    /** Tells a repeat of the call that made the entry; see `callKeyOf`. */
     callKey: text().unique('history_entries_once'),
     createdAt: isoTimestamp().notNull(),
     added: integer().notNull(),

@@ -5,9 +5,10 @@ import {
 } from '../../../../core/history/History';
 import {message} from '../../../../core/messages/Message';
 import {Refusal} from '../../http/Refusal';
+import {findEarlier} from '../../http/Repeats';
 import type {CatalogueEdit} from '../catalogue/CatalogueWriter';
 import {readChanges, requireEntry} from './HistoryReader';
-import {findEntryOf} from './Repeats';
+import {historyEntries} from './HistoryTables';
 
 const BATCH_SIZE = 500;
 
@@ -28,7 +29,7 @@ export const restoreEntry = async (
   caller: {authorId: string; callKey: string | undefined},
 ): Promise<RestoreResult> => {
   const entry = await requireEntry(tx, entryId);
-  const earlier = await findEntryOf(tx, caller.callKey);
+  const earlier = await findEarlier(tx, historyEntries, caller.callKey);
   if (earlier) {
     return resultOf(entry, earlier);
   }

@@ -6,7 +6,7 @@ import {readRecords} from '../catalogue/CatalogueReader';
 import {LAYOUTS} from './files/Columns';
 import type {ExportGrid} from './files/Grid';
 import {writeTextFile} from './files/TextFile';
-import {writeWorkbook} from './files/Workbook';
+import {writeWorkbook} from './files/WorkbookWriter';
 import {KINDS} from './kinds/Kinds';
 
 export const EXPORT_FORMATS = ['csv', 'tsv', 'xlsx'] as const;

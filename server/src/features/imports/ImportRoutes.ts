@@ -2,7 +2,8 @@ import multipart from '@fastify/multipart';
 import type {FastifyInstance} from 'fastify';
 import {FEED_KINDS} from '../../../../core/catalogue/Feed';
 import {callerOf, FOR_MAINTAINERS} from '../../http/Access';
-import {Refusal} from '../../http/Refusal';
+import type {ById} from '../../http/Path';
+import {orNotFound} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {readImportUpload} from './ImportUpload';
 import {createJobQueue} from './jobs/JobQueue';
@@ -22,11 +23,8 @@ export const addImportRoutes = (
       FOR_MAINTAINERS,
       async (request, reply) => {
         const kind = FEED_KINDS.find(known => known === request.params.kind);
-        if (!kind) {
-          throw new Refusal(404);
-        }
         const job = await queue.start({
-          kind,
+          kind: orNotFound(kind),
           authorId: callerOf(request).id,
           ...(await readImportUpload(request)),
         });
@@ -35,15 +33,7 @@ export const addImportRoutes = (
     );
   });
 
-  app.get<{Params: {id: string}}>(
-    '/imports/:id',
-    FOR_MAINTAINERS,
-    async request => {
-      const job = await readJob(db, request.params.id);
-      if (!job) {
-        throw new Refusal(404);
-      }
-      return job;
-    },
+  app.get<ById>('/imports/:id', FOR_MAINTAINERS, async ({params}) =>
+    orNotFound(await readJob(db, params.id)),
   );
 };

@@ -1,11 +1,4 @@
-import {
-  boolean,
-  integer,
-  jsonb,
-  pgTable,
-  text,
-  timestamp,
-} from 'drizzle-orm/pg-core';
+import {boolean, integer, jsonb, pgTable, text} from 'drizzle-orm/pg-core';
 import type {FeedKind} from '../../../../core/catalogue/Feed';
 import type {
   ImportStage,
@@ -13,7 +6,7 @@ import type {
   ImportSummary,
 } from '../../../../core/imports/Import';
 import type {Message} from '../../../../core/messages/Message';
-import {key} from '../../database/Columns';
+import {key, timeOfWriting} from '../../database/Columns';
 
 export const importJobs = pgTable('import_jobs', {
   id: key().primaryKey(),
@@ -25,5 +18,5 @@ export const importJobs = pgTable('import_jobs', {
   percent: integer().notNull().default(0),
   summary: jsonb().$type<ImportSummary>(),
   failure: jsonb().$type<Message>(),
-  createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+  createdAt: timeOfWriting(),
 });

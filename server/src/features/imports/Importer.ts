@@ -11,6 +11,7 @@ import {
   type Database,
   type Transaction,
 } from '../../database/Database';
+import {causeOf} from '../../Failure';
 import {Refusal} from '../../http/Refusal';
 import {readRecords} from '../catalogue/CatalogueReader';
 import {deletions} from '../catalogue/CatalogueTables';
@@ -45,8 +46,8 @@ const WRITING_FROM = 35;
 
 const LOCK_TIMEOUT = '55P03';
 
-const refuseIfBusy = (error: {cause?: {code?: string}}): never => {
-  throw error.cause?.code === LOCK_TIMEOUT
+const refuseIfBusy = (error: Error): never => {
+  throw causeOf(error).code === LOCK_TIMEOUT
     ? new Refusal(503, message('imports.busy'))
     : error;
 };

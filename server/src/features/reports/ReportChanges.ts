@@ -6,7 +6,8 @@ import type {ReportReply, ReportStatus} from '../../../../core/reports/Report';
 import {isSettled, NEXT_STATUSES} from '../../../../core/reports/ReportStatus';
 import type {Database, Transaction} from '../../database/Database';
 import {randomId} from '../../database/Ids';
-import {Refusal} from '../../http/Refusal';
+import {orNotFound, Refusal} from '../../http/Refusal';
+import {findEarlier} from '../../http/Repeats';
 import {holdUser} from '../accounts/Users';
 import {visibleTo} from './ReportReader';
 import {reportReplies, reports} from './ReportTables';
@@ -25,10 +26,7 @@ const holdReport = async (
     .from(reports)
     .where(and(eq(reports.id, id), visibleTo(user)))
     .for('update');
-  if (!report) {
-    throw new Refusal(404);
-  }
-  return report;
+  return orNotFound(report);
 };
 
 export const moveReport = (
@@ -70,7 +68,7 @@ export const deleteReport = (
 interface NewReply {
   reportId: string;
   body: string;
-  idempotencyKey: string | undefined;
+  callKey: string | undefined;
 }
 
 const storeReply = async (
@@ -78,23 +76,12 @@ const storeReply = async (
   user: User,
   reply: NewReply,
 ): Promise<typeof reportReplies.$inferSelect> => {
-  const {reportId, idempotencyKey} = reply;
+  const {reportId, callKey} = reply;
   await holdUser(tx, user);
   const {status} = await holdReport(tx, user, reportId);
-  if (idempotencyKey) {
-    const [earlier] = await tx
-      .select()
-      .from(reportReplies)
-      .where(
-        and(
-          eq(reportReplies.reportId, reportId),
-          eq(reportReplies.authorId, user.id),
-          eq(reportReplies.idempotencyKey, idempotencyKey),
-        ),
-      );
-    if (earlier) {
-      return earlier;
-    }
+  const earlier = await findEarlier(tx, reportReplies, callKey);
+  if (earlier) {
+    return earlier;
   }
   if (isSettled(status) && user.role !== 'maintainer') {
     throw new Refusal(409, message('reports.settled'));
@@ -123,5 +110,5 @@ export const addReply = async (
   reply: NewReply,
 ): Promise<ReportReply> => {
   const stored = await db.transaction(tx => storeReply(tx, user, reply));
-  return {...omit(stored, 'idempotencyKey'), authorName: user.displayName};
+  return {...omit(stored, 'callKey'), authorName: user.displayName};
 };

@@ -1,9 +1,10 @@
 import {and, eq} from 'drizzle-orm';
 import type {User} from '../../../../core/accounts/User';
 import {message} from '../../../../core/messages/Message';
-import type {Database, Queryable} from '../../database/Database';
+import type {Database} from '../../database/Database';
 import {randomId} from '../../database/Ids';
 import {Refusal} from '../../http/Refusal';
+import {findEarlier} from '../../http/Repeats';
 import type {ServerContext} from '../../ServerContext';
 import {withinHourlyLimits} from '../accounts/HourlyLimits';
 import {holdUser} from '../accounts/Users';
@@ -17,30 +18,11 @@ const MOST_OPEN = 100;
 
 interface Filing extends ReportUpload {
   user: User;
-  idempotencyKey: string | undefined;
+  callKey: string | undefined;
 }
 
-const findEarlier = async (
-  db: Queryable,
-  {user, idempotencyKey}: Filing,
-): Promise<string | undefined> => {
-  if (!idempotencyKey) {
-    return undefined;
-  }
-  const [earlier] = await db
-    .select({id: reports.id})
-    .from(reports)
-    .where(
-      and(
-        eq(reports.userId, user.id),
-        eq(reports.idempotencyKey, idempotencyKey),
-      ),
-    );
-  return earlier?.id;
-};
-
 const store = async (db: Database, filing: Filing): Promise<string> => {
-  const {user, idempotencyKey, category, targetId, body, files} = filing;
+  const {user, callKey, category, targetId, body, files} = filing;
   const target = targetId && {
     targetId,
     targetName: await readTargetName(db, category, targetId),
@@ -50,9 +32,9 @@ const store = async (db: Database, filing: Filing): Promise<string> => {
   return db.transaction(async tx => {
     await holdUser(tx, user);
     // The first sending may have been stored while this one was being decoded.
-    const earlier = await findEarlier(tx, filing);
+    const earlier = await findEarlier(tx, reports, callKey);
     if (earlier) {
-      return earlier;
+      return earlier.id;
     }
     const open = await tx.$count(
       reports,
@@ -64,7 +46,7 @@ const store = async (db: Database, filing: Filing): Promise<string> => {
     const id = randomId();
     await tx
       .insert(reports)
-      .values({id, userId: user.id, idempotencyKey, category, body, ...target});
+      .values({id, userId: user.id, callKey, category, body, ...target});
     for (const [position, image] of images.entries()) {
       await tx
         .insert(reportImages)
@@ -79,7 +61,7 @@ export const fileReport = async (
   context: ServerContext,
   filing: Filing,
 ): Promise<string> =>
-  (await findEarlier(context.db, filing)) ??
+  (await findEarlier(context.db, reports, filing.callKey))?.id ??
   withinHourlyLimits(
     context,
     [{key: ['reports by', filing.user.authId], most: MOST_AN_HOUR}],

@@ -9,7 +9,8 @@ import type {
 } from '../../../../core/reports/Report';
 import {isSettled} from '../../../../core/reports/ReportStatus';
 import type {Queryable} from '../../database/Database';
-import {Refusal} from '../../http/Refusal';
+import {readPage} from '../../http/Paging';
+import {orNotFound} from '../../http/Refusal';
 import {users} from '../accounts/AccountTables';
 import {reportImages, reportReplies, reports} from './ReportTables';
 
@@ -47,23 +48,22 @@ const selectReports = (db: Queryable) =>
     .from(reports)
     .innerJoin(users, eq(users.id, reports.userId));
 
-const readPage = async (
+const readReports = async (
   db: Queryable,
   filter: SQL | undefined,
   newestFirst: boolean,
   cursor?: number,
 ): Promise<Page<Report>> => {
   const beyond = newestFirst ? lt : gt;
-  const rows = await selectReports(db)
+  const query = selectReports(db)
     .where(and(filter, cursor ? beyond(reports.serial, cursor) : undefined))
-    .orderBy(newestFirst ? desc(reports.serial) : reports.serial)
-    .limit(PAGE_SIZE + 1);
-  const more = rows.length > PAGE_SIZE;
-  return {
-    items: rows.slice(0, PAGE_SIZE).map(row => row.report),
-    cursor: more ? String(rows[PAGE_SIZE - 1].serial) : null,
-    more,
-  };
+    .orderBy(newestFirst ? desc(reports.serial) : reports.serial);
+  const page = await readPage(
+    PAGE_SIZE,
+    limit => query.limit(limit),
+    row => String(row.serial),
+  );
+  return {...page, items: page.items.map(row => row.report)};
 };
 
 export const readOwnReports = (
@@ -71,7 +71,7 @@ export const readOwnReports = (
   user: User,
   cursor?: number,
 ): Promise<Page<Report>> =>
-  readPage(db, eq(reports.userId, user.id), true, cursor);
+  readReports(db, eq(reports.userId, user.id), true, cursor);
 
 /** Reports that wait come oldest first, and settled ones newest first. */
 export const readQueue = async (
@@ -80,7 +80,7 @@ export const readQueue = async (
   cursor?: number,
 ): Promise<ReportQueuePage> => {
   const [page, totals] = await Promise.all([
-    readPage(
+    readReports(
       db,
       status && eq(reports.status, status),
       !!status && isSettled(status),
@@ -106,9 +106,7 @@ export const readThread = async (
   const [found] = await selectReports(db).where(
     and(eq(reports.id, id), visibleTo(user)),
   );
-  if (!found) {
-    throw new Refusal(404);
-  }
+  const {report} = orNotFound(found);
   const replies = await db
     .select({
       id: reportReplies.id,
@@ -123,7 +121,7 @@ export const readThread = async (
     .leftJoin(users, eq(users.id, reportReplies.authorId))
     .where(eq(reportReplies.reportId, id))
     .orderBy(reportReplies.createdAt);
-  return {...found.report, replies};
+  return {...report, replies};
 };
 
 export const readImage = async (
@@ -137,8 +135,5 @@ export const readImage = async (
     .from(reportImages)
     .innerJoin(reports, eq(reports.id, reportImages.reportId))
     .where(and(eq(reportImages.key, key), visibleTo(user)));
-  if (!found) {
-    throw new Refusal(404);
-  }
-  return found.jpeg;
+  return orNotFound(found).jpeg;
 };

@@ -5,15 +5,14 @@ import {number, object, string} from 'yup';
 import {REPORT_STATUSES} from '../../../../core/reports/Report';
 import {replySchema} from '../../../../core/reports/ReportSchema';
 import {callerOf, FOR_MAINTAINERS, FOR_MEMBERS} from '../../http/Access';
-import {idempotencyKeyOf} from '../../http/IdempotencyKey';
+import type {ById} from '../../http/Path';
 import {parse} from '../../http/Refusal';
+import {callKeyOf} from '../../http/Repeats';
 import type {ServerContext} from '../../ServerContext';
 import {addReply, deleteReport, moveReport} from './ReportChanges';
 import {fileReport} from './ReportFiling';
 import {readImage, readOwnReports, readQueue, readThread} from './ReportReader';
 import {readUpload} from './ReportUpload';
-
-type OneReport = {Params: {id: string}};
 
 const statusSchema = string().oneOf(REPORT_STATUSES);
 const moveSchema = object({status: statusSchema.required()});
@@ -41,7 +40,7 @@ export const addReportRoutes = (
       const user = callerOf(request);
       const id = await fileReport(context, {
         user,
-        idempotencyKey: idempotencyKeyOf(request),
+        callKey: callKeyOf(request),
         ...(await readUpload(request)),
       });
       return reply.code(201).send(await readThread(db, user, id));
@@ -52,23 +51,23 @@ export const addReportRoutes = (
     readOwnReports(db, callerOf(request), queryOf(request).cursor),
   );
 
-  app.get<OneReport>('/reports/:id', FOR_MEMBERS, async request =>
+  app.get<ById>('/reports/:id', FOR_MEMBERS, async request =>
     readThread(db, callerOf(request), request.params.id),
   );
 
-  app.delete<OneReport>('/reports/:id', FOR_MEMBERS, async (request, reply) => {
+  app.delete<ById>('/reports/:id', FOR_MEMBERS, async (request, reply) => {
     await deleteReport(db, callerOf(request), request.params.id);
     return reply.code(204).send();
   });
 
-  app.post<OneReport>(
+  app.post<ById>(
     '/reports/:id/replies',
     FOR_MEMBERS,
     async (request, reply) => {
       const added = await addReply(db, callerOf(request), {
         reportId: request.params.id,
         body: parse(replySchema, request.body).body,
-        idempotencyKey: idempotencyKeyOf(request),
+        callKey: callKeyOf(request),
       });
       return reply.code(201).send(added);
     },
@@ -93,7 +92,7 @@ export const addReportRoutes = (
     return readQueue(db, status, cursor);
   });
 
-  app.patch<OneReport>('/reports/:id', FOR_MAINTAINERS, async request => {
+  app.patch<ById>('/reports/:id', FOR_MAINTAINERS, async request => {
     const user = callerOf(request);
     const id = request.params.id;
     await moveReport(db, user, id, parse(moveSchema, request.body).status);

@@ -1,4 +1,3 @@
-import {sql} from 'drizzle-orm';
 import {
   bigint,
   customType,
@@ -6,22 +5,16 @@ import {
   integer,
   pgTable,
   text,
-  unique,
 } from 'drizzle-orm/pg-core';
 import type {Role} from '../../../../core/accounts/User';
 import type {
   ReportCategory,
   ReportStatus,
 } from '../../../../core/reports/Report';
-import {isoTimestamp, key} from '../../database/Columns';
+import {key, timeOfWriting} from '../../database/Columns';
 import {users} from '../accounts/AccountTables';
 
 const bytes = customType<{data: Buffer}>({dataType: () => 'bytea'});
-
-const timeOfWriting = () =>
-  isoTimestamp()
-    .notNull()
-    .default(sql`now()`);
 
 export const reports = pgTable(
   'reports',
@@ -29,10 +22,10 @@ export const reports = pgTable(
     id: key().primaryKey(),
     /** The order of filing, which lists are paged by. */
     serial: bigint({mode: 'number'}).generatedAlwaysAsIdentity(),
-    userId: text()
+    userId: key()
       .notNull()
       .references(() => users.id, {onDelete: 'cascade'}),
-    idempotencyKey: text(),
+    callKey: text().unique('reports_once'),
     category: text().$type<ReportCategory>().notNull(),
     /** No foreign key: a report outlives its record. */
     targetId: text(),
@@ -43,7 +36,6 @@ export const reports = pgTable(
     updatedAt: timeOfWriting(),
   },
   table => [
-    unique('reports_once').on(table.userId, table.idempotencyKey),
     index('reports_user').on(table.userId, table.serial),
     index('reports_queue').on(table.status, table.serial),
   ],
@@ -70,19 +62,15 @@ export const reportReplies = pgTable(
     reportId: key()
       .notNull()
       .references(() => reports.id, {onDelete: 'cascade'}),
-    authorId: text().references(() => users.id, {onDelete: 'set null'}),
+    authorId: key().references(() => users.id, {onDelete: 'set null'}),
     /** At the time of writing. */
     authorRole: text().$type<Role>().notNull(),
-    idempotencyKey: text(),
+    callKey: text().unique('report_replies_once'),
     body: text().notNull(),
     createdAt: timeOfWriting(),
   },
   table => [
-    unique('report_replies_once').on(
-      table.reportId,
-      table.authorId,
-      table.idempotencyKey,
-    ),
+    index('report_replies_report').on(table.reportId),
     index('report_replies_author').on(table.authorId),
   ],
 );

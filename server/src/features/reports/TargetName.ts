@@ -7,7 +7,7 @@ import {
   type TargetKind,
 } from '../../../../core/reports/ReportTarget';
 import type {Queryable} from '../../database/Database';
-import {Refusal} from '../../http/Refusal';
+import {faultIn} from '../../http/Refusal';
 import {games, machines, songs, venues} from '../catalogue/CatalogueTables';
 
 type FindName = (db: Queryable, id: string) => Promise<{name: string}[]>;
@@ -40,6 +40,5 @@ export const readTargetName = async (
       return found.name;
     }
   }
-  const reason = message('reports.targetGone');
-  throw new Refusal(422, reason, {targetId: reason});
+  throw faultIn('targetId', message('reports.targetGone'));
 };

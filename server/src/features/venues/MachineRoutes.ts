@@ -5,7 +5,8 @@ import type {Venue} from '../../../../core/venues/Venue';
 import {machineSchema, MAX_MACHINES} from '../../../../core/venues/VenueSchema';
 import type {Transaction} from '../../database/Database';
 import {FOR_MAINTAINERS} from '../../http/Access';
-import {parse, Refusal} from '../../http/Refusal';
+import type {ById} from '../../http/Path';
+import {orNotFound, parse, Refusal} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {machines} from '../catalogue/CatalogueTables';
 import {
@@ -13,7 +14,6 @@ import {
   requireRecord,
   revised,
   saveRecord,
-  type ById,
 } from '../catalogue/Editing';
 
 const locateMachine = async (
@@ -21,11 +21,8 @@ const locateMachine = async (
   id: string,
 ): Promise<{venue: Venue; index: number}> => {
   const [row] = await tx.select().from(machines).where(eq(machines.id, id));
-  if (!row) {
-    throw new Refusal(404);
-  }
-  const venue = await requireRecord(tx, 'venues', row.venueId);
-  return {venue, index: row.position};
+  const {venueId, position} = orNotFound(row);
+  return {venue: await requireRecord(tx, 'venues', venueId), index: position};
 };
 
 /** A machine travels inside its venue, so each of these saves the venue. */

@@ -8,7 +8,7 @@ import type {Grid} from './Grid';
 import {findHeader} from './Header';
 import type {ImportFile} from './ImportFile';
 import {readTextFile} from './TextFile';
-import {readWorkbook} from './Workbook';
+import {readWorkbook} from './WorkbookReader';
 
 const MAX_ROWS = 2_000_000;
 const MAX_CELL_LENGTH = 20_000;

@@ -1,5 +1,6 @@
 // The entry point of the process that runs one import for a server.
 import {openDatabase} from '../../../database/Database';
+import {traceOf} from '../../../Failure';
 import {Refusal} from '../../../http/Refusal';
 import {importFile, type ImportRequest} from '../Importer';
 import {advanceJob, failJob, finishJob} from './Jobs';
@@ -9,8 +10,6 @@ export interface JobOrder {
   databaseUrl: string;
   request: ImportRequest;
 }
-
-type Failure = Error & {cause?: {code?: string}};
 
 const run = async ({id, databaseUrl, request}: JobOrder): Promise<void> => {
   const db = openDatabase(databaseUrl);
@@ -39,11 +38,6 @@ process.on('disconnect', () => process.exit(1));
 process.on('message', (order: JobOrder) =>
   run(order).then(
     () => process.exit(0),
-    ({name, cause, stack, message: text}: Failure) =>
-      // For the server's log, without the text, which can hold the file's rows.
-      process.send?.(
-        {kind: name, code: cause?.code, at: stack?.replace(text, '')},
-        () => process.exit(1),
-      ),
+    error => process.send?.(traceOf(error), () => process.exit(1)),
   ),
 );
