@@ -15,6 +15,17 @@ export const openFeed =
     }
   };
 
+/** False, with nothing done, while the Map still waits for its venues. */
+export const openSongsAfterVenues =
+  (): AppThunk<boolean> => (dispatch, getState) => {
+    const {whole, phase} = getState().catalogue.venues;
+    const free = whole || phase === 'settled';
+    if (free) {
+      dispatch(openFeed('songs'));
+    }
+    return free;
+  };
+
 export const syncOpenFeeds =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const open = FEED_KINDS.filter(

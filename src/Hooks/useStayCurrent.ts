@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {openFeed} from '../../features/catalogue/CatalogueThunks';
+import {openSongsAfterVenues} from '../../features/catalogue/CatalogueThunks';
 import {
   catchUp,
   connectionChanged,
@@ -26,12 +26,15 @@ const useStayCurrent = (): void => {
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => dispatch(openFeed('songs')), SONGS_DELAY_MS);
+    const timer = setInterval(
+      () => dispatch(openSongsAfterVenues()) && clearInterval(timer),
+      SONGS_DELAY_MS,
+    );
     const unsubscribe = connectivity.subscribe(connected =>
       dispatch(connectionChanged(connected)),
     );
     return () => {
-      clearTimeout(timer);
+      clearInterval(timer);
       unsubscribe();
     };
   }, [connectivity, dispatch]);

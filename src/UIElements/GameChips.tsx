@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import xor from 'lodash/xor';
-import {memo, useState} from 'react';
+import {memo, useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Game} from '../../core/games/Game';
 import FilterChip from './FilterChip';
@@ -15,6 +15,21 @@ interface GameChipsProps {
   onChange: (gameIds: string[]) => void;
 }
 
+interface GameChipProps {
+  game: Game;
+  active: boolean;
+  onTap: (gameId: string) => void;
+}
+
+const GameChip = memo(({game, active, onTap}: GameChipProps) => (
+  <FilterChip
+    label={game.name}
+    dot={game.color}
+    active={active}
+    onPress={() => onTap(game.id)}
+  />
+));
+
 /** The game filter, for a ChipStrip: a chip that opens the list, then one for each game. */
 const GameChips = ({games, chosen, compact, onChange}: GameChipsProps) => {
   const {t} = useTranslation();
@@ -27,11 +42,17 @@ const GameChips = ({games, chosen, compact, onChange}: GameChipsProps) => {
       ? games.find(game => game.id === chosen[0])
       : undefined;
 
-  const handleTap = (gameId: string): void => {
+  const toggle = (gameId: string): void => {
     const result = xor(chosen, [gameId]);
     setTapped({result, leading});
     onChange(result);
   };
+  // One handler for good, so that a tap draws one chip again and not dozens.
+  const latest = useRef(toggle);
+  useLayoutEffect(() => {
+    latest.current = toggle;
+  });
+  const handleTap = useCallback((id: string) => latest.current(id), []);
 
   return games.length === 0 ? null : (
     <>
@@ -51,12 +72,11 @@ const GameChips = ({games, chosen, compact, onChange}: GameChipsProps) => {
       {partition(compact ? [] : games, game => leading.includes(game.id))
         .flat()
         .map(game => (
-          <FilterChip
+          <GameChip
             key={game.id}
-            label={game.name}
-            dot={game.color}
+            game={game}
             active={chosen.includes(game.id)}
-            onPress={() => handleTap(game.id)}
+            onTap={handleTap}
           />
         ))}
       {listing && (

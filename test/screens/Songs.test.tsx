@@ -108,6 +108,17 @@ test('one of 1,800 genres is found by typing', async () => {
   expect(titles()).toEqual([many[1799].title]);
 });
 
+test('songs are not fetched while the Map waits for its venues', async () => {
+  const backend = createMemoryBackend({games, songs});
+  const asked = () => backend.requests.some(({path}) => path === '/songs');
+  backend.delayMs = 7000;
+  await renderApp({backend});
+  await settle(6000);
+  expect(asked()).toBe(false);
+  await settle(4000);
+  expect(asked()).toBe(true);
+});
+
 test('a first sync shows progress, is searchable, and goes on after a cut', async () => {
   const backend = createMemoryBackend({games});
   let finishSecondPage;

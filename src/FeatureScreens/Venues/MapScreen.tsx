@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {startTransition, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -98,7 +98,8 @@ const MapScreen = () => {
 
   const handleOpen = useCallback(
     ({id}: Venue) => {
-      setSelectedId(id);
+      // The detail is drawn first, and the marker's halo behind it after.
+      startTransition(() => setSelectedId(id));
       navigation.navigate('VenueDetail', {venueId: id});
     },
     [navigation],

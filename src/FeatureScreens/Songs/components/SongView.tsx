@@ -1,5 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isFormulaId} from '../../../../core/rating/Formulas';
@@ -38,7 +38,11 @@ const SongView = ({song}: SongViewProps) => {
   const dispatch = useAppDispatch();
   const game = useAppSelector(selectGamesById).get(song.gameId);
   const maintainer = useAppSelector(selectIsMaintainer);
-  const search = useAppSelector(state => state.songLibrary.search);
+  // The other games lie below the charts, so they wait for the first frame.
+  const search = useDeferredValue(
+    useAppSelector(state => state.songLibrary.search),
+    null,
+  );
   const elsewhere = useMemo(
     () => (search ? inOtherGames(search.index, song) : []),
     [search, song],
