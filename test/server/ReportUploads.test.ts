@@ -105,6 +105,22 @@ test.each([
   },
 );
 
+test('a form too large to be read is told both limits', async () => {
+  const whole = new Response(
+    reportForm({images: times(5, () => paddedTo(FIVE_MB))}),
+  );
+  const answer = await server.call('POST', '/reports', {
+    ...mika,
+    headers: {'content-type': whole.headers.get('content-type')},
+    body: Buffer.from(await whole.arrayBuffer()),
+  });
+  expect([answer.statusCode, answer.json().message]).toEqual([
+    413,
+    'Attach at most 4 pictures, none over 5 MB.',
+  ]);
+  expect(await stored()).toEqual([0, 0]);
+});
+
 test('a picture that is sent as text is refused, not left out', async () => {
   const form = reportForm({images: [jpeg]});
   form.append('images', 'notice.jpg');

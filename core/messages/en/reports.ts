@@ -1,5 +1,6 @@
 export default {
   tooManyImages: 'Attach at most {{max}} pictures.',
+  tooMuchAttached: 'Attach at most {{max}} pictures, none over {{size}} MB.',
   imageTooHeavy: 'A picture is over {{max}} MB. Choose a smaller one.',
   imageTooDetailed:
     'A picture is over {{max}} megapixels. Choose a smaller one.',

@@ -3,6 +3,8 @@ import type en from '../en/reports';
 
 export default {
   tooManyImages: '添付できる画像は{{max}}枚までです。',
+  tooMuchAttached:
+    '添付できる画像は{{max}}枚まで、1枚あたり{{size}} MBまでです。',
   imageTooHeavy:
     '{{max}} MBを超える画像があります。小さい画像を選んでください。',
   imageTooDetailed:

@@ -3,6 +3,8 @@ import type en from '../en/reports';
 
 export default {
   tooManyImages: '사진은 최대 {{max}}장까지 첨부할 수 있어요.',
+  tooMuchAttached:
+    '사진은 최대 {{max}}장, 장당 {{size}} MB까지 첨부할 수 있어요.',
   imageTooHeavy: '{{max}} MB를 넘는 사진이 있어요. 더 작은 사진을 골라 주세요.',
   imageTooDetailed:
     '{{max}}메가픽셀을 넘는 사진이 있어요. 더 작은 사진을 골라 주세요.',

@@ -3,6 +3,7 @@ import type en from '../en/reports';
 
 export default {
   tooManyImages: '最多只能添加 {{max}} 张图片。',
+  tooMuchAttached: '最多只能添加 {{max}} 张图片，每张不超过 {{size}} MB。',
   imageTooHeavy: '有图片超过 {{max}} MB，请选择较小的图片。',
   imageTooDetailed: '有图片超过 {{max}} 百万像素，请选择较小的图片。',
   notAPicture: '第 {{number}} 个附件不是可读取的 JPEG、PNG 或 WebP 图片。',

@@ -3,6 +3,7 @@ import type en from '../en/reports';
 
 export default {
   tooManyImages: '最多只能附加 {{max}} 張圖片。',
+  tooMuchAttached: '最多只能附加 {{max}} 張圖片，每張不超過 {{size}} MB。',
   imageTooHeavy: '有圖片超過 {{max}} MB，請選擇較小的圖片。',
   imageTooDetailed: '有圖片超過 {{max}} 百萬像素，請選擇較小的圖片。',
   notAPicture: '第 {{number}} 個附件不是可讀取的 JPEG、PNG 或 WebP 圖片。',

@@ -11,17 +11,24 @@ interface Form {
   files: {name: string; bytes: Buffer}[];
 }
 
+interface Reasons {
+  tooLarge: Message;
+  tooMany?: Message;
+  /** For a form refused unread, whose files may be too large or too many. */
+  tooMuch?: Message;
+}
+
 /** A whole multipart form, for a route in a scope that has the plugin. */
 export const readForm = async (
   request: FastifyRequest,
   fileLimits: {files: number; fileSize: number},
-  {tooLarge, tooMany = UNREADABLE}: {tooLarge: Message; tooMany?: Message},
+  {tooLarge, tooMany = UNREADABLE, tooMuch = tooLarge}: Reasons,
 ): Promise<Form> => {
   const limits = {...FIELD_LIMITS, ...fileLimits};
   const largest =
     limits.files * limits.fileSize + limits.fields * limits.fieldSize;
   if (Number(request.headers['content-length']) > largest) {
-    throw new Refusal(413, tooLarge);
+    throw new Refusal(413, tooMuch);
   }
   const form: Form = {fields: {}, files: []};
   let truncated = false;

@@ -22,6 +22,10 @@ export const readUpload = async (
   const {fields, files} = await readForm(request, LIMITS, {
     tooLarge: message('reports.imageTooHeavy', {max: IMAGE_MEGABYTES}),
     tooMany: message('reports.tooManyImages', {max: MAX_IMAGES}),
+    tooMuch: message('reports.tooMuchAttached', {
+      max: MAX_IMAGES,
+      size: IMAGE_MEGABYTES,
+    }),
   });
   // A part without a file name arrives as text, and must not be dropped unsaid.
   if (fields.images) {
