@@ -214,6 +214,10 @@ test.each([
   ['missingColumns', CLEAN.replace('level', 'stars'), {names: 'level'}],
   ['doubleColumn', CLEAN.replace('notes', 'Level'), {column: 'level'}],
   ['quotes', `${CLEAN}CHUNITHM,"Open\n${ROW}`, {line: 4}],
+  ['quotes', `"Our songs\n${CLEAN}`, {line: 1}],
+  ['quotes', `\n"Best" songs\n${CLEAN.replaceAll(',', ';')}`, {line: 2}],
+  ['quotes', `"${CLEAN}`, {line: 1}],
+  ['missingColumns', '"game","title","difficulty"\n', {names: 'level'}],
   ['workbook', 'PK\x03\x04 cut short', undefined],
 ])('a file is refused whole for %s', async (cause, content, values) => {
   await expect(songs(content)).rejects.toMatchObject({

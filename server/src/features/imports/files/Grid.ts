@@ -7,6 +7,8 @@ export interface Grid {
   dayZero?: number;
   /** The first rows, among which the header must be. */
   top: Cell[][];
+  /** The rows of `top` that an unclosed quotation mark ran into one cell. */
+  swallowed?: {line: number; rows: Cell[][]};
   forEachRow(visit: (cells: Cell[], line: number) => void): void;
 }
 

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import type {FeedKind} from '../../../../../core/catalogue/Feed';
-import {message} from '../../../../../core/messages/Message';
+import {message, type Message} from '../../../../../core/messages/Message';
 import {Refusal} from '../../../http/Refusal';
 import {headersOf, LAYOUTS, type Column} from './Columns';
 import type {Cell, Grid} from './Grid';
@@ -46,6 +46,22 @@ const fits = (cells: Cell[], kind: FeedKind): boolean =>
 const widest = (headers: Header[]): Header | undefined =>
   maxBy(headers, ({positions}) => positions.size);
 
+const whyNoHeader = (
+  grids: Grid[],
+  nearest: Header | undefined,
+  kind: FeedKind,
+): Message => {
+  for (const {swallowed} of grids) {
+    if (swallowed?.rows.some(cells => fits(cells, kind))) {
+      return message('imports.file.quotes', {line: swallowed.line});
+    }
+  }
+  const missing = missingFrom(nearest?.cells ?? [], kind);
+  return missing.length
+    ? message('imports.file.missingColumns', {names: missing.join(', ')})
+    : message('imports.file.otherKind');
+};
+
 /** The row that names the most columns, on any sheet or under any delimiter. */
 export const findHeader = (grids: Grid[], kind: FeedKind): Header => {
   const candidates = grids
@@ -60,13 +76,7 @@ export const findHeader = (grids: Grid[], kind: FeedKind): Header => {
     .filter(({positions}) => positions.size);
   const header = widest(candidates.filter(({cells}) => fits(cells, kind)));
   if (!header) {
-    const missing = missingFrom(widest(candidates)?.cells ?? [], kind);
-    throw new Refusal(
-      422,
-      missing.length
-        ? message('imports.file.missingColumns', {names: missing.join(', ')})
-        : message('imports.file.otherKind'),
-    );
+    throw new Refusal(422, whyNoHeader(grids, widest(candidates), kind));
   }
   const names = header.cells.map(plainName);
   for (const [column, position] of header.positions) {

@@ -38,11 +38,22 @@ export const readTextFile = (bytes: Uint8Array, encoding = 'UTF-8'): Grid[] => {
   const text = decode(bytes, encoding).replace(/\r\r?\n|\r/g, '\n');
   return DELIMITERS.map(delimiter => {
     const format = {delimiter, newline: '\n', fastMode: false} as const;
-    return {
-      top: Papa.parse<string[]>(text.slice(0, TOP_LENGTH), {
+    const readTop = (from: number, ignoreQuotes: boolean) =>
+      Papa.parse<string[]>(text.slice(from, TOP_LENGTH), {
         ...format,
+        fastMode: ignoreQuotes,
         preview: TOP_ROWS,
-      }).data,
+      });
+    const top = readTop(0, false);
+    const unclosedAt = top.errors[0]?.index;
+    return {
+      top: top.data,
+      swallowed: unclosedAt
+        ? {
+            line: text.slice(0, unclosedAt).split('\n').length,
+            rows: readTop(unclosedAt, true).data,
+          }
+        : undefined,
       forEachRow: visit => {
         let line = 1;
         let lineEnd = text.indexOf('\n');
