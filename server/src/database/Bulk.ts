@@ -8,10 +8,10 @@ export const commaList = (parts: SQLChunk[]): SQL => sql.join(parts, sql`, `);
 export const isAnyOf = (column: PgColumn, values: readonly string[]): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
-const columnNames = (table: PgTable): SQLChunk[] =>
-  Object.keys(getTableColumns(table)).map(field =>
-    sql.identifier(toSnakeCase(field)),
-  );
+const columnNames = (table: PgTable, except?: string): SQLChunk[] =>
+  Object.keys(getTableColumns(table))
+    .filter(field => field !== except)
+    .map(field => sql.identifier(toSnakeCase(field)));
 
 /**
  * Inserts any number of rows as one JSON parameter, which PostgreSQL unpacks.
@@ -29,7 +29,11 @@ export const insertAll = (table: PgTable, rows: readonly object[]): SQL => {
 };
 
 /** `insertAll`, replacing the rows whose `id` is already there. */
-export const upsertAll = (table: PgTable, rows: readonly object[]): SQL =>
-  sql`${insertAll(table, rows)} on conflict (id) do update set ${commaList(
-    columnNames(table).map(name => sql`${name} = excluded.${name}`),
-  )}`;
+export const upsertAll = (table: PgTable, rows: readonly object[]): SQL => {
+  // Setting the id, even to itself, would hold up whoever refers to the row.
+  const changes = columnNames(table, 'id').map(
+    name => sql`${name} = excluded.${name}`,
+  );
+  return sql`${insertAll(table, rows)}
+    on conflict (id) do update set ${commaList(changes)}`;
+};
