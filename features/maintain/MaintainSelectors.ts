@@ -13,6 +13,8 @@ import {
 /** It exists only as its venues, so its name is its id. */
 export interface Region {
   id: string;
+  /** That of its venue that changed last. */
+  revision: number;
   name: string;
   aliases: string[];
   venueCount: number;
@@ -36,6 +38,7 @@ export const selectRegions = createSelector(selectVenues, (venues): Region[] =>
       .filter(([name]) => name)
       .map(([name, within]) => ({
         id: name,
+        revision: latestFirst(within)[0].revision,
         name,
         aliases: uniq(within.flatMap(venue => venue.regionAliases)),
         venueCount: within.length,

@@ -183,7 +183,12 @@ test('a region is named for all its venues, and for those that join it', async (
   const osaka = {region: '大阪府', regionAliases: ['Osaka']};
   const url = `/regions/${encodeURIComponent('大阪/南')}`;
   const input = {name: '大阪府', aliases: ['Osaka']};
-  expect(await send('PUT', url, input)).toEqual({...input, venues: 2});
+  expect(await send('PUT', url, input)).toEqual({
+    ...input,
+    id: input.name,
+    revision: two.revision + 1,
+    venues: 2,
+  });
   expect([await venueNow(one), await venueNow(two)]).toMatchObject([
     osaka,
     osaka,
@@ -201,6 +206,37 @@ test('a region is named for all its venues, and for those that join it', async (
     joined,
     joined,
   ]);
+});
+
+test('of two edits of a region from one revision, the later is refused', async () => {
+  await addVenue({region: 'Kansai'});
+  const venue = await addVenue({region: 'Kansai'});
+  const {revision} = venue;
+  const url = '/regions/Kansai';
+  const saved = await send('PUT', url, {revision, aliases: ['関西']});
+  expect(await statusOf('PUT', url, {revision, aliases: ['近畿']})).toBe(409);
+
+  const rename = () =>
+    send('PUT', url, {...saved, name: 'Kinki'}, {'idempotency-key': 'once'});
+  expect(await rename()).toEqual(await rename());
+  expect(await venueNow(venue)).toMatchObject({
+    region: 'Kinki',
+    regionAliases: ['関西'],
+  });
+});
+
+test('a venue can be made a favourite while an import is changing it', async () => {
+  const venue = await addVenue();
+  await editCatalogue(server.db, async ({write}) => {
+    await write({
+      kind: 'venues',
+      action: 'import',
+      label: '',
+      authorId: null,
+      save: [{...venue, name: 'Imported'}],
+    });
+    expect(await statusOf('PUT', `/favourites/${venue.id}`)).toBe(204);
+  });
 });
 
 test('a large write into a small table does not scan it for each row', async () => {

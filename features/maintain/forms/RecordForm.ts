@@ -3,8 +3,7 @@ import type {FeedKind} from '../../../core/catalogue/Feed';
 
 export interface Editable {
   id: string;
-  /** A region has none. */
-  revision?: number;
+  revision: number;
 }
 
 /** How one kind of record becomes a form, and goes back to the server. */

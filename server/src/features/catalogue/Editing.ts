@@ -1,6 +1,6 @@
 import type {FastifyRequest} from 'fastify';
 import isPlainObject from 'lodash/isPlainObject';
-import {number, object} from 'yup';
+import {number, object, type AnyObjectSchema} from 'yup';
 import type {FeedKind, FeedRecords} from '../../../../core/catalogue/Feed';
 import {message} from '../../../../core/messages/Message';
 import type {Database, Queryable, Transaction} from '../../database/Database';
@@ -16,8 +16,14 @@ import type {Drafts} from './Drafts';
 const mayHaveRevision = object({revision: number().integer()});
 const hasRevision = object({revision: number().integer().required()});
 
-const refuseStale = (stored: {revision: number}, seen?: number): void => {
-  if (seen !== undefined && seen !== stored.revision) {
+/** A call's input says, by `revision`, which state its sender was looking at. */
+export const refuseStale = (
+  stored: {revision: number},
+  input: unknown,
+  schema: AnyObjectSchema = mayHaveRevision,
+): void => {
+  const {revision = stored.revision} = parse(schema, input);
+  if (revision !== stored.revision) {
     throw new Refusal(409);
   }
 };
@@ -42,21 +48,15 @@ export const revised = (
   request: FastifyRequest,
 ): object => {
   const input = bodyOver(stored, request);
-  refuseStale(stored, parse(hasRevision, request.body).revision);
+  refuseStale(stored, request.body, hasRevision);
   return input;
 };
-
-/** A DELETE may say, by `?revision=`, which state its sender was looking at. */
-export const refuseStaleDelete = (
-  stored: {revision: number},
-  {query}: FastifyRequest,
-): void => refuseStale(stored, parse(mayHaveRevision, query).revision);
 
 export const nameOf = (record: Drafts[FeedKind]): string =>
   'title' in record ? record.title : record.name;
 
 /** A record as an earlier sending of the call left it, if there was one. */
-const recordLeftBy = async <Kind extends FeedKind>(
+export const recordLeftBy = async <Kind extends FeedKind>(
   tx: Transaction,
   callKey: string | undefined,
 ): Promise<FeedRecords[Kind] | undefined> => {

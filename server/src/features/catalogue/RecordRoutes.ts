@@ -22,7 +22,7 @@ import {editCatalogue} from './CatalogueWriter';
 import type {Drafts} from './Drafts';
 import {
   nameOf,
-  refuseStaleDelete,
+  refuseStale,
   requireRecord,
   revised,
   saveRecord,
@@ -71,7 +71,7 @@ const addRoutesFor = <Kind extends FeedKind>(
   app.delete<ById>(`/${kind}/:id`, FOR_MAINTAINERS, async (request, reply) => {
     await editCatalogue(db, async ({tx, write}) => {
       const stored = await requireRecord(tx, kind, request.params.id);
-      refuseStaleDelete(stored, request);
+      refuseStale(stored, request.query);
       await write({
         kind,
         action: 'delete',

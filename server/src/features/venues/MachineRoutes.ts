@@ -10,7 +10,7 @@ import {orNotFound, parse, Refusal} from '../../http/Refusal';
 import type {ServerContext} from '../../ServerContext';
 import {machines} from '../catalogue/CatalogueTables';
 import {
-  refuseStaleDelete,
+  refuseStale,
   requireRecord,
   revised,
   saveRecord,
@@ -65,7 +65,7 @@ export const addMachineRoutes = (
   app.delete<ById>('/machines/:id', FOR_MAINTAINERS, async (request, reply) => {
     await saveRecord(db, request, 'venues', async tx => {
       const {venue, index} = await locateMachine(tx, request.params.id);
-      refuseStaleDelete(venue.machines[index], request);
+      refuseStale(venue.machines[index], request.query);
       return {...venue, machines: venue.machines.toSpliced(index, 1)};
     });
     return reply.code(204).send();

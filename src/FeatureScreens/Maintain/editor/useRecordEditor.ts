@@ -2,7 +2,6 @@ import type {FormikValues} from 'formik';
 import isEqual from 'lodash/isEqual';
 import {useLayoutEffect, useRef, useState} from 'react';
 import {mergeEdits} from '../../../../core/editing/Merge';
-import {syncFeed} from '../../../../features/catalogue/CatalogueThunks';
 import type {
   Editable,
   RecordForm,
@@ -112,12 +111,8 @@ const useRecordEditor = <
     const doubt = !writer.mayHaveAdded(body) && warn?.(body, stored);
     if (doubt && doubt !== overruled.current) {
       setWarning(doubt);
-    } else if (stored?.revision) {
-      await update(stored, body);
     } else if (stored) {
-      // The server cannot tell that a record without a revision is stale.
-      await dispatch(syncFeed(kind.feed));
-      await update(latest(), body);
+      await update(stored, body);
     } else if (create) {
       onDone('created', await writeOver(stored, writer.add(create.path, body)));
     }

@@ -62,7 +62,7 @@ const useWriter = (kind: {feed: FeedKind; path: string}): Writer => {
       unanswered.some(tried => !isEqual(get(tried.body, field), value)),
     );
     const repeated = unanswered.some(tried => tried.key === key);
-    return data.revision && repeated && !isEmpty(since)
+    return repeated && !isEmpty(since)
       ? save(putting(data, since), body, `${key}+`)
       : data;
   };
