@@ -7,8 +7,8 @@ import {createContext, useMemo, type ReactNode} from 'react';
 import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  // Its Babel plugin does not know the MD3 themes' names, and would bundle all of it.
+  DefaultTheme as paperBase,
   ThemeProvider as PaperTheme,
   type MD3Theme,
 } from 'react-native-paper';
@@ -18,29 +18,27 @@ import {DARK_THEME, FONT, LIGHT_THEME, type Theme} from '../styles/Theme';
 
 export const ThemeContext = createContext(DARK_THEME);
 
-const toPaperTheme = (theme: Theme): MD3Theme => {
-  const base = theme.dark ? MD3DarkTheme : MD3LightTheme;
-  return {
-    ...base,
-    fonts: configureFonts({config: {fontFamily: FONT}}),
-    colors: {
-      ...base.colors,
-      primary: theme.accent.solid,
-      onPrimary: theme.onAccent,
-      secondaryContainer: theme.accent.fill,
-      onSecondaryContainer: theme.accent.text,
-      background: theme.page,
-      surface: theme.card,
-      surfaceVariant: theme.border,
-      onSurface: theme.text,
-      onSurfaceVariant: theme.text2,
-      outline: theme.border,
-      outlineVariant: theme.softBorder,
-      error: theme.danger.text,
-      elevation: mapValues(base.colors.elevation, () => theme.raised),
-    },
-  };
-};
+const toPaperTheme = (theme: Theme): MD3Theme => ({
+  ...paperBase,
+  dark: theme.dark,
+  fonts: configureFonts({config: {fontFamily: FONT}}),
+  colors: {
+    ...paperBase.colors,
+    primary: theme.accent.solid,
+    onPrimary: theme.onAccent,
+    secondaryContainer: theme.accent.fill,
+    onSecondaryContainer: theme.accent.text,
+    background: theme.page,
+    surface: theme.card,
+    surfaceVariant: theme.border,
+    onSurface: theme.text,
+    onSurfaceVariant: theme.text2,
+    outline: theme.border,
+    outlineVariant: theme.softBorder,
+    error: theme.danger.text,
+    elevation: mapValues(paperBase.colors.elevation, () => theme.raised),
+  },
+});
 
 export const toNavigationTheme = (theme: Theme): NavigationTheme => ({
   ...(theme.dark ? DarkTheme : DefaultTheme),
