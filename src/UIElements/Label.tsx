@@ -31,6 +31,8 @@ const Label = ({
         Math.min(2, LARGEST_SCALED_SIZE / type.fontSize),
       )}
       lineBreakStrategyIOS="hangul-word"
+      // Unlike a View, a phone's Text ignores the aria form.
+      accessibilityLiveRegion={rest['aria-live'] && 'polite'}
       {...rest}
       style={[
         styles.text,
