@@ -24,6 +24,9 @@ export const selectGamesById = createSelector(selectGames, games =>
 export const selectVenuesById = createSelector(selectVenues, venues =>
   byId(venues),
 );
-export const selectSongsById = createSelector(selectSongs, songs =>
-  byId(songs),
+/** One scan, since a map of all songs would hold up the tap that wants one. */
+export const selectSong = createSelector(
+  selectSongs,
+  (_state: RootState, songId?: string | null) => songId,
+  (songs, songId) => songs.find(song => song.id === songId),
 );

@@ -2,10 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {Song} from '../../core/songs/Song';
 import type {Machine, Venue} from '../../core/venues/Venue';
 import type {RootState} from '../../redux/store';
-import {
-  selectSongsById,
-  selectVenuesById,
-} from '../catalogue/CatalogueSelectors';
+import {selectSong, selectVenuesById} from '../catalogue/CatalogueSelectors';
 
 /** A machine comes with its venue. Empty when the record is gone. */
 export interface LinkedRecord {
@@ -16,14 +13,14 @@ export interface LinkedRecord {
 
 export const selectLinkedRecord = createSelector(
   selectVenuesById,
-  selectSongsById,
+  selectSong,
   (_state: RootState, targetId?: string | null) => targetId,
-  (venues, songs, id): LinkedRecord => {
+  (venues, song, id): LinkedRecord => {
     if (!id) {
       return {};
     }
-    if (venues.has(id) || songs.has(id)) {
-      return {venue: venues.get(id), song: songs.get(id)};
+    if (venues.has(id) || song) {
+      return {venue: venues.get(id), song};
     }
     for (const venue of venues.values()) {
       const machine = venue.machines.find(other => other.id === id);

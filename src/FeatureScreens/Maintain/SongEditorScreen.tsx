@@ -5,7 +5,7 @@ import type {SongInput} from '../../../core/songs/SongSchema';
 import {
   selectGamesById,
   selectSongs,
-  selectSongsById,
+  selectSong,
 } from '../../../features/catalogue/CatalogueSelectors';
 import {
   blankSong,
@@ -48,7 +48,7 @@ const SongEditorScreen = ({route}: ScreenProps<'SongEditor'>) => {
     <RecordEditor
       kind={songForm}
       title={t(songId ? 'maintain.edit.song' : 'maintain.add.songs')}
-      select={songId ? state => selectSongsById(state).get(songId) : undefined}
+      select={songId ? state => selectSong(state, songId) : undefined}
       create={{
         path: songForm.path,
         blank: blankSong(onlyGame),

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {selectSongsById} from '../../../features/catalogue/CatalogueSelectors';
+import {selectSong} from '../../../features/catalogue/CatalogueSelectors';
 import {useAppSelector} from '../../../redux/hooks';
 import useFeed from '../../Hooks/useFeed';
 import type {ScreenProps} from '../../Navigators/Routes';
@@ -9,7 +9,7 @@ import SongView from './components/SongView';
 const SongDetailScreen = ({route, navigation}: ScreenProps<'SongDetail'>) => {
   const {t} = useTranslation();
   useFeed('songs');
-  const song = useAppSelector(selectSongsById).get(route.params.songId);
+  const song = useAppSelector(state => selectSong(state, route.params.songId));
 
   return song ? (
     <SongView song={song} />

@@ -6,7 +6,7 @@ import {FORMULA_NAMES} from '../../../core/rating/Formulas';
 import {FORMULAS, readPlay} from '../../../core/rating/Rating';
 import {countCredits, totalsOf} from '../../../core/tools/Credits';
 import {isUnderWay, writeCountdown} from '../../../core/tools/Queue';
-import {selectSongsById} from '../../../features/catalogue/CatalogueSelectors';
+import {selectSong} from '../../../features/catalogue/CatalogueSelectors';
 import {selectEntry} from '../../../features/tools/CalculatorSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import {SPACE} from '../../styles/Theme';
@@ -81,7 +81,7 @@ const PickerTile = (place: TilePlace) => {
   const {t} = useTranslation();
   const song = useAppSelector(state => {
     const [id] = state.picker.picks;
-    return id ? selectSongsById(state).get(id) : undefined;
+    return id ? selectSong(state, id) : undefined;
   });
   return (
     <ToolTile

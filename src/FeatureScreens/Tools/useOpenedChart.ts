@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {chartEntry} from '../../../core/rating/ChartEntry';
 import {
   selectGamesById,
-  selectSongsById,
+  selectSong,
 } from '../../../features/catalogue/CatalogueSelectors';
 import {
   entryChanged,
@@ -24,7 +24,7 @@ const useOpenedChart = (
   const dispatch = useAppDispatch();
   const entry = useAppSelector(selectEntry);
   const song = useAppSelector(
-    state => opened && selectSongsById(state).get(opened.songId),
+    state => opened && selectSong(state, opened.songId),
   );
   const game = useAppSelector(
     state => song && selectGamesById(state).get(song.gameId),
