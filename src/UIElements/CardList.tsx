@@ -74,7 +74,7 @@ const CardList = <Item,>({
   return (
     <FlashList
       ref={list}
-      testID="cards"
+      testID={testID}
       tabIndex={0}
       data={items}
       keyExtractor={keyOf}
