@@ -3,7 +3,7 @@ import {message} from '../messages/Message';
 import {storableText, trimmedText} from '../validation/Text';
 import {REPORT_CATEGORIES} from './Report';
 
-export const SHORTEST_REPORT = 10;
+const SHORTEST_REPORT = 10;
 export const LONGEST_TEXT = 2000;
 export const MAX_IMAGES = 4;
 export const IMAGE_EDGE = 1600;
