@@ -6,13 +6,16 @@ import {keepThumbnailsSwept} from '../features/reports/SavedThumbnails';
 import {restoreSession} from '../features/session/RestoreSession';
 import {refreshAccount} from '../features/session/SessionThunks';
 import {keepSongLibrary} from '../features/songs/KeepSongLibrary';
+import {unusedCredits} from '../features/tools/CreditsSlice';
 import type {Services} from '../services/Services';
 import {keepStateSaved, readSavedState} from './persistence';
 import {createStore, type AppStore} from './store';
 
 /** The store, holding all that the first frame needs. */
 export const startStore = async (services: Services): Promise<AppStore> => {
-  const store = createStore(services, await readSavedState(services.storage));
+  const saved = await readSavedState(services.storage);
+  saved.credits ??= unusedCredits(services.language.currencies());
+  const store = createStore(services, saved);
   keepStateSaved(store, services.storage);
   keepSongLibrary(store);
   keepThumbnailsSwept(store, services.cache);

@@ -1,3 +1,4 @@
+import {getCurrencies} from 'react-native-localize';
 import {pause} from '../../core/time/Pause';
 import {
   cacheAdapter,
@@ -46,7 +47,10 @@ export const previewServices: Services = {
       return {status: 'found', point: {lat, lon}};
     },
   },
-  language: {preferredTags: () => [device.get().language]},
+  language: {
+    preferredTags: () => [device.get().language],
+    currencies: getCurrencies,
+  },
   photoLibrary: {
     isDenied: async () => device.get().photos === 'denied',
     requestAccess: async () => device.get().photos === 'granted',

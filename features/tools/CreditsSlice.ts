@@ -3,6 +3,7 @@ import {array, number, object, string} from 'yup';
 import {
   addCredit,
   readPrice,
+  TOKENS,
   undoCredit,
   UNITS,
   type CreditRun,
@@ -27,15 +28,17 @@ export const creditsSchema = object({
   ).required(),
 });
 
-const initialState: CreditsState = {
-  unit: 'JPY',
+/** A counter that was never used, in the first of these currencies that it knows. */
+export const unusedCredits = (currencies: readonly string[]): CreditsState => ({
+  unit: currencies.find(code => UNITS.includes(code)) ?? TOKENS,
+  // Only Japan has one price nearly everywhere.
   prices: {JPY: '100'},
   runs: [],
-};
+});
 
 export const creditsSlice = createSlice({
   name: 'credits',
-  initialState,
+  initialState: unusedCredits([]),
   reducers: {
     unitChosen: (state, {payload}: PayloadAction<string>) => {
       state.unit = payload;

@@ -1,6 +1,7 @@
-import {getLocales} from 'react-native-localize';
+import {getCurrencies, getLocales} from 'react-native-localize';
 import type {LanguageService} from '../LanguageService';
 
 export const languageAdapter: LanguageService = {
   preferredTags: () => getLocales().map(locale => locale.languageTag),
+  currencies: getCurrencies,
 };

@@ -104,6 +104,19 @@ test('the timer is right after a restart, and rings on another screen', async ()
   expect(alarm).toHaveBeenCalledTimes(2);
 });
 
+test('the counter starts in the currency of the phone, and then keeps its own', async () => {
+  const using = (...codes) => ({
+    preferredTags: () => ['en'],
+    currencies: () => codes,
+  });
+  const services = await openTools({language: using('XPF', 'TWD', 'JPY')});
+  await press(/Credit counter/);
+  await type('Price', '30');
+  await restartOffline({...services, language: using('KRW')});
+  await press(/Credit counter/);
+  see('NT$30');
+});
+
 test('credits keep their price and currency through changes and a restart', async () => {
   const services = await openTools();
   await press(/Credit counter/);

@@ -48,7 +48,7 @@ export const createMemoryServices = (overrides = {}) => {
     },
     map: memoryMap,
     connectivity: {subscribe: jest.fn(() => () => {})},
-    language: {preferredTags: () => ['en-US']},
+    language: {preferredTags: () => ['en-US'], currencies: () => ['JPY']},
     photoLibrary: {
       isDenied: async () => false,
       requestAccess: async () => true,
