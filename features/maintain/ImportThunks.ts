@@ -14,6 +14,7 @@ import {describeError, refusalOf} from '../api/ApiError';
 import {baseApi} from '../api/BaseApi';
 import {callBackend, type CallResult} from '../api/CallBackend';
 import {syncFeed} from '../catalogue/CatalogueThunks';
+import {callAsMember} from '../session/CallAsMember';
 import {
   choicesChanged,
   importCleared,
@@ -27,7 +28,7 @@ import {
 
 const POLL_MS = 500;
 const STALLED_POLL_MS = 3000;
-const HOPELESS_STATUSES = [401, 403, 404];
+const HOPELESS_STATUSES = [403, 404];
 
 /** What an answer says of the run. Only a poll is worth asking again. */
 const newsIn = (
@@ -43,7 +44,7 @@ const newsIn = (
     : {failure: describeError(error)};
 };
 
-/** Polls until the job ends, or another run takes this one's place. */
+/** Polls until the job or the session ends, or another run takes this one's place. */
 const follow =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
@@ -51,8 +52,11 @@ const follow =
     while (run?.id === id && selectImportPhase(getState()) === 'running') {
       await pause(run.stalled ? STALLED_POLL_MS : POLL_MS);
       const answer = await dispatch(
-        callBackend({path: `/imports/${run.job?.id}`}),
+        callAsMember({path: `/imports/${run.job?.id}`}),
       );
+      if (!answer) {
+        return;
+      }
       dispatch(runChanged({id, ...newsIn(answer, true)}));
       run = getState().fileImport.run;
     }
@@ -90,18 +94,21 @@ export const runImport =
     await dispatch(follow(id));
   };
 
-/** Takes up an import that was under way when the app was closed. */
+/** Takes up an import that was under way when the app closed or the session lapsed. */
 export const resumeImport =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     const {job} = getState().openImport;
-    if (!job) {
+    if (job && !getState().fileImport.run) {
+      dispatch(runResumed(job));
+    }
+    const open = getState().fileImport.run;
+    if (open?.job?.status !== 'running') {
       return;
     }
-    dispatch(runResumed(job));
-    await dispatch(follow(job.id));
+    await dispatch(follow(open.id));
     // A job that the server will no longer tell of has not failed: History has it.
     const {run} = getState().fileImport;
-    if (run?.id === job.id && run.job?.status === 'running') {
+    if (run?.id === open.id && run.failure && run.job?.status === 'running') {
       dispatch(importCleared());
     }
   };

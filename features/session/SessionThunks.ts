@@ -4,6 +4,7 @@ import type {AppThunk} from '../../redux/store';
 import {refusalOf} from '../api/ApiError';
 import {baseApi} from '../api/BaseApi';
 import {refreshFavourites} from '../favourites/FavouritesThunks';
+import {resumeImport} from '../maintain/ImportThunks';
 import {accountApi} from './AccountApi';
 import {callAsMember} from './CallAsMember';
 import {
@@ -38,6 +39,7 @@ export const signIn =
     dispatch(baseApi.util.resetApiState());
     dispatch(signedIn(session));
     dispatch(refreshFavourites());
+    dispatch(resumeImport());
   };
 
 export const renameUser =

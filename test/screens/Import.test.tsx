@@ -1,7 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {createMemoryBackend} from '../support/MemoryBackend';
-import {press, renderApp, settle} from '../support/RenderApp';
+import {createAccountBackend, signInAs} from '../support/MemoryAccounts';
+import {refusal} from '../support/MemoryBackend';
+import {press, renderApp, restartApp, settle} from '../support/RenderApp';
 
+const USER = {
+  id: 'a',
+  authId: 'a@example.test',
+  displayName: 'A',
+  role: 'maintainer',
+  createdAt: '2026-01-05',
+};
 const COUNTS = {added: 1, updated: 0, unchanged: 0, skipped: 0};
 const SUMMARY = {records: COUNTS, faults: [], faultCount: 0, assumptions: []};
 const JOB = {
@@ -11,49 +19,58 @@ const JOB = {
   stage: 'writing',
   percent: 50,
 };
-const running = () => ({status: 200, data: {...JOB, status: 'running'}});
+const ok = data => ({status: 200, data});
+const running = () => ok({...JOB, status: 'running'});
+const done = () => ok({...JOB, status: 'done', summary: SUMMARY});
 
-test('an import is taken up after a restart, until the server has forgotten it', async () => {
-  const user = {
-    id: 'a',
-    authId: 'a@example.test',
-    displayName: 'A',
-    role: 'maintainer',
-    createdAt: '2026-01-05',
-  };
-  const backend = createMemoryBackend({
-    routes: {
-      'GET /me': () => ({status: 200, data: user}),
-      'POST /imports/games': ({form}) =>
-        form.fields.dryRun
-          ? {
-              status: 202,
-              data: {...JOB, dryRun: true, status: 'done', summary: SUMMARY},
-            }
-          : running(),
-      'GET /imports/job': running,
-    },
+const startImport = async () => {
+  const backend = createAccountBackend();
+  backend.sessions.set('token', USER);
+  Object.assign(backend.routes, {
+    'POST /auth/session': () => ok({token: 'token', user: USER}),
+    'POST /imports/games': ({form}) =>
+      form.fields.dryRun ? done() : running(),
+    'GET /imports/job': running,
   });
   const services = await renderApp({
     backend,
-    token: {read: async () => 'token'},
     filePicking: {pickSpreadsheet: async () => ({name: 'games.csv'})},
   });
-  const restart = async () => {
-    screen.unmount();
-    jest.clearAllTimers();
-    await renderApp(services);
-    await press('Maintain', 'tab');
-    await settle(1000);
-  };
+  await signIn(backend);
   await press('Maintain', 'tab');
   await press('Import');
   await press('Choose a file');
   await press('Import now');
+  return services;
+};
 
-  await restart();
-  expect(screen.getByRole('button', {name: 'Importing'})).toBeOnTheScreen();
-  delete backend.routes['GET /imports/job'];
-  await restart();
-  expect(screen.getByRole('button', {name: 'Import'})).toBeOnTheScreen();
+const signIn = async backend => {
+  await press('Me', 'tab');
+  await press('Sign in');
+  await signInAs(backend, 'a');
+};
+
+const expectTile = async name => {
+  await press('Maintain', 'tab');
+  await settle(1000);
+  expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+};
+
+test('an import is taken up after a restart, until the server has forgotten it', async () => {
+  const services = await startImport();
+  await restartApp(services);
+  await expectTile('Importing');
+  delete services.backend.routes['GET /imports/job'];
+  await restartApp(services);
+  await expectTile('Import');
+});
+
+test('an import outlasts a lapsed session, and is taken up after sign-in', async () => {
+  const {backend} = await startImport();
+  await press('Back');
+  backend.routes['GET /imports/job'] = () => refusal(401, 'Sign in.');
+  await settle(1000);
+  backend.routes['GET /imports/job'] = done;
+  await signIn(backend);
+  await expectTile('Imported');
 });
