@@ -23,19 +23,18 @@ interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-export const buttonColors = (
-  theme: Theme,
-  look: ButtonLook,
-): Omit<Trio, 'solid'> =>
+type ButtonColors = Pick<Trio, 'fill' | 'border' | 'text'>;
+
+export const buttonColors = (theme: Theme, look: ButtonLook): ButtonColors =>
   ({
     solid: {
       fill: theme.accent.solid,
       border: theme.accent.solid,
       text: theme.onAccent,
     },
-    soft: theme.accent,
+    soft: {...theme.accent, fill: theme.accent.opaqueFill},
     plain: {fill: theme.raised, border: theme.border, text: theme.text},
-    danger: theme.danger,
+    danger: {...theme.danger, fill: theme.danger.opaqueFill},
   })[look];
 
 const Button = ({

@@ -78,14 +78,14 @@ const useStyles = themedStyles(theme => ({
     gap: 8,
     paddingHorizontal: 4,
     paddingVertical: 14,
-    backgroundColor: theme.inset,
+    backgroundColor: theme.tile,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: theme.border,
+    borderColor: theme.softBorder,
   },
   active: {
-    backgroundColor: theme.accent.fill,
-    borderColor: theme.accent.border,
+    backgroundColor: theme.accent.opaqueFill,
+    borderColor: theme.accent.solid,
   },
   check: {position: 'absolute', top: 5, right: 5},
 }));

@@ -91,7 +91,7 @@ const useStyles = themedStyles(theme => ({
   scrim: {flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim},
   sheet: {
     flexShrink: 1,
-    backgroundColor: theme.page,
+    backgroundColor: theme.sheet,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     borderWidth: 1,

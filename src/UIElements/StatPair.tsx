@@ -46,7 +46,7 @@ const useStyles = themedStyles(theme => ({
     gap: 2,
     paddingHorizontal: 14,
     paddingVertical: SPACE.between,
-    backgroundColor: theme.inset,
+    backgroundColor: theme.tile,
     borderRadius: RADIUS.row,
     borderWidth: 1,
     borderColor: theme.softBorder,

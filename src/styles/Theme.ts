@@ -7,6 +7,8 @@ export interface Trio {
   solid: string;
   text: string;
   fill: string;
+  /** The fill as it looks on a card. Over the light page, the fill itself goes grey. */
+  opaqueFill: string;
   border: string;
 }
 
@@ -20,6 +22,9 @@ export interface Theme extends Record<ToneName, Trio> {
   inset: string;
   card: string;
   raised: string;
+  /** An inset tile that lies straight on the page. */
+  tile: string;
+  sheet: string;
   text: string;
   text2: string;
   text3: string;
@@ -36,21 +41,24 @@ export interface Theme extends Record<ToneName, Trio> {
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
+const DARK_CARD = '#1A1D23';
 
-const trio = (
-  solid: string,
-  text: string,
-  fill: number,
-  border: number,
-): Trio => ({
-  solid,
-  text,
-  fill: withAlpha(solid, fill),
-  border: withAlpha(solid, border),
-});
+const trioOn =
+  (card: string) =>
+  (solid: string, text: string, fill: number, border: number): Trio => ({
+    solid,
+    text,
+    fill: withAlpha(solid, fill),
+    opaqueFill: blend(solid, card, fill),
+    border: withAlpha(solid, border),
+  });
+
+const darkTrio = trioOn(DARK_CARD);
+const lightTrio = trioOn(WHITE);
 
 /** `ground` is the theme's surface on which tinted text is hardest to read. */
 const trioMaker = (
+  trio: ReturnType<typeof trioOn>,
   ground: string,
   fill: number,
   border: number,
@@ -65,24 +73,26 @@ export const DARK_THEME: Theme = {
   dark: true,
   page: '#0B0E14',
   inset: '#13161E',
-  card: '#1A1D23',
+  card: DARK_CARD,
   raised: '#21252E',
+  tile: '#13161E',
+  sheet: '#0B0E14',
   text: '#F0F2F5',
   text2: '#9CA3AF',
   text3: '#8A92A1',
   border: withAlpha(WHITE, 0.12),
   softBorder: withAlpha(WHITE, 0.07),
   separator: withAlpha(WHITE, 0.05),
-  accent: trio('#4F7EE8', '#7BA1F2', 0.15, 0.28),
-  danger: trio('#C96040', '#E58A6B', 0.12, 0.24),
-  success: trio('#4CAF50', '#4CAF50', 0.12, 0.18),
-  warning: trio('#F59E0B', '#F59E0B', 0.12, 0.24),
-  neutral: trio('#9CA3AF', '#9CA3AF', 0.08, 0.2),
+  accent: darkTrio('#4F7EE8', '#7BA1F2', 0.15, 0.28),
+  danger: darkTrio('#C96040', '#E58A6B', 0.12, 0.24),
+  success: darkTrio('#4CAF50', '#4CAF50', 0.12, 0.18),
+  warning: darkTrio('#F59E0B', '#F59E0B', 0.12, 0.24),
+  neutral: darkTrio('#9CA3AF', '#9CA3AF', 0.08, 0.2),
   onAccent: '#0B0E14',
   scrim: withAlpha(BLACK, 0.64),
   shadow: withAlpha(BLACK, 0.4),
   white: WHITE,
-  trioOf: trioMaker('#21252E', 0.15, 0.32),
+  trioOf: trioMaker(darkTrio, '#21252E', 0.15, 0.32),
 };
 
 export const LIGHT_THEME: Theme = {
@@ -91,22 +101,24 @@ export const LIGHT_THEME: Theme = {
   inset: '#F4F5F8',
   card: WHITE,
   raised: '#F8F9FB',
+  tile: WHITE,
+  sheet: WHITE,
   text: '#111827',
   text2: '#4B5563',
   text3: '#636A78',
   border: withAlpha(BLACK, 0.11),
   softBorder: withAlpha(BLACK, 0.06),
   separator: withAlpha(BLACK, 0.05),
-  accent: trio('#2F5FCC', '#2A56BA', 0.08, 0.18),
-  danger: trio('#A84020', '#A84020', 0.07, 0.18),
-  success: trio('#2E7D32', '#256B2A', 0.08, 0.15),
-  warning: trio('#F59E0B', '#8A5300', 0.12, 0.32),
-  neutral: trio('#4B5563', '#4B5563', 0.06, 0.16),
+  accent: lightTrio('#2F5FCC', '#2A56BA', 0.08, 0.18),
+  danger: lightTrio('#A84020', '#A84020', 0.07, 0.18),
+  success: lightTrio('#2E7D32', '#256B2A', 0.08, 0.15),
+  warning: lightTrio('#F59E0B', '#8A5300', 0.12, 0.32),
+  neutral: lightTrio('#4B5563', '#4B5563', 0.06, 0.16),
   onAccent: WHITE,
   scrim: withAlpha(BLACK, 0.4),
   shadow: withAlpha(BLACK, 0.1),
   white: WHITE,
-  trioOf: trioMaker('#EDEEF2', 0.1, 0.28),
+  trioOf: trioMaker(lightTrio, '#EDEEF2', 0.1, 0.28),
 };
 
 export const toTrio = (theme: Theme, tone: Tone): Trio =>

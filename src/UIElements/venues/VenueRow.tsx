@@ -107,7 +107,7 @@ const useStyles = themedStyles(theme => ({
     gap: 10,
     paddingHorizontal: SPACE.between,
     paddingVertical: 10,
-    backgroundColor: theme.dark ? theme.inset : theme.card,
+    backgroundColor: theme.tile,
     borderRadius: RADIUS.row,
     borderWidth: 1,
     borderColor: theme.softBorder,

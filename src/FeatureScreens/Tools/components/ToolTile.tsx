@@ -2,10 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import useLargeText from '../../../Hooks/useLargeText';
 import useTheme from '../../../Hooks/useTheme';
+import {blend} from '../../../styles/Color';
 import {RADIUS, SPACE} from '../../../styles/Theme';
 import {themedStyles} from '../../../styles/ThemedStyles';
 import Card from '../../../UIElements/Card';
 import Entering from '../../../UIElements/Entering';
+import Fade from '../../../UIElements/Fade';
 import type {IconName} from '../../../UIElements/Icon';
 import IconTile from '../../../UIElements/IconTile';
 import Label from '../../../UIElements/Label';
@@ -46,6 +48,7 @@ const ToolTile = ({
   const styles = useStyles();
   const large = useLargeText();
   const iconSize = Math.round(32 + artHeight / 6);
+  const wash = blend(theme.accent.solid, theme.card, active ? 0.4 : 0.22);
 
   const renderRipple = (opacity: number, ring: number) => {
     const size = iconSize * (1.5 + ring * 0.55);
@@ -65,8 +68,8 @@ const ToolTile = ({
       <Card
         onPress={() => navigation.navigate(route)}
         style={[styles.tile, active && styles.activeTile]}>
-        <View
-          style={[styles.art, active && styles.activeArt, {height: artHeight}]}>
+        <View style={[styles.art, {height: artHeight}]}>
+          <Fade color={wash} height={artHeight} />
           {RIPPLES.map(renderRipple)}
           <IconTile icon={icon} size={iconSize} />
         </View>
@@ -100,9 +103,7 @@ const useStyles = themedStyles(theme => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: theme.inset,
   },
-  activeArt: {backgroundColor: theme.accent.fill},
   ripple: {
     position: 'absolute',
     borderWidth: 1,
