@@ -28,6 +28,7 @@ const DeleteReportButton = ({reportId}: DeleteReportButtonProps) => {
   return (
     <>
       <RoundButton
+        look="danger"
         icon="trash-can-outline"
         label={t('reports.thread.delete')}
         onPress={() => setAsking(true)}

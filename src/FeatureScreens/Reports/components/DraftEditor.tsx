@@ -62,6 +62,7 @@ const DraftEditor = ({start, onStartAnother, onSent}: DraftEditorProps) => {
       <PushedHeader title={t('reports.report')}>
         {!blank && (
           <RoundButton
+            look="danger"
             icon="trash-can-outline"
             label={t('reports.form.discard')}
             disabled={isSubmitting}

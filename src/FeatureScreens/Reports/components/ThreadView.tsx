@@ -6,6 +6,7 @@ import type {ReportThread} from '../../../../core/reports/Report';
 import {reportSeen} from '../../../../features/reports/SeenReportsSlice';
 import {useAppDispatch} from '../../../../redux/hooks';
 import usePullToRefresh from '../../../Hooks/usePullToRefresh';
+import Card from '../../../UIElements/Card';
 import FailureView from '../../../UIElements/FailureView';
 import Label from '../../../UIElements/Label';
 import PageScroll from '../../../UIElements/PageScroll';
@@ -14,8 +15,8 @@ import Section from '../../../UIElements/Section';
 import Skeleton from '../../../UIElements/Skeleton';
 import FixButton from './FixButton';
 import Gallery from './Gallery';
-import LinkedRecordCard from './LinkedRecordCard';
-import MessageCard from './MessageCard';
+import LinkedRecordRow from './LinkedRecordRow';
+import MessageView from './MessageView';
 import ReplyBar from './ReplyBar';
 import StaleNotice from './StaleNotice';
 import StatusCard from './StatusCard';
@@ -64,16 +65,19 @@ const ThreadView = ({report, user, error, onRefresh}: ThreadViewProps) => {
           {maintainer && <StatusButtons report={report} />}
         </StatusCard>
         <Section title={t(`reports.about.${report.category}`)}>
-          {!!report.targetId && <LinkedRecordCard report={report} />}
-          <MessageCard message={report} own={own}>
-            <Gallery imageKeys={report.imageKeys} />
-          </MessageCard>
-          {maintainer && <FixButton report={report} />}
+          <Card flush>
+            {!!report.targetId && <LinkedRecordRow report={report} />}
+            <MessageView message={report} own={own}>
+              <Gallery imageKeys={report.imageKeys} />
+              {maintainer && <FixButton report={report} />}
+            </MessageView>
+          </Card>
         </Section>
         <Section title={t('reports.thread.replies')}>
           {report.replies.map(reply => (
-            <MessageCard
+            <MessageView
               key={reply.id}
+              bubble
               message={reply}
               own={reply.authorId === user.id}
               official={reply.authorRole === 'maintainer'}

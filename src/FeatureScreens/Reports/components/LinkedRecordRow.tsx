@@ -3,18 +3,17 @@ import {useTranslation} from 'react-i18next';
 import type {Report} from '../../../../core/reports/Report';
 import {selectLinkedRecord} from '../../../../features/reports/LinkedRecord';
 import {useAppSelector} from '../../../../redux/hooks';
-import Card from '../../../UIElements/Card';
 import {CATEGORY_ICONS} from '../../../UIElements/reports/ReportLooks';
 import SettingRow from '../../../UIElements/SettingRow';
 
-interface LinkedRecordCardProps {
+interface LinkedRecordRowProps {
   report: Report;
 }
 
 /** Names the report's record, and opens it while it exists. */
-const LinkedRecordCard = ({
+const LinkedRecordRow = ({
   report: {category, targetId, targetName},
-}: LinkedRecordCardProps) => {
+}: LinkedRecordRowProps) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {venue, machine, song} = useAppSelector(state =>
@@ -26,16 +25,14 @@ const LinkedRecordCard = ({
     : song && (() => navigation.navigate('SongDetail', {songId: song.id}));
 
   return (
-    <Card flush>
-      <SettingRow
-        icon={CATEGORY_ICONS[kind ?? category]}
-        tone={handlePress ? 'accent' : 'neutral'}
-        title={targetName?.trim() || t(`reports.categories.${category}`)}
-        line={venue?.address ?? song?.artist}
-        onPress={handlePress}
-      />
-    </Card>
+    <SettingRow
+      icon={CATEGORY_ICONS[kind ?? category]}
+      tone={handlePress ? 'accent' : 'neutral'}
+      title={targetName?.trim() || t(`reports.categories.${category}`)}
+      line={venue?.address ?? song?.artist}
+      onPress={handlePress}
+    />
   );
 };
 
-export default LinkedRecordCard;
+export default LinkedRecordRow;
