@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {ScorePortal} from '../../../core/portals/ScorePortal';
 import {syncFeed} from '../../../features/catalogue/CatalogueThunks';
 import {selectPortals} from '../../../features/portals/PortalSelectors';
@@ -37,6 +36,7 @@ const PortalListView = ({onChoose}: PortalListViewProps) => {
           title={t('scores.emptyTitle')}
           line={t('scores.emptyLine')}
           action={{
+            icon: 'flag-outline',
             label: t('scores.suggest'),
             onPress: () =>
               navigation.navigate('ReportForm', {category: 'other'}),
@@ -57,18 +57,16 @@ const PortalListView = ({onChoose}: PortalListViewProps) => {
       <PageScroll refreshControl={refreshControl}>
         {recent.length || others.length ? (
           <>
-            <View style={styles.notes}>
-              <OfflineBanner />
-              <Banner
-                tone="accent"
-                icon="shield-lock-outline"
-                text={t('scores.privacy')}
-              />
-            </View>
+            <OfflineBanner />
             <PortalSection
               title={t('scores.recent')}
               portals={recent}
               onChoose={onChoose}
+            />
+            <Banner
+              tone="accent"
+              icon="shield-lock-outline"
+              text={t('scores.privacy')}
             />
             <PortalSection
               title={t(recent.length ? 'scores.others' : 'scores.all')}
@@ -83,7 +81,5 @@ const PortalListView = ({onChoose}: PortalListViewProps) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({notes: {gap: 10}});
 
 export default PortalListView;

@@ -5,7 +5,6 @@ import useTheme from '../../../Hooks/useTheme';
 import Entering from '../../../UIElements/Entering';
 import ListCard from '../../../UIElements/ListCard';
 import Section from '../../../UIElements/Section';
-import Tag from '../../../UIElements/Tag';
 
 interface PortalSectionProps {
   title: string;
@@ -19,22 +18,19 @@ const PortalSection = ({title, portals, onChoose}: PortalSectionProps) => {
 
   const renderPortal = (portal: ScorePortal, index: number) => {
     const {key, game, label, url} = portal;
-    const tone = trioOf(game.color);
     return (
       <Entering key={key} index={index}>
         <ListCard
-          badge={
-            game.extraPortals.length > 0 && (
-              <Tag
-                tone={tone}
-                icon="web"
-                label={label ?? t('scores.mainSite')}
-              />
-            )
-          }
           icon="trophy-outline"
-          tone={tone}
-          title={game.name}
+          tone={trioOf(game.color)}
+          title={
+            game.extraPortals.length
+              ? t('scores.named', {
+                  game: game.name,
+                  label: label ?? t('scores.mainSite'),
+                })
+              : game.name
+          }
           meta={hostOf(url) ?? undefined}
           onPress={() => onChoose(portal)}
         />

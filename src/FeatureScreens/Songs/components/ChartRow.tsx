@@ -54,9 +54,16 @@ const ChartRow = ({chart, song, game, onPress}: ChartRowProps) => {
             </Label>
           )}
           {!!addedAt && (
-            <Label variant="meta" color={theme.text3}>
-              {day(addedAt)}
-            </Label>
+            <View style={styles.date}>
+              <Icon
+                name="calendar-blank-outline"
+                size={12}
+                color={theme.text3}
+              />
+              <Label variant="tag" color={theme.text3} style={styles.caption}>
+                {day(addedAt)}
+              </Label>
+            </View>
           )}
         </View>
         {large && constantFigure}
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
   level: {minWidth: 52, maxWidth: '40%'},
   texts: {flex: 1, paddingLeft: 8},
   facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  date: {flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1},
   constant: {alignItems: 'flex-end'},
   caption: {fontSize: 11, fontWeight: '600'},
 });

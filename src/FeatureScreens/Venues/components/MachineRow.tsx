@@ -67,48 +67,45 @@ const MachineRow = ({machine, game, editable}: MachineRowProps) => {
             </Label>
           )}
         </View>
-        <RoundButton
-          look="bare"
-          icon="flag-outline"
-          label={t('venues.detail.reportMachine', named)}
-          onPress={() =>
-            navigation.navigate('ReportForm', {
-              category: 'machine',
-              targetId: id,
-            })
-          }
-        />
+        {editable ? (
+          <RoundButton
+            look="bare"
+            icon="pencil-outline"
+            label={t('venues.detail.editMachine', named)}
+            onPress={() =>
+              navigation.navigate('MachineEditor', {venueId, machineId: id})
+            }
+          />
+        ) : (
+          <RoundButton
+            look="bare"
+            icon="flag-outline"
+            label={t('venues.detail.reportMachine', named)}
+            onPress={() =>
+              navigation.navigate('ReportForm', {
+                category: 'machine',
+                targetId: id,
+              })
+            }
+          />
+        )}
       </View>
-      {(tagged || editable) && (
-        <View style={styles.line}>
-          <View style={styles.tags}>
-            <TagRow>
-              {queueMode !== 'unknown' && (
-                <Tag
-                  icon={QUEUE_ICONS[queueMode]}
-                  label={t(`venues.queueModes.${queueMode}`)}
-                />
-              )}
-              {!!price && <Tag label={price} />}
-              {condition !== 'unknown' && (
-                <Tag
-                  tone={CONDITION_TONES[condition]}
-                  label={t(`venues.conditions.${condition}`)}
-                />
-              )}
-            </TagRow>
-          </View>
-          {editable && (
-            <RoundButton
-              look="bare"
-              icon="pencil-outline"
-              label={t('venues.detail.editMachine', named)}
-              onPress={() =>
-                navigation.navigate('MachineEditor', {venueId, machineId: id})
-              }
+      {tagged && (
+        <TagRow>
+          {queueMode !== 'unknown' && (
+            <Tag
+              icon={QUEUE_ICONS[queueMode]}
+              label={t(`venues.queueModes.${queueMode}`)}
             />
           )}
-        </View>
+          {!!price && <Tag label={price} />}
+          {condition !== 'unknown' && (
+            <Tag
+              tone={CONDITION_TONES[condition]}
+              label={t(`venues.conditions.${condition}`)}
+            />
+          )}
+        </TagRow>
       )}
       {!!note && (
         <Label variant="meta" muted selectable>
@@ -127,9 +124,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.between,
   },
   line: {flexDirection: 'row', alignItems: 'center'},
-
   names: {flex: 1, marginLeft: SPACE.between},
-  tags: {flex: 1},
 });
 
 export default MachineRow;
