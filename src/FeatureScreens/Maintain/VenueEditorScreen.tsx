@@ -74,17 +74,17 @@ const VenueEditorScreen = ({route}: ScreenProps<'VenueEditor'>) => {
               label={t('maintain.fields.name')}
               {...form.bind('name')}
             />
-            <EditorField
-              label={t('maintain.fields.address')}
-              {...form.bind('address')}
-            />
-            <RegionField {...form.bind('region')} />
             <ListField
               form={form}
               path="aliases"
               label={t('maintain.fields.aliases')}
               hint={t('maintain.hints.aliases')}
             />
+            <EditorField
+              label={t('maintain.fields.address')}
+              {...form.bind('address')}
+            />
+            <RegionField {...form.bind('region')} />
           </FieldGroup>
           <PositionFields form={form} venueId={venueId} />
           <HoursFields form={form} />
