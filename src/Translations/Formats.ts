@@ -28,7 +28,8 @@ export interface Formats {
 
 const MONTH_DAY = {month: 'short', day: 'numeric'} as const;
 const DATE = {...MONTH_DAY, year: 'numeric'} as const;
-const TIME = {hour: 'numeric', minute: '2-digit'} as const;
+// Like opening hours, whatever the language's own habit.
+const TIME = {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'} as const;
 
 const fixed = (decimals: number): Intl.NumberFormatOptions => ({
   minimumFractionDigits: decimals,

@@ -1,3 +1,4 @@
+import {LANGUAGES} from '../../core/messages/Language';
 import {formatsFor} from '../../src/Translations/Formats';
 
 const {DateTimeFormat} = Intl;
@@ -15,7 +16,10 @@ const travelTo = (timeZone, hoursAhead) => {
   return formatsFor('ja');
 };
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  formatsFor.cache.clear();
+});
 
 test('times follow the phone into another zone', () => {
   const instant = '2026-03-10T03:00:00Z';
@@ -32,5 +36,13 @@ test.each([
     '2026年3月1日',
     '日曜日',
     '土曜日',
+  ]);
+});
+
+test.each(LANGUAGES)('times in %s read like opening hours', language => {
+  const {time} = formatsFor(language);
+  expect([0, 18].map(hour => time(new Date(2026, 2, 10, hour, 5)))).toEqual([
+    '00:05',
+    '18:05',
   ]);
 });
