@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type ScrollViewProps} from 'react-native';
 import useTheme from '../Hooks/useTheme';
 import {blend, readableOn} from '../styles/Color';
@@ -12,6 +12,8 @@ import ScreenshotFrame, {SCREENSHOT_CLEARANCE} from './ScreenshotFrame';
 
 const WASH_HEIGHT = 300;
 const LONG_TITLE = 60;
+// How far down the page the title's first line ends.
+const TITLE_FOOT = 74;
 
 interface DetailPageProps {
   /** Of the wash; the accent if left out. */
@@ -41,6 +43,7 @@ const DetailPage = ({
   children,
 }: DetailPageProps) => {
   const theme = useTheme();
+  const [scrolledAway, setScrolledAway] = useState(false);
   const hue = color ?? theme.accent.solid;
   const wash = blend(hue, theme.page, theme.dark ? 0.32 : 0.24);
   const ink = readableOn(hue, wash);
@@ -49,8 +52,14 @@ const DetailPage = ({
     <Page>
       <ScreenshotFrame footer={footer}>
         <Fade color={wash} height={WASH_HEIGHT} />
-        <PushedHeader>{actions}</PushedHeader>
+        <PushedHeader echo={scrolledAway ? title : undefined}>
+          {actions}
+        </PushedHeader>
         <PageScroll
+          scrollEventThrottle={50}
+          onScroll={({nativeEvent}) =>
+            setScrolledAway(nativeEvent.contentOffset.y > TITLE_FOOT)
+          }
           clearance={SCREENSHOT_CLEARANCE}
           refreshControl={refreshControl}>
           <View style={styles.heading}>

@@ -7,11 +7,13 @@ import Label from './Label';
 
 interface PushedHeaderProps {
   title?: string;
+  /** In place of a title: the page's own heading, once that has scrolled away. */
+  echo?: string;
   /** Round buttons at the right. */
   children?: ReactNode;
 }
 
-const PushedHeader = ({title, children}: PushedHeaderProps) => {
+const PushedHeader = ({title, echo, children}: PushedHeaderProps) => {
   const {top} = useSafeAreaInsets();
   return (
     <View style={[styles.header, {paddingTop: top + SPACE.between}]}>
@@ -20,6 +22,11 @@ const PushedHeader = ({title, children}: PushedHeaderProps) => {
         {!!title && (
           <Label variant="barTitle" role="heading" centered numberOfLines={2}>
             {title}
+          </Label>
+        )}
+        {!!echo && (
+          <Label variant="cardTitle" aria-hidden centered numberOfLines={2}>
+            {echo}
           </Label>
         )}
       </View>
