@@ -6,7 +6,8 @@ import Label from './Label';
 
 interface TabHeaderProps {
   title: string;
-  eyebrow?: string;
+  /** Every tab has one, so that the title keeps its place from tab to tab. */
+  eyebrow: string;
   /** Round buttons at the right. */
   children?: ReactNode;
 }
@@ -16,11 +17,9 @@ const TabHeader = ({title, eyebrow, children}: TabHeaderProps) => {
   return (
     <View style={[styles.header, {paddingTop: top + SPACE.card}]}>
       <View style={styles.titles}>
-        {!!eyebrow && (
-          <Label variant="eyebrow" muted>
-            {eyebrow}
-          </Label>
-        )}
+        <Label variant="eyebrow" muted>
+          {eyebrow}
+        </Label>
         <Label variant="tabTitle" role="heading" numberOfLines={1}>
           {title}
         </Label>
@@ -38,7 +37,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingBottom: 10,
   },
-  titles: {flex: 1, minHeight: 48, justifyContent: 'center'},
+  titles: {flex: 1},
 });
 
 export default TabHeader;

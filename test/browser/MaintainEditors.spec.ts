@@ -138,8 +138,8 @@ test('a venue’s form shows its errors, takes hours and points, and warns of a 
   await phone.tap('Back');
   await hands.confirm('Discard');
   await phone.tap('Back');
-  await phone.tap('Regions 1');
-  await phone.tap(/Tokyo/);
+  await phone.tap('1 region needs other names');
+  await phone.tap(/Tokyo.*No other names/);
   await hands.fill({Name: '北京市', 'Other names': 'Peking'});
   await hands.saveUnawareOf(() =>
     hands.send('PUT', '/regions/Tokyo', {aliases: ['Beijing', '베이징']}),
@@ -147,6 +147,7 @@ test('a venue’s form shows its errors, takes hours and points, and warns of a 
   await hands.confirm('Use theirs');
   await hands.saveTo('Regions');
   await expect(page.getByText('1 venue · Beijing · 베이징')).toBeVisible();
+  await expect(page.getByText(/other names$/)).toHaveCount(0);
 });
 
 test('a pin moves a venue to where the map was tapped', async ({

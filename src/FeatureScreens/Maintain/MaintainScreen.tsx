@@ -16,6 +16,7 @@ import TabHeader from '../../UIElements/TabHeader';
 import FirstSteps from './components/FirstSteps';
 import PagedList from './components/PagedList';
 import QueuedReportCard from './components/QueuedReportCard';
+import RegionReminder from './components/RegionReminder';
 import ShortcutGrid from './components/ShortcutGrid';
 
 const MaintainScreen = () => {
@@ -52,7 +53,7 @@ const MaintainScreen = () => {
 
   return (
     <Page>
-      <TabHeader title={t('tabs.Maintain')} />
+      <TabHeader eyebrow={t('maintain.eyebrow')} title={t('tabs.Maintain')} />
       <PagedList
         source={queue}
         keyOf={report => report.id}
@@ -61,6 +62,7 @@ const MaintainScreen = () => {
           <>
             <FirstSteps />
             <ShortcutGrid />
+            <RegionReminder />
             <Label
               variant="eyebrow"
               role="heading"

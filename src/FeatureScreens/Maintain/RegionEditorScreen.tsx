@@ -42,7 +42,7 @@ const RegionEditorScreen = ({route}: ScreenProps<'RegionEditor'>) => {
             form={form}
             path="aliases"
             label={t('maintain.fields.aliases')}
-            hint={t('maintain.hints.aliases')}
+            hint={t('maintain.regions.aliasesHint')}
           />
         </>
       )}

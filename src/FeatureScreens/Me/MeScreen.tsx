@@ -22,7 +22,7 @@ const MeScreen = () => {
   const user = useAppSelector(selectUser);
   return (
     <Page>
-      <TabHeader title={t('tabs.Me')} />
+      <TabHeader eyebrow={t('me.eyebrow')} title={t('tabs.Me')} />
       {/* Signing in or out starts again from the top. */}
       <PageScroll key={String(signedIn)}>
         {!signedIn && <GuestCard />}

@@ -1,4 +1,5 @@
 export default {
+  eyebrow: 'Catalogue and reports',
   kinds: {games: 'Games', venues: 'Venues', songs: 'Songs', regions: 'Regions'},
   add: {games: 'Add a game', venues: 'Add a venue', songs: 'Add a song'},
   edit: {
@@ -27,7 +28,7 @@ export default {
   queue: {
     title: 'Reports',
     emptyTitle: 'No reports here',
-    emptyLine: 'What players report arrives under Open.',
+    emptyLine: 'New reports appear under Open.',
     move: {in_review: 'Start review', fixed: 'Mark fixed', rejected: 'Reject'},
     moved: {
       in_review: 'Moved to In review.',
@@ -47,6 +48,13 @@ export default {
     noMatchLine: 'Try fewer letters, or add what is missing.',
     venueCount_one: '{{count, number}} venue',
     venueCount_other: '{{count, number}} venues',
+  },
+  regions: {
+    lacking_one: '{{count, number}} region needs other names',
+    lacking_other: '{{count, number}} regions need other names',
+    noAliases: 'No other names',
+    aliasesHint:
+      'One to a line, as travellers would search for it: Osaka, 大阪, 오사카.',
   },
   editor: {
     choose: 'Choose',
@@ -105,7 +113,7 @@ export default {
       'One to a line, easiest first. New songs start with these.',
     regionName: 'Prefecture, state or city',
     region_one: 'This changes {{count, number}} venue.',
-    region_other: 'This changes all {{count, number}} venues of the region.',
+    region_other: 'This changes {{count, number}} venues.',
     hoursNote: 'Holidays and other exceptions',
     timeZone: 'Leave empty to take it from the position.',
     price: '¥100 a credit',

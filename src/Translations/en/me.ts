@@ -1,4 +1,5 @@
 export default {
+  eyebrow: 'Account and settings',
   guestTitle: 'Playing as a guest',
   guestLine: 'Sign in to keep favourite venues and report errors.',
   roles: {player: 'Player', maintainer: 'Maintainer'},

@@ -21,7 +21,7 @@ export default {
   picture: 'Picture {{number}} of {{total}}',
   form: {
     category: 'What is it about?',
-    link: 'Linked record',
+    link: 'Which one?',
     optional: 'Optional',
     chooseLink: {
       venue: 'Choose a venue',

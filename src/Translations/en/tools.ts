@@ -51,7 +51,7 @@ export default {
     now: 'Now',
     waitMinutes: '{{minutes, number}} min',
     ahead: 'Players ahead',
-    aheadLine: 'Count those playing',
+    aheadLine: 'Including those playing',
     minutes: 'Minutes per credit',
     cabinets: 'Cabinets',
     start: 'Start',

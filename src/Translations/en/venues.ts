@@ -14,7 +14,9 @@ export default {
   },
   search: {
     label: 'Search a region or place',
-    nothing: 'No place matches that. Try a region, a venue or an address.',
+    nothingTitle: 'No place found',
+    nothingLine:
+      'Try a region, a venue or an address, also in its local spelling.',
     region: 'Region',
     onlyRegion: 'Only {{region}}',
     thisArea: 'Search this area',

@@ -2,6 +2,7 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/maintain';
 
 export default {
+  eyebrow: 'データと報告',
   kinds: {games: 'ゲーム', venues: '店舗', songs: '楽曲', regions: '地域'},
   add: {games: 'ゲームを追加', venues: '店舗を追加', songs: '楽曲を追加'},
   edit: {
@@ -49,6 +50,12 @@ export default {
     noMatch: '見つかりません',
     noMatchLine: '短い語句で検索するか、新しく追加してください。',
     venueCount_other: '{{count, number}}店舗',
+  },
+  regions: {
+    lacking_other: '別名のない地域が{{count, number}}件',
+    noAliases: '別名なし',
+    aliasesHint:
+      '旅行者が検索しそうな表記を1行に1つ。例：Osaka、おおさか、오사카',
   },
   editor: {
     choose: '選択',

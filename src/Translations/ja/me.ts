@@ -2,8 +2,9 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/me';
 
 export default {
+  eyebrow: 'アカウントと設定',
   guestTitle: 'ゲストで利用中',
-  guestLine: 'ログインしてお気に入りや報告を使いましょう。',
+  guestLine: 'ログインすると、お気に入りや報告が使えます。',
   roles: {player: 'プレイヤー', maintainer: '管理者'},
   rename: '名前を変更',
   name: '表示名',

@@ -67,7 +67,7 @@ export default {
     sent: 'ご報告ありがとうございます！',
   },
   list: {
-    title: '自分の報告',
+    title: '報告履歴',
     drafts: '下書き',
     sent: '送信済み',
     updated: '更新あり',

@@ -9,7 +9,7 @@ export default {
   rating: {
     title: 'レート計算',
     idle: '単曲レートと次の目標がわかる',
-    game: 'ゲーム',
+    game: '機種',
     rating: '単曲レート',
     constant: '譜面定数',
     level: 'レベル',

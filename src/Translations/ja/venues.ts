@@ -2,20 +2,21 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/venues';
 
 export default {
-  games: 'ゲーム',
-  allGames: '全ゲーム',
-  gameCount_other: '{{count, number}}ゲーム',
+  games: '機種',
+  allGames: '全機種',
+  gameCount_other: '{{count, number}}機種',
   machineCount_other: '{{count, number}}台',
   noMachines: '筐体の登録なし',
   km: 'km',
   map: {
-    absent: 'このビルドは地図なしです。',
+    absent: '地図は利用できません。',
     failed: '地図を読み込めませんでした。',
     reload: '地図を再読み込み',
   },
   search: {
     label: '地域・場所を検索',
-    nothing: '場所が見つかりません。地域名、店舗名、住所でお試しください。',
+    nothingTitle: '場所が見つかりません',
+    nothingLine: '地域名、店舗名、住所を、現地の表記でもお試しください。',
     region: '地域',
     onlyRegion: '{{region}}のみ',
     thisArea: 'このエリアで検索',
@@ -30,10 +31,10 @@ export default {
   },
   list: {
     locating: '現在地を取得中…',
-    nearYou: '現在地の近く',
-    nearLastFix: '前回の位置の近く',
-    nearPlace: '{{place}}の近く',
-    nearCentre: '地図の中心の近く',
+    nearYou: '現在地周辺',
+    nearLastFix: '前回の位置周辺',
+    nearPlace: '{{place}}周辺',
+    nearCentre: '地図の中心付近',
     expand: '一覧を広げる',
     collapse: '地図を広げる',
     arriving: '店舗を読み込み中です。より近い店舗が見つかる場合があります。',
@@ -44,7 +45,7 @@ export default {
     noneLine: 'ご存じのゲームセンターを教えてください。',
     reportMissing: '未掲載の店舗を報告',
     noMatchTitle: '該当する店舗がありません',
-    noMatchLine: 'ゲームを変えるか、条件を減らしてください。',
+    noMatchLine: '機種を変えるか、条件を減らしてください。',
     here_other: 'この場所の{{count, number}}店舗',
   },
   hours: {

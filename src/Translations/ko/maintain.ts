@@ -2,6 +2,7 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/maintain';
 
 export default {
+  eyebrow: '데이터 및 제보',
   kinds: {games: '게임', venues: '오락실', songs: '곡', regions: '지역'},
   add: {games: '게임 추가', venues: '오락실 추가', songs: '곡 추가'},
   edit: {
@@ -49,6 +50,12 @@ export default {
     noMatch: '검색 결과가 없어요',
     noMatchLine: '검색어를 줄이거나 새로 추가해 보세요.',
     venueCount_other: '오락실 {{count, number}}곳',
+  },
+  regions: {
+    lacking_other: '다른 이름이 없는 지역 {{count, number}}곳',
+    noAliases: '다른 이름 없음',
+    aliasesHint:
+      '여행자가 검색할 만한 표기를 한 줄에 하나씩. 예: Osaka, 大阪, 오사카',
   },
   editor: {
     choose: '선택',
@@ -122,7 +129,7 @@ export default {
     url: '사이트 주소',
   },
   position: {
-    pin: '지도에 표시',
+    pin: '지도에 찍기',
     pinLine: '확대한 뒤 입구를 눌러 주세요.',
     usePin: '이 위치 사용',
     here: '현재 위치',
@@ -133,7 +140,7 @@ export default {
     lon: '경도',
     paste: '좌표 붙여넣기',
     gcj: '중국 지도 좌표(GCJ-02)',
-    gcjLine: '가오더·텐센트 지도의 약 500 m 오차를 보정해요.',
+    gcjLine: '고덕·텐센트 지도의 약 500 m 오차를 보정해요.',
   },
   hours: {
     line: '일주일을 한 줄로',
@@ -181,8 +188,8 @@ export default {
     review: '변경 내용 보기',
     title: '다른 사람이 먼저 변경했어요',
     line: '내 편집 내용은 남아 있지만 아직 저장되지 않았어요. 손대지 않은 항목은 새 값으로 바뀌어요.',
-    keepMine: '내 내용 유지',
-    takeTheirs: '상대 내용 사용',
+    keepMine: '내 편집 유지',
+    takeTheirs: '상대 편집 사용',
   },
   history: {
     title: '변경 기록',

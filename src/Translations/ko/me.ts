@@ -2,6 +2,7 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/me';
 
 export default {
+  eyebrow: '계정 및 설정',
   guestTitle: '게스트로 이용 중',
   guestLine: '로그인하면 즐겨찾기와 오류 제보를 이용할 수 있어요.',
   roles: {player: '플레이어', maintainer: '관리자'},

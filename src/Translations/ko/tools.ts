@@ -21,7 +21,7 @@ export default {
     lamp: '램프',
     flare: '플레어',
     noLamp: '없음',
-    topLamp: '이론치의 램프는 항상 {{lamp}}입니다.',
+    topLamp: '이론치는 항상 {{lamp}} 램프예요.',
     upTo: '≤ {{max}}',
     prompt: '채보와 플레이 결과를 입력하세요.',
     rank: '랭크 {{rank}}',
@@ -67,7 +67,7 @@ export default {
   },
   credits: {
     title: '크레딧 카운터',
-    idle: '오늘 쓴 금액 합산',
+    idle: '이번에 쓴 금액 합산',
     total: '합계',
     count_other: '{{count, number}}크레딧',
     tokens_other: '토큰 {{count, number}}개',

@@ -15,7 +15,8 @@ export default {
   },
   search: {
     label: '지역, 장소 검색',
-    nothing: '장소를 찾지 못했어요. 지역, 오락실 이름, 주소로 찾아보세요.',
+    nothingTitle: '장소를 찾지 못했어요',
+    nothingLine: '지역, 오락실 이름, 주소를 현지 표기로도 찾아보세요.',
     region: '지역',
     onlyRegion: '{{region}}만',
     thisArea: '이 지역 검색',
@@ -24,7 +25,7 @@ export default {
     mine: '내 위치',
     prompt: '장소를 검색하면 근처 오락실을 볼 수 있어요',
     noFix: '현재 위치를 찾지 못했어요. 장소를 검색해 주세요.',
-    deniedTitle: '위치가 꺼져 있어요',
+    deniedTitle: '위치 권한이 없어요',
     deniedLine:
       '가까운 오락실을 보려면 설정에서 위치 접근을 허용해 주세요. 내 위치는 Beatroam 서버로 전송되지 않아요.',
   },

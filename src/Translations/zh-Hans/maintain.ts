@@ -2,6 +2,7 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/maintain';
 
 export default {
+  eyebrow: '数据与反馈',
   kinds: {games: '游戏', venues: '机厅', songs: '曲目', regions: '地区'},
   add: {games: '添加游戏', venues: '添加机厅', songs: '添加曲目'},
   edit: {
@@ -49,6 +50,12 @@ export default {
     noMatch: '没有找到结果',
     noMatchLine: '少输几个字试试，或直接添加。',
     venueCount_other: '{{count, number}} 家机厅',
+  },
+  regions: {
+    lacking_other: '{{count, number}} 个地区还没有别名',
+    noAliases: '没有别名',
+    aliasesHint:
+      '每行一个，填写外地玩家会搜索的写法，例如 Osaka、大阪、오사카。',
   },
   editor: {
     choose: '请选择',
@@ -225,7 +232,7 @@ export default {
     shortcut: {
       choosing: '导入',
       running: '导入中',
-      checked: '完成导入',
+      checked: '待确认',
       failed: '导入失败',
       imported: '已导入',
     },

@@ -2,6 +2,7 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/me';
 
 export default {
+  eyebrow: '账号与设置',
   guestTitle: '当前为游客',
   guestLine: '登录后即可收藏机厅、反馈错误。',
   roles: {player: '玩家', maintainer: '管理员'},

@@ -12,7 +12,7 @@ export default {
     '你是在游戏官网登录。Beatroam 不会读取你的密码，关闭浏览器即退出登录。',
   emptyTitle: '还没有成绩网站',
   emptyLine: '告诉我们你需要哪款游戏的网站。',
-  suggest: '推荐网站',
+  suggest: '建议添加网站',
   close: '关闭并退出登录',
   switch: '切换网站',
   switchFrom: '切换网站。当前是 {{name}}（{{host}}）',

@@ -15,7 +15,8 @@ export default {
   },
   search: {
     label: '搜索地区或地点',
-    nothing: '没有找到该地点。试试地区、机厅名或地址。',
+    nothingTitle: '没有找到该地点',
+    nothingLine: '试试地区、机厅名或地址，也可以用当地的写法。',
     region: '地区',
     onlyRegion: '只看{{region}}',
     thisArea: '搜索此区域',
@@ -30,7 +31,7 @@ export default {
   },
   list: {
     locating: '正在定位…',
-    nearYou: '你的附近',
+    nearYou: '附近的机厅',
     nearLastFix: '上次位置附近',
     nearPlace: '{{place}}附近',
     nearCentre: '地图中心附近',
@@ -40,7 +41,7 @@ export default {
     partial: '只加载了部分机厅，可能漏掉更近的。',
     unknownHidden: '不含营业时间未知的机厅。',
     noneTitle: '还没有机厅',
-    noneLine: '知道哪里有机厅？告诉我们就会加上。',
+    noneLine: '知道哪里有机厅？告诉我们，我们来收录。',
     reportMissing: '反馈未收录的机厅',
     noMatchTitle: '没有符合的机厅',
     noMatchLine: '试试其他游戏，或减少筛选条件。',

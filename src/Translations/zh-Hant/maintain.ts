@@ -2,6 +2,7 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/maintain';
 
 export default {
+  eyebrow: '資料與回報',
   kinds: {games: '遊戲', venues: '店家', songs: '歌曲', regions: '地區'},
   add: {games: '新增遊戲', venues: '新增店家', songs: '新增歌曲'},
   edit: {
@@ -49,6 +50,11 @@ export default {
     noMatch: '找不到結果',
     noMatchLine: '少打幾個字試試，或直接新增。',
     venueCount_other: '{{count, number}} 家店',
+  },
+  regions: {
+    lacking_other: '{{count, number}} 個地區還沒有別名',
+    noAliases: '沒有別名',
+    aliasesHint: '一行一個，填入旅客會搜尋的寫法，例如 Osaka、大阪、오사카。',
   },
   editor: {
     choose: '請選擇',
@@ -225,7 +231,7 @@ export default {
     shortcut: {
       choosing: '匯入',
       running: '匯入中',
-      checked: '完成匯入',
+      checked: '待確認',
       failed: '匯入失敗',
       imported: '已匯入',
     },

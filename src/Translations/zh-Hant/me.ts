@@ -2,6 +2,7 @@ import type {Translated} from '../../../core/messages/Translator';
 import type en from '../en/me';
 
 export default {
+  eyebrow: '帳號與設定',
   guestTitle: '目前是訪客',
   guestLine: '登入後即可收藏店家、回報錯誤。',
   roles: {player: '玩家', maintainer: '管理員'},
@@ -27,9 +28,9 @@ export default {
   deleted: '帳號已刪除。',
   privacy: {
     title: '隱私權',
-    phone: '只存在這支手機',
+    phone: '只儲存在這支手機',
     phoneLine: '你的位置、設定、工具和草稿。沒有廣告，也不做使用分析。',
-    server: '存在你的帳號',
+    server: '儲存在你的帳號',
     serverLine:
       '你的電子郵件地址、名稱、收藏和回報。回報只有你和管理員看得到，圖片的位置資訊會被移除。',
     map: '地圖',

@@ -12,7 +12,7 @@ export default {
     '你是在遊戲的官方網站登入。Beatroam 不會讀取你的密碼，關閉瀏覽器就會登出。',
   emptyTitle: '還沒有成績網站',
   emptyLine: '告訴我們你需要哪款遊戲的網站。',
-  suggest: '建議網站',
+  suggest: '建議新增網站',
   close: '關閉並登出',
   switch: '切換網站',
   switchFrom: '切換網站。目前是 {{name}}（{{host}}）',

@@ -27,7 +27,7 @@ export default {
   levelEnds: {min: '最低', max: '最高'},
   anyLevel: '不限',
   sort: '排序方式',
-  sorts: {newest: '最新', title: '曲名', level: '等級最高'},
+  sorts: {newest: '最新', title: '曲名', level: '等級由高到低'},
   song: '歌曲',
   bpm: 'BPM',
   bpmRange: '{{min, number}}–{{max, number}}',

@@ -15,7 +15,8 @@ export default {
   },
   search: {
     label: '搜尋地區或地點',
-    nothing: '找不到這個地點。試試地區、店名或地址。',
+    nothingTitle: '找不到這個地點',
+    nothingLine: '試試地區、店名或地址，也可以用當地的寫法。',
     region: '地區',
     onlyRegion: '只看{{region}}',
     thisArea: '搜尋這個區域',
@@ -30,7 +31,7 @@ export default {
   },
   list: {
     locating: '正在定位…',
-    nearYou: '你的附近',
+    nearYou: '附近的店家',
     nearLastFix: '上次位置附近',
     nearPlace: '{{place}}附近',
     nearCentre: '地圖中心附近',
@@ -40,7 +41,7 @@ export default {
     partial: '只載入了部分店家，可能漏掉更近的。',
     unknownHidden: '不含營業時間不明的店家。',
     noneTitle: '還沒有店家',
-    noneLine: '知道哪裡有遊樂場嗎？告訴我們就會加上。',
+    noneLine: '知道哪裡有遊樂場嗎？告訴我們，我們會收錄。',
     reportMissing: '回報未收錄的店家',
     noMatchTitle: '沒有符合的店家',
     noMatchLine: '試試其他遊戲，或減少篩選條件。',

@@ -1,10 +1,12 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {Place} from '../../../../core/venues/Venue';
 import usePlaceSuggestions from '../../../Hooks/usePlaceSuggestions';
 import Card from '../../../UIElements/Card';
+import EmptyState from '../../../UIElements/EmptyState';
 import FailureView from '../../../UIElements/FailureView';
-import Label from '../../../UIElements/Label';
 import PageScroll from '../../../UIElements/PageScroll';
 import SettingRow from '../../../UIElements/SettingRow';
 import Skeleton from '../../../UIElements/Skeleton';
@@ -22,6 +24,7 @@ const PlaceSuggestions = ({
   onPick,
 }: PlaceSuggestionsProps) => {
   const {t} = useTranslation();
+  const {navigate} = useNavigation();
   const {places, current, error, retry} = usePlaceSuggestions(query);
 
   const best = submitted && current ? places?.[0] : undefined;
@@ -50,11 +53,19 @@ const PlaceSuggestions = ({
       ) : places?.length ? (
         <Card flush>{places.map(renderPlace)}</Card>
       ) : current ? (
-        <Card>
-          <Label muted role="alert">
-            {t('venues.search.nothing')}
-          </Label>
-        </Card>
+        // At the top, clear of the keyboard.
+        <View aria-live="polite">
+          <EmptyState
+            icon="magnify"
+            title={t('venues.search.nothingTitle')}
+            line={t('venues.search.nothingLine')}
+            action={{
+              icon: 'map-marker-plus-outline',
+              label: t('venues.list.reportMissing'),
+              onPress: () => navigate('ReportForm', {category: 'venue'}),
+            }}
+          />
+        </View>
       ) : (
         <Skeleton rows={3} />
       )}
