@@ -8,7 +8,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (
   {dispatch},
 ) => (dispatch as AppDispatch)(callBackend(request));
 
-export const API_TAGS = ['Reports', 'History'] as const;
+export const API_TAGS = ['Reports', 'History', 'Places'] as const;
 
 /** Each domain's Api file injects its endpoints here. */
 export const baseApi = createApi({

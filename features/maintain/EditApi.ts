@@ -7,7 +7,7 @@ const editApi = baseApi.injectEndpoints({
     /** Creates, changes or deletes any record of the catalogue. */
     writeRecord: build.mutation<Editable, ApiRequest>({
       query: request => request,
-      invalidatesTags: ['History'],
+      invalidatesTags: ['History', 'Places'],
     }),
   }),
 });

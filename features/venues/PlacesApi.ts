@@ -7,6 +7,7 @@ const placesApi = baseApi.injectEndpoints({
     places: build.query<Place[], string>({
       query: q => ({path: '/places', params: {q}}),
       transformResponse: ({items}: List<Place>) => items,
+      providesTags: ['Places'],
     }),
   }),
 });

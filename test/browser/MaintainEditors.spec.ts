@@ -138,8 +138,8 @@ test('a venue’s form shows its errors, takes hours and points, and warns of a 
   await phone.tap('Back');
   await hands.confirm('Discard');
   await phone.tap('Back');
-  await phone.tap('1 region needs other names');
-  await phone.tap(/Tokyo.*No other names/);
+  await phone.tap('Regions 1');
+  await phone.tap(/Tokyo/);
   await hands.fill({Name: '北京市', 'Other names': 'Peking'});
   await hands.saveUnawareOf(() =>
     hands.send('PUT', '/regions/Tokyo', {aliases: ['Beijing', '베이징']}),
@@ -147,7 +147,28 @@ test('a venue’s form shows its errors, takes hours and points, and warns of a 
   await hands.confirm('Use theirs');
   await hands.saveTo('Regions');
   await expect(page.getByText('1 venue · Beijing · 베이징')).toBeVisible();
+});
+
+test('a region without other names is pointed out, and found by them at once', async ({
+  server,
+  phone,
+  page,
+}) => {
+  await seedCatalogue(server.db, {venues: [aVenue({region: '大阪府'})]});
+  const hands = await openMaintain(server, phone);
+  await phone.tab('Map');
+  await page.getByPlaceholder('Search a region or place').fill('osaka');
+  await expect(page.getByText('No place found')).toBeVisible();
+
+  await phone.tab('Maintain');
+  await phone.tap('1 region needs other names');
+  await phone.tap(/^大阪府.*No other names/);
+  await hands.fill({'Other names': 'Osaka'});
+  await hands.saveTo('Regions');
   await expect(page.getByText(/other names$/)).toHaveCount(0);
+  await phone.tap('Back');
+  await phone.tab('Map');
+  await expect(page.getByTestId('suggestions')).toContainText('大阪府');
 });
 
 test('a pin moves a venue to where the map was tapped', async ({

@@ -31,7 +31,7 @@ export default {
   queue: {
     title: '報告',
     emptyTitle: '該当する報告はありません',
-    emptyLine: 'プレイヤーからの報告は「未対応」に届きます。',
+    emptyLine: '新しい報告は「未対応」に届きます。',
     move: {in_review: '確認を始める', fixed: '修正完了', rejected: '見送る'},
     moved: {
       in_review: '「確認中」にしました。',
