@@ -70,7 +70,7 @@ const tourVenues = async (guide: Guide): Promise<void> => {
   await fill('maintain.list.search.regions', 'kyo');
   await stop('region-list', /^Kyoto/);
   await tap(/^Kyoto/);
-  await stop('region-editor', 'maintain.hints.aliases');
+  await stop('region-editor', 'maintain.regions.aliasesHint');
   await back(2);
 };
 
