@@ -6,10 +6,16 @@ export type Reach = 'online' | 'offline' | 'timeout';
 
 interface DeviceState {
   language: Language;
+  /** What the system last said of the network. */
+  connected: boolean;
   reach: Reach;
 }
 
-const initialState: DeviceState = {language: 'en', reach: 'online'};
+const initialState: DeviceState = {
+  language: 'en',
+  connected: true,
+  reach: 'online',
+};
 
 export const deviceSlice = createSlice({
   name: 'device',
@@ -18,6 +24,12 @@ export const deviceSlice = createSlice({
     languageChanged: (state, {payload}: PayloadAction<Language>) => {
       state.language = payload;
     },
+    networkChanged: (state, {payload}: PayloadAction<boolean>) => {
+      state.connected = payload;
+      if (!payload) {
+        state.reach = 'offline';
+      }
+    },
     reachChanged: (state, {payload}: PayloadAction<Reach>) => {
       state.reach = payload;
     },
@@ -25,5 +37,6 @@ export const deviceSlice = createSlice({
   selectors: {selectOnline: state => state.reach === 'online'},
 });
 
-export const {languageChanged, reachChanged} = deviceSlice.actions;
+export const {languageChanged, networkChanged, reachChanged} =
+  deviceSlice.actions;
 export const {selectOnline} = deviceSlice.selectors;

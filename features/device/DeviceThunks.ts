@@ -4,7 +4,7 @@ import {API_TAGS, baseApi} from '../api/BaseApi';
 import {callBackend} from '../api/CallBackend';
 import {syncOpenFeeds} from '../catalogue/CatalogueThunks';
 import {refreshAccount} from '../session/SessionThunks';
-import {languageChanged, reachChanged} from './DeviceSlice';
+import {languageChanged, networkChanged} from './DeviceSlice';
 
 export const readLanguage =
   (): AppThunk =>
@@ -43,9 +43,10 @@ export const catchUp =
 export const connectionChanged =
   (connected: boolean): AppThunk =>
   (dispatch, getState) => {
-    if (!connected) {
-      dispatch(reachChanged('offline'));
-    } else if (getState().device.reach !== 'online') {
+    // An answer that was under way at the cut can leave `reach` online.
+    const before = getState().device;
+    dispatch(networkChanged(connected));
+    if (connected && (!before.connected || before.reach !== 'online')) {
       dispatch(refreshAll());
     }
   };

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {createMemoryStorage} from '../support/MemoryServices';
-import {press, renderApp, restartApp} from '../support/RenderApp';
+import {press, renderApp, restartApp, settle} from '../support/RenderApp';
 
 test('the chosen theme is there after a restart', async () => {
   const services = await renderApp();
@@ -58,4 +58,18 @@ test('a sheet stands aside for a linked screen, and comes back', async () => {
   expect(sheetShown()).toBe(false);
   await press('Back');
   expect(sheetShown()).toBe(true);
+});
+
+test('a reconnect syncs, although an answer still came in after the cut', async () => {
+  const {backend, connectivity} = await renderApp();
+  const [tell] = connectivity.subscribe.mock.lastCall;
+  backend.delayMs = 500;
+  await press('Songs', 'tab');
+  act(() => tell(false));
+  await settle(500);
+
+  backend.requests.length = 0;
+  act(() => tell(true));
+  await settle(600);
+  expect(backend.requests.map(({path}) => path)).toContain('/venues');
 });
