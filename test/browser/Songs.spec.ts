@@ -117,6 +117,18 @@ test('acceptance 11: levels 13 to 14 with New shows only those charts of new son
   await expect(page.getByText('5 songs')).toBeVisible();
 });
 
+test('a long list scrolls to its last song', async ({phone, page, server}) => {
+  const songs = times(900, at => song(`Song ${100 + at}`, null, ['9']));
+  await openSongs({phone, page, server}, {songs});
+  await expect(page.getByText('900 songs')).toBeVisible();
+  await expect(async () => {
+    await page
+      .getByTestId('songs')
+      .evaluate(list => (list.scrollTop = list.scrollHeight));
+    await expect(page.getByText('Song 999')).toBeInViewport({timeout: 500});
+  }).toPass();
+});
+
 test('19 charts and a 149-character title fit a small phone, and lead to the Map', async ({
   phone,
   page,

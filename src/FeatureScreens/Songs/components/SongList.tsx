@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useCallback, useMemo, type ReactElement} from 'react';
+import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
 import type {Song} from '../../../../core/songs/Song';
 import {newTest, type ChartTest} from '../../../../core/songs/SongFilter';
 import {refreshAll} from '../../../../features/device/DeviceThunks';
@@ -22,6 +22,8 @@ interface SongListProps {
 }
 
 const NOTICE = <SongSyncNotice />;
+// The list works out a place for every row it is given, however few it draws.
+const FIRST_ROWS = 400;
 
 const keyOf = (row: Row): string => (typeof row === 'string' ? row : row.id);
 const typeOf = (row: Row): string => typeof row;
@@ -45,13 +47,25 @@ const SongList = ({
   const {filter, sort} = useAppSelector(state => state.songFilter);
 
   const byDay = filter.onlyNew && sort === 'newest' && !query;
-  const rows = useMemo(() => (byDay ? withDays(songs) : songs), [byDay, songs]);
+  const view = JSON.stringify([filter, sort, query]);
+  const [reached, setReached] = useState({view, count: FIRST_ROWS});
+  const count = reached.view === view ? reached.count : FIRST_ROWS;
+  const rows = useMemo(() => {
+    const first = songs.slice(0, count);
+    return byDay ? withDays(first) : first;
+  }, [byDay, count, songs]);
   const isNew = useMemo(() => newTest(today), [today]);
 
   const handleOpen = useCallback(
     (song: Song) => navigation.navigate('SongDetail', {songId: song.id}),
     [navigation],
   );
+
+  const handleEndReached = (): void => {
+    if (count < songs.length) {
+      setReached({view, count: 2 * count});
+    }
+  };
 
   const renderRow = useCallback(
     (row: Row) =>
@@ -77,7 +91,8 @@ const SongList = ({
       renderCard={renderRow}
       notice={NOTICE}
       whenEmpty={whenEmpty}
-      resetKey={JSON.stringify([filter, sort, query])}
+      resetKey={view}
+      onEndReached={handleEndReached}
       onRefresh={() => dispatch(refreshAll())}
     />
   );
