@@ -25,7 +25,8 @@ html {
  */
 #phone [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  opacity: 0;
 }
 #panel {
   display: none;

@@ -3,6 +3,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import useLargeText from '../Hooks/useLargeText';
 import useTheme from '../Hooks/useTheme';
 import {RADIUS, SPACE, type ToneName} from '../styles/Theme';
+import {tintOf} from '../styles/Tints';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';
 
@@ -40,7 +41,7 @@ const Banner = ({
         style={[
           styles.banner,
           large && styles.wrapping,
-          {backgroundColor: trio.fill, borderColor: trio.border},
+          tintOf(trio.fill, trio.border),
         ]}>
         <Icon name={icon} size={18} color={trio.text} />
         <Label

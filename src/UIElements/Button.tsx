@@ -2,6 +2,7 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import useTheme from '../Hooks/useTheme';
 import {RADIUS, SPACE, type Theme, type Trio} from '../styles/Theme';
+import {tintOf} from '../styles/Tints';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';
 import Tappable from './Tappable';
@@ -57,7 +58,7 @@ const Button = ({
       style={[
         styles.button,
         small && styles.small,
-        {backgroundColor: fill, borderColor: border},
+        tintOf(fill, border),
         style,
       ]}>
       {busy ? (

@@ -1,5 +1,6 @@
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {RADIUS, SPACE, TYPE, type Trio} from '../styles/Theme';
+import {tintOf} from '../styles/Tints';
 import Label from './Label';
 
 interface FigureTileProps extends ViewProps {
@@ -16,9 +17,7 @@ const FigureTile = ({
   style,
   ...rest
 }: FigureTileProps) => (
-  <View
-    {...rest}
-    style={[styles.tile, {backgroundColor: fill, borderColor: border}, style]}>
+  <View {...rest} style={[styles.tile, tintOf(fill, border), style]}>
     <Label variant={variant} color={text}>
       {figure}
     </Label>

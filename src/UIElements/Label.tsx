@@ -1,6 +1,7 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import useTheme from '../Hooks/useTheme';
 import {FONT, TYPE} from '../styles/Theme';
+import {inkOf} from '../styles/Tints';
 
 interface LabelProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -23,12 +24,11 @@ const Label = ({
   ...rest
 }: LabelProps) => {
   const theme = useTheme();
-  const type = TYPE[variant];
   return (
     <Text
       maxFontSizeMultiplier={Math.max(
         1,
-        Math.min(2, LARGEST_SCALED_SIZE / type.fontSize),
+        Math.min(2, LARGEST_SCALED_SIZE / TYPE[variant].fontSize),
       )}
       lineBreakStrategyIOS="hangul-word"
       // Unlike a View, a phone's Text ignores the aria form.
@@ -36,8 +36,8 @@ const Label = ({
       {...rest}
       style={[
         styles.text,
-        type,
-        {color: color ?? (muted ? theme.text2 : theme.text)},
+        styles[variant],
+        inkOf(color ?? (muted ? theme.text2 : theme.text)),
         centered && styles.centered,
         style,
       ]}
@@ -46,6 +46,7 @@ const Label = ({
 };
 
 const styles = StyleSheet.create({
+  ...TYPE,
   text: {fontFamily: FONT, flexShrink: 1, minWidth: 0},
   centered: {textAlign: 'center'},
 });

@@ -1,6 +1,7 @@
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import useTheme from '../Hooks/useTheme';
 import {SPACE} from '../styles/Theme';
+import {tintOf} from '../styles/Tints';
 import {buttonColors, type ButtonLook} from './Button';
 import Icon, {type IconName} from './Icon';
 import Tappable from './Tappable';
@@ -34,10 +35,7 @@ const RoundButton = ({
       style={[
         styles.circle,
         large && styles.large,
-        colors && [
-          styles.bordered,
-          {backgroundColor: colors.fill, borderColor: colors.border},
-        ],
+        colors && [styles.bordered, tintOf(colors.fill, colors.border)],
         style,
       ]}>
       <Icon name={icon} size={large ? 24 : 22} color={colors?.text} />

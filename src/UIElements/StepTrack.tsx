@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import useTheme from '../Hooks/useTheme';
 import type {ToneName} from '../styles/Theme';
 import {themedStyles} from '../styles/ThemedStyles';
+import {tintOf} from '../styles/Tints';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';
 
@@ -55,11 +56,7 @@ const StepTrack = ({steps, current, tone = 'accent', icon}: StepTrackProps) => {
           <View key={step} style={styles.step}>
             <View style={styles.rail}>
               {lineInto(index)}
-              <View
-                style={[
-                  styles.square,
-                  {backgroundColor: fill, borderColor: border},
-                ]}>
+              <View style={[styles.square, tintOf(fill, border)]}>
                 {mark ? (
                   <Icon name={mark} size={18} color={text} />
                 ) : (

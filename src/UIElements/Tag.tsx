@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import useTheme from '../Hooks/useTheme';
 import {RADIUS, toTrio, type Tone} from '../styles/Theme';
+import {tintOf} from '../styles/Tints';
 import Icon, {type IconName} from './Icon';
 import Label from './Label';
 
@@ -13,7 +14,7 @@ interface TagProps {
 const Tag = ({label, tone = 'neutral', icon}: TagProps) => {
   const {fill, border, text} = toTrio(useTheme(), tone);
   return (
-    <View style={[styles.tag, {backgroundColor: fill, borderColor: border}]}>
+    <View style={[styles.tag, tintOf(fill, border)]}>
       {icon && <Icon name={icon} size={14} color={text} />}
       <Label variant="tag" color={text}>
         {label}

@@ -8,6 +8,7 @@ import type {Chart} from '../../../core/songs/Song';
 import useTheme from '../../Hooks/useTheme';
 import {difficultyColor} from '../../styles/DifficultyColor';
 import {RADIUS, type Trio} from '../../styles/Theme';
+import {tintOf} from '../../styles/Tints';
 import Label from '../Label';
 
 const MAX_CHIPS = 12;
@@ -23,10 +24,7 @@ const chip = (place: number, text: string, trio: Trio) => (
     key={place}
     variant="tag"
     color={trio.text}
-    style={[
-      styles.chip,
-      {backgroundColor: trio.fill, borderColor: trio.border},
-    ]}>
+    style={[styles.chip, tintOf(trio.fill, trio.border)]}>
     {text}
   </Label>
 );
