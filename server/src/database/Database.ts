@@ -15,6 +15,8 @@ export const openDatabase = (url: string): Database => {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // The system's own wait before probing a silent host is two hours.
+    keepAliveInitialDelayMillis: 10_000,
   });
   // A cut connection fails the query that is using it, and the pool replaces
   // it. Without these listeners it would also end the process.
